@@ -1,0 +1,2 @@
+export { browserAdapters } from './browser-adapters';
+export { createFakeAdapters } from './fake-adapters';

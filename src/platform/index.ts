@@ -1,0 +1,2 @@
+export type * from './adapters';
+export { AdaptersProvider, useAdapters } from './adapters-provider';

@@ -1,0 +1,7 @@
+import type { Adapters } from '@/platform';
+
+import { location } from './location';
+import { QrScanner } from './qr-scanner';
+import { tokenStorage } from './token-storage';
+
+export const nativeAdapters: Adapters = { tokenStorage, location, QrScanner };
