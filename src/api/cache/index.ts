@@ -1,0 +1,5 @@
+export * from '@/api/cache/commands';
+export * from '@/api/cache/devices';
+export * from '@/api/cache/readings';
+export * from '@/api/cache/sites';
+export * from '@/api/cache/zones';

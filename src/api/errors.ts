@@ -1,0 +1,82 @@
+import type { AnyFormApi } from '@tanstack/react-form';
+import { HttpStatusCode, isAxiosError, isCancel } from 'axios';
+import { t } from 'i18next';
+
+import type { ErrorResponse } from '@/api/generated';
+import errorTranslations from '@/translations/en/errors.json';
+
+type ErrorCode = keyof typeof errorTranslations.codes;
+
+const SECONDS_PER_MINUTE = 60;
+
+export function getErrorStatus(error: unknown): number | undefined {
+  return isAxiosError(error) ? error.response?.status : undefined;
+}
+
+/** Returns whether a request timed out or failed without a response. */
+export function isNetworkError(error: unknown): boolean {
+  return isAxiosError(error) && !error.response && !isCancel(error);
+}
+
+export function isServerError(error: unknown): boolean {
+  return (getErrorStatus(error) ?? 0) >= HttpStatusCode.InternalServerError;
+}
+
+function getErrorDetails(error: unknown): ErrorResponse['errors'] {
+  // A reverse proxy's error page has no `errors` member.
+  return (isAxiosError<Partial<ErrorResponse> | null>(error) && error.response?.data?.errors) || [];
+}
+
+export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
+  return getErrorDetails(error).some((detail) => detail.code === code);
+}
+
+function isErrorCode(code: string): code is ErrorCode {
+  return code in errorTranslations.codes;
+}
+
+function translateErrorCode(code: string | undefined): string {
+  return code && isErrorCode(code) ? t(`errors.codes.${code}`) : t('errors.unexpected');
+}
+
+function getRetryDelaySeconds(error: unknown): number {
+  return isAxiosError(error) ? Number(error.response?.headers['retry-after'] ?? 0) : 0;
+}
+
+function translateRetryDelay(seconds: number): string {
+  return seconds < SECONDS_PER_MINUTE
+    ? t('errors.throttledSeconds', { count: seconds })
+    : t('errors.throttledMinutes', { count: Math.ceil(seconds / SECONDS_PER_MINUTE) });
+}
+
+/** Returns a translated sentence for any error. The server's `detail` text is never shown. */
+export function getErrorMessage(error: unknown): string {
+  if (isNetworkError(error)) {
+    return t('errors.unreachable');
+  }
+  if (isServerError(error)) {
+    return t('errors.server');
+  }
+  const retryDelaySeconds = getRetryDelaySeconds(error);
+  if (retryDelaySeconds > 0) {
+    return translateRetryDelay(retryDelaySeconds);
+  }
+  return translateErrorCode(getErrorDetails(error)[0]?.code);
+}
+
+/**
+ * Shows a failed request in `form`: each error beside the mounted field that its `attr` names,
+ * otherwise in `<FormErrorBanner>`. The next edit or submission clears the errors.
+ */
+export function setServerErrors(form: AnyFormApi, error: unknown): void {
+  const fields: Record<string, { message: string }> = {};
+  for (const { attr, code } of getErrorDetails(error)) {
+    if (attr && form.fieldInfo[attr]?.instance) {
+      fields[attr] ??= { message: translateErrorCode(code) };
+    }
+  }
+  const hasFieldErrors = Object.keys(fields).length > 0;
+  form.setErrorMap({
+    onServer: { fields, form: hasFieldErrors ? undefined : getErrorMessage(error) },
+  });
+}

@@ -1,0 +1,37 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type SiteTabParamList = {
+  Zones: { siteId: string };
+  Settings: { siteId: string };
+};
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  SignUp: undefined;
+  SiteList: undefined;
+  CreateSite: undefined;
+  Account: undefined;
+  SiteHome: { siteId: string; screen?: keyof SiteTabParamList };
+  ZoneDetail: { siteId: string; zoneId: string };
+  AddGateway: { siteId: string };
+  AddDevice: { siteId: string; zoneId?: string };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export type SiteTabProps<Name extends keyof SiteTabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<SiteTabParamList, Name>,
+  RootScreenProps<'SiteHome'>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging types useNavigation().
+    interface RootParamList extends RootStackParamList {}
+  }
+}

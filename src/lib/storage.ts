@@ -1,0 +1,4 @@
+import { createMMKV } from 'react-native-mmkv';
+
+/** Unencrypted storage for the signed-in account's data. Cleared on sign-out. */
+export const accountStorage = createMMKV({ id: 'account' });
