@@ -1,0 +1,32 @@
+// Name prefixes of the packages that publish ES modules, JSX or TypeScript.
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify',
+  'react-error-boundary',
+  'tailwind-variants',
+  'uniwind',
+];
+
+/** @type {import('jest').Config} */
+module.exports = {
+  preset: 'jest-expo',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+  moduleNameMapper: {
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+  },
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  // With a cold cache, a file's first test also transforms React Native's lazily required modules.
+  testTimeout: 60_000,
+};

@@ -1,0 +1,37 @@
+// Replaces the native modules that jest-expo leaves out. Everything else runs unmocked.
+process.env.EXPO_PUBLIC_API_URL = 'https://api.example.com';
+
+require('react-native-reanimated').setUpTests();
+
+// Only Metro compiles the stylesheet, so theme variables have no values here.
+jest.mock('./src/global.css', () => ({}), { virtual: true });
+jest.mock('uniwind', () => ({
+  ...jest.requireActual('uniwind'),
+  useCSSVariable: (names) => (Array.isArray(names) ? names.map(() => '#808080') : '#808080'),
+}));
+
+// MMKV switches to an in-memory store under Jest, but still imports Nitro's native module.
+jest.mock('react-native-nitro-modules', () => ({}));
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+// FlashList renders no rows without a layout. Its own jestSetup.js is unusable in 2.0.2: it
+// replaces FlashList with an export that does not exist.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const listLayout = { x: 0, y: 0, width: 390, height: 844 };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => listLayout,
+    measureFirstChildLayout: () => listLayout,
+    measureItemLayout: () => ({ ...listLayout, height: 100 }),
+  };
+});
