@@ -1,0 +1,20 @@
+import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import type { ComponentType, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { withUniwind } from 'uniwind';
+
+import { useThemeColor } from './use-theme-color';
+
+const SheetTextInput = withUniwind(BottomSheetTextInput);
+
+export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
+
+/** A bare text input. Inside a sheet it reports focus, so that the sheet avoids the keyboard. */
+export function Input(props: InputProps) {
+  const isInsideSheet = useBottomSheetInternal(true) !== null;
+  const Component: ComponentType<TextInputProps> = isInsideSheet ? SheetTextInput : TextInput;
+  const placeholderColor = useThemeColor('muted');
+  const cursorColor = useThemeColor('success');
+
+  return <Component placeholderTextColor={placeholderColor} cursorColor={cursorColor} {...props} />;
+}

@@ -1,0 +1,21 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+export const GUTTER = 16;
+export const GAP = 12;
+export const TAB_BAR_HEIGHT = 66;
+export const TRANSITION_DURATION_MS = 250;
+
+/** Returns the distance from the screen's bottom edge at which pinned content ends. */
+export function useBottomInset(): number {
+  return Math.max(useSafeAreaInsets().bottom, GUTTER);
+}
+
+/** Returns a list's `contentContainerStyle`: the gutters, and room for the home bar and tab bar. */
+export function useContentPadding(): { paddingHorizontal: number; paddingBottom: number } {
+  const isInsideTabs = use(BottomTabBarHeightContext) !== undefined;
+  const paddingBottom = useBottomInset() + GAP + (isInsideTabs ? TAB_BAR_HEIGHT : 0);
+
+  return { paddingHorizontal: GUTTER, paddingBottom };
+}

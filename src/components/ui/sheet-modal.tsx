@@ -1,0 +1,123 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+} from '@gorhom/bottom-sheet';
+import { type PropsWithChildren, useCallback, useEffect, useLayoutEffect, useRef } from 'react';
+import { BackHandler, Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GAP, TRANSITION_DURATION_MS } from './layout';
+
+const ANIMATION_CONFIG = { duration: TRANSITION_DURATION_MS };
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+export type SheetVisibilityProps = { isOpen: boolean; onClose: () => void };
+
+type SheetModalProps = PropsWithChildren<SheetVisibilityProps> & {
+  canSwipeToClose?: boolean;
+  isFullHeight?: boolean;
+};
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={style} className="rounded-t-sheet bg-card" />;
+}
+
+function SheetHandle() {
+  return (
+    <View className="items-center py-2.5">
+      <View className="h-1 w-11 rounded-full bg-fill-strong" />
+    </View>
+  );
+}
+
+/** A controlled modal sheet. A swipe, a backdrop tap and Android back each call `onClose`. */
+export function SheetModal({
+  isOpen,
+  onClose,
+  canSwipeToClose = true,
+  isFullHeight = false,
+  children,
+}: SheetModalProps) {
+  const { top } = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+  // Read through a ref, so that a new `onClose` neither remounts the backdrop nor reorders the
+  // back handlers of stacked sheets.
+  const onCloseRef = useRef(onClose);
+
+  useLayoutEffect(() => {
+    onCloseRef.current = onClose;
+  });
+
+  useLayoutEffect(() => {
+    // Calling dismiss() on a modal that is not presented blocks its next present().
+    if (isOpen === isPresentedRef.current) {
+      return;
+    }
+    isPresentedRef.current = isOpen;
+    Keyboard.dismiss();
+    if (isOpen) {
+      modalRef.current?.present();
+    } else {
+      modalRef.current?.dismiss();
+    }
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (!isOpen) {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onCloseRef.current();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen]);
+
+  const handleDismiss = useCallback(() => {
+    if (isPresentedRef.current) {
+      isPresentedRef.current = false;
+      onCloseRef.current();
+    }
+  }, []);
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        accessible={false}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        pressBehavior={0}
+        onPress={() => onCloseRef.current()}
+      />
+    ),
+    [],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={top + GAP}
+      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      enableDynamicSizing={!isFullHeight}
+      enablePanDownToClose={canSwipeToClose}
+      keyboardBlurBehavior="restore"
+      animationConfigs={ANIMATION_CONFIG}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onDismiss={handleDismiss}
+    >
+      <View role="dialog" aria-modal onAccessibilityEscape={onClose} className="flex-1">
+        {children}
+      </View>
+    </BottomSheetModal>
+  );
+}

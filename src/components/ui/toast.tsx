@@ -1,0 +1,56 @@
+import { AccessibilityInfo, View } from 'react-native';
+import FlashMessage, { type MessageComponentProps, showMessage } from 'react-native-flash-message';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { Icon } from './icon';
+import { GAP, GUTTER, TAB_BAR_HEIGHT, TRANSITION_DURATION_MS, useBottomInset } from './layout';
+import { Text } from './text';
+
+const DURATIONS_MS = { success: 3000, danger: 6000 };
+
+type ToastOptions = { title: string; message?: string; tone?: 'success' | 'danger' };
+
+export function showToast({ title, message, tone = 'success' }: ToastOptions): void {
+  showMessage({ message: title, description: message, type: tone, duration: DURATIONS_MS[tone] });
+  AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
+}
+
+function Toast({ message: { message: title, description, type } }: MessageComponentProps) {
+  return (
+    <View
+      role="alert"
+      className="min-h-13 flex-row items-center gap-3 rounded-tile bg-foreground px-4 py-3.5 shadow-lg"
+    >
+      <Icon
+        name={type === 'success' ? 'check-circle-outline' : 'alert-circle-outline'}
+        size={22}
+        color="inverse"
+      />
+      <View className="flex-1">
+        <Text variant="label" color="inverse">
+          {title}
+        </Text>
+        {description ? (
+          <Text variant="caption" color="inverse" className="opacity-75">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+/** Mounted once, after the sheet provider. Toasts clear the tab bar and pinned submit buttons. */
+export function ToastHost() {
+  const bottom = useBottomInset() + TAB_BAR_HEIGHT + GAP;
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <FlashMessage
+      position={{ bottom, left: GUTTER, right: GUTTER }}
+      animated={!isMotionReduced}
+      animationDuration={TRANSITION_DURATION_MS}
+      MessageComponent={Toast}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { useCSSVariable } from 'uniwind';
+
+export type ThemeColor =
+  | 'background'
+  | 'card'
+  | 'card-border'
+  | 'raised'
+  | 'fill'
+  | 'fill-strong'
+  | 'divider'
+  | 'foreground'
+  | 'muted'
+  | 'inverse'
+  | 'primary'
+  | 'on-primary'
+  | 'success'
+  | 'success-surface'
+  | 'warning'
+  | 'warning-surface'
+  | 'info'
+  | 'info-surface'
+  | 'secondary'
+  | 'secondary-surface'
+  | 'danger'
+  | 'danger-surface'
+  | 'glow-left'
+  | 'glow-right'
+  | 'lit'
+  | 'dimmer-start'
+  | 'dimmer-end'
+  | 'on-dimmer'
+  | 'chart-lime'
+  | 'chart-blue'
+  | 'chart-violet'
+  | 'chart-amber'
+  | 'thumb'
+  | 'scrim';
+
+/** Returns the active theme's value of `--color-<name>`, for props that take no class name. */
+export function useThemeColor(name: ThemeColor): string {
+  return String(useCSSVariable(`--color-${name}`));
+}

@@ -1,0 +1,6 @@
+import { createTV } from 'tailwind-variants';
+
+/** tailwind-variants with the radius tokens of global.css, so that `className` can override them. */
+export const tv = createTV({
+  twMergeConfig: { extend: { theme: { radius: ['field', 'tile', 'card', 'sheet'] } } },
+});
