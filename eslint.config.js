@@ -6,7 +6,8 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*test-utils.{ts,tsx}'];
 const SHARED_LAYERS = ['./src/components', './src/api', './src/platform', './src/lib'];
 
 module.exports = defineConfig([
-  globalIgnores(['.expo', '.local', 'android', 'ios', 'dist', 'server', 'src/api/generated']),
+  globalIgnores(['.expo', '.local', 'android', 'ios', 'dist', 'server', 'test-results']),
+  globalIgnores(['src/api/generated', 'uniwind-types.d.ts']),
   expoConfig,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },
@@ -55,11 +56,16 @@ module.exports = defineConfig([
               from: './src/features',
               message: 'Shared layers must not import features.',
             },
+            {
+              target: ['./src/!(platform)/**', './src/platform/!(native*)'],
+              from: './src/platform/native',
+              message: 'Only index.ts imports the native adapters; call useAdapters() instead.',
+            },
           ],
         },
       ],
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
-  { files: ['jest.setup.js'], languageOptions: { globals: globals.jest } },
+  { files: ['dev/jest/setup.js'], languageOptions: { globals: globals.jest } },
 ]);

@@ -18,10 +18,7 @@ module.exports = {
   testMatch: ['**/*.test.{ts,tsx}'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
-  moduleNameMapper: {
-    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
-  },
+  setupFilesAfterEnv: ['<rootDir>/dev/jest/setup.js'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,

@@ -16,5 +16,4 @@ config.resolver.blockList.push(...IGNORED_DIRECTORIES.map(createDirectoryPattern
 
 module.exports = withUniwindConfig(config, {
   cssEntryFile: './src/global.css',
-  dtsFile: './.expo/uniwind-types.d.ts',
 });

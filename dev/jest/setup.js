@@ -4,7 +4,7 @@ process.env.EXPO_PUBLIC_API_URL = 'https://api.example.com';
 require('react-native-reanimated').setUpTests();
 
 // Only Metro compiles the stylesheet, so theme variables have no values here.
-jest.mock('./src/global.css', () => ({}), { virtual: true });
+jest.mock('@/global.css', () => ({}));
 jest.mock('uniwind', () => ({
   ...jest.requireActual('uniwind'),
   useCSSVariable: (names) => (Array.isArray(names) ? names.map(() => '#808080') : '#808080'),
@@ -21,6 +21,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...require('@gorhom/bottom-sheet/mock'),
+  ...require('./bottom-sheet-modal'),
+}));
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 

@@ -1,0 +1,84 @@
+import path from 'node:path';
+
+export interface Command {
+  name: string;
+  command: string;
+  cwd?: string;
+  env?: Record<string, string>;
+}
+
+/** The settings that keep one running copy of the server apart from another. */
+export interface Stack {
+  databaseUrl: URL;
+  apiHost: string;
+  apiPort: number;
+  simulatorPort: number;
+}
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
+
+export function getDatabaseUrl(): URL {
+  return new URL(process.env.DATABASE_URL ?? 'postgres://localhost:5432/luxward');
+}
+
+/** Returns the server's DEV_STATE_DIRECTORY, relative to the project root. */
+export function getStateDirectory(stack: Stack): string {
+  return path.join('.local', stack.databaseUrl.pathname);
+}
+
+function buildServerCommand(stack: Stack, name: string, command: string): Command {
+  return {
+    name,
+    command: `.venv/bin/${command}`,
+    cwd: SERVER_DIRECTORY,
+    env: {
+      DATABASE_URL: stack.databaseUrl.href,
+      DJANGO_SETTINGS_MODULE: 'dev.settings',
+      PYTHONUNBUFFERED: '1',
+    },
+  };
+}
+
+export function buildManageCommand(stack: Stack, name: string, args: string): Command {
+  return buildServerCommand(stack, name, `python manage.py ${args}`);
+}
+
+/** Returns the ASGI server, the Celery worker and Celery beat. */
+export function buildServerCommands(stack: Stack): Command[] {
+  const address = `--host ${stack.apiHost} --port ${stack.apiPort}`;
+  return Object.entries({
+    api: `uvicorn config.asgi:application ${address} --log-level warning`,
+    worker: 'celery --app config --quiet worker --pool threads --concurrency 2 --without-mingle',
+    beat: `celery --app config --quiet beat --schedule ../${getStateDirectory(stack)}/beat`,
+  }).map(([name, command]) => buildServerCommand(stack, name, command));
+}
+
+export function buildSimulatorCommand(stack: Stack): Command {
+  const options = `--server-url http://127.0.0.1:${stack.apiPort} --port ${stack.simulatorPort}`;
+  return buildManageCommand(stack, 'simulator', `run_simulator ${options}`);
+}
+
+/** Makes `serverCommand` restart whenever the server's Python source changes. */
+export function addAutoReload(serverCommand: Command): Command {
+  const watcher = '.venv/bin/watchfiles --filter python --verbosity warning';
+  return {
+    ...serverCommand,
+    command: `${watcher} '${serverCommand.command}' config luxward packages/control`,
+  };
+}
+
+export function buildExpoCommand(name: string, args: string, env?: Command['env']): Command {
+  return {
+    name,
+    command: `expo ${args}`,
+    // Together these keep Expo CLI off the internet: no version check, telemetry or download.
+    env: {
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+      EXPO_NO_WEB_SETUP: '0',
+      ...env,
+    },
+  };
+}

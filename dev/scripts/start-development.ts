@@ -1,0 +1,74 @@
+// `npm run dev`: the server, the simulated gateways and Metro.
+import { lanNetwork } from 'lan-network';
+import waitOn from 'wait-on';
+
+import logins from '../logins.json';
+import {
+  addAutoReload,
+  buildExpoCommand,
+  buildManageCommand,
+  buildServerCommands,
+  buildSimulatorCommand,
+  getDatabaseUrl,
+  type Stack,
+} from './commands';
+import { requireFreePort, requireServerPackages } from './prerequisites';
+import { runServices, runTasks } from './processes';
+
+/** Returns the address at which a phone on the same network reaches this machine. */
+async function getLanHost(): Promise<string> {
+  return process.env.LAN_HOST ?? (await lanNetwork({ noProbe: true, noDhcp: true })).address;
+}
+
+async function printSummaryWhenReady(
+  stack: Stack,
+  lanHost: string,
+  metroPort: number,
+): Promise<void> {
+  const ports = [stack.apiPort, stack.simulatorPort, metroPort];
+  await waitOn({ resources: ports.map((port) => `tcp:127.0.0.1:${port}`) });
+
+  const loginRows = logins.map(
+    ({ role, email, password }) => `  ${role.padEnd(10)}${email.padEnd(20)}${password}`,
+  );
+  console.log(`
+Luxward is running. Press Ctrl-C to stop it.
+
+  Preview   http://localhost:${metroPort}/
+  Phone     http://${lanHost}:${metroPort} (enter it in a development build)
+  API       http://${lanHost}:${stack.apiPort}
+
+${loginRows.join('\n')}
+`);
+}
+
+async function startDevelopment(): Promise<boolean> {
+  requireServerPackages();
+  const stack: Stack = {
+    databaseUrl: getDatabaseUrl(),
+    apiHost: '0.0.0.0',
+    apiPort: await requireFreePort('API_PORT', 8000),
+    simulatorPort: await requireFreePort('SIMULATOR_PORT', 8100),
+  };
+  const metroPort = await requireFreePort('METRO_PORT', 8081);
+  const lanHost = await getLanHost();
+
+  const resetOption = process.argv.includes('--reset') ? '--reset' : '';
+  const isPrepared = await runTasks([
+    buildManageCommand(stack, 'database', `prepare_database ${resetOption}`),
+  ]);
+  if (!isPrepared) return false;
+
+  void printSummaryWhenReady(stack, lanHost, metroPort);
+  return runServices([
+    ...buildServerCommands(stack).map(addAutoReload),
+    buildSimulatorCommand(stack),
+    buildExpoCommand('metro', `start --dev-client --port ${metroPort}`, {
+      EXPO_PUBLIC_API_URL: `http://${lanHost}:${stack.apiPort}`,
+      EXPO_PUBLIC_FOLDER: 'dev/preview-page',
+      REACT_NATIVE_PACKAGER_HOSTNAME: lanHost,
+    }),
+  ]);
+}
+
+void startDevelopment().then((isSuccessful) => process.exit(isSuccessful ? 0 : 1));
