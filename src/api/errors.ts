@@ -1,8 +1,8 @@
 import type { AnyFormApi } from '@tanstack/react-form';
 import { HttpStatusCode, isAxiosError, isCancel } from 'axios';
-import { t } from 'i18next';
 
 import type { ErrorResponse } from '@/api/generated';
+import { i18n } from '@/lib/i18n';
 import errorTranslations from '@/translations/en/errors.json';
 
 type ErrorCode = keyof typeof errorTranslations.codes;
@@ -36,7 +36,7 @@ function isErrorCode(code: string): code is ErrorCode {
 }
 
 function translateErrorCode(code: string | undefined): string {
-  return code && isErrorCode(code) ? t(`errors.codes.${code}`) : t('errors.unexpected');
+  return code && isErrorCode(code) ? i18n.t(`errors.codes.${code}`) : i18n.t('errors.unexpected');
 }
 
 function getRetryDelaySeconds(error: unknown): number {
@@ -45,17 +45,17 @@ function getRetryDelaySeconds(error: unknown): number {
 
 function translateRetryDelay(seconds: number): string {
   return seconds < SECONDS_PER_MINUTE
-    ? t('errors.throttledSeconds', { count: seconds })
-    : t('errors.throttledMinutes', { count: Math.ceil(seconds / SECONDS_PER_MINUTE) });
+    ? i18n.t('errors.throttledSeconds', { count: seconds })
+    : i18n.t('errors.throttledMinutes', { count: Math.ceil(seconds / SECONDS_PER_MINUTE) });
 }
 
 /** Returns a translated sentence for any error. The server's `detail` text is never shown. */
 export function getErrorMessage(error: unknown): string {
   if (isNetworkError(error)) {
-    return t('errors.unreachable');
+    return i18n.t('errors.unreachable');
   }
   if (isServerError(error)) {
-    return t('errors.server');
+    return i18n.t('errors.server');
   }
   const retryDelaySeconds = getRetryDelaySeconds(error);
   if (retryDelaySeconds > 0) {

@@ -11,11 +11,19 @@ export function updateQuery<Data>(
   { queryKey }: { queryKey: DataTag<QueryKey, Data, unknown> },
   update: (data: Data | undefined) => Data | undefined,
 ): void {
-  const applyUpdate = () => queryClient.setQueryData<Data>(queryKey, update);
-  applyUpdate();
+  const query = queryClient.getQueryCache().find({ queryKey });
 
-  const fetchingQuery = queryClient.getQueryCache().find({ queryKey, fetchStatus: 'fetching' });
-  fetchingQuery?.promise?.then(applyUpdate, noop);
+  function applyUpdate(): void {
+    // One change does not make up for events missed while offline, so stale data stays stale.
+    const { dataUpdatedAt, isInvalidated } = query?.state ?? {};
+    queryClient.setQueryData<Data>(queryKey, update, { updatedAt: dataUpdatedAt || Date.now() });
+    if (isInvalidated) {
+      query?.invalidate();
+    }
+  }
+
+  applyUpdate();
+  query?.promise?.then(applyUpdate, noop);
 }
 
 /** Like `updateQuery`, but leaves a list that was never fetched absent rather than partial. */

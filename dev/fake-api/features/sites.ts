@@ -1,0 +1,47 @@
+import type { Site, Timezone } from '@/api/generated';
+
+import { generateId, insertEntity, SITE_ID, TIMESTAMP } from '../entities';
+import type { Routes } from '../types';
+
+export function buildSite(overrides: Partial<Site> = {}): Site {
+  return {
+    id: SITE_ID,
+    name: 'Harbour Point Office',
+    type: 'office',
+    timezone: 'Asia/Ho_Chi_Minh',
+    utcOffsetMinutes: 420,
+    lat: null,
+    lng: null,
+    role: 'owner',
+    artwork: 'office',
+    createdAt: TIMESTAMP,
+    summary: { zoneCount: 0, litZoneCount: 0, gatewayCount: 0, offlineGatewayCount: 0 },
+    ...overrides,
+  };
+}
+
+export function buildTimezone(overrides: Partial<Timezone> = {}): Timezone {
+  return {
+    name: 'Asia/Ho_Chi_Minh',
+    city: 'Ho Chi Minh',
+    country: 'Vietnam',
+    utcOffsetMinutes: 420,
+    aliases: [],
+    ...overrides,
+  };
+}
+
+export const siteRoutes: Routes = {
+  listTimezones: {
+    method: 'get',
+    url: '/timezones',
+    handleRequest: (_request, data) => data.timezones,
+  },
+  listSites: { method: 'get', url: '/sites', handleRequest: (_request, data) => data.sites },
+  createSite: {
+    method: 'post',
+    url: '/sites',
+    handleRequest: ({ body }, data) =>
+      insertEntity(data.sites, buildSite({ id: generateId('site'), ...body })),
+  },
+};

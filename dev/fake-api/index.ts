@@ -1,0 +1,10 @@
+export { SITE_ID } from './entities';
+export { buildApiError, NETWORK_ERROR } from './errors';
+export { FakeApi } from './fake-api';
+export { FakeSocket } from './fake-socket';
+export * from './features/auth';
+export * from './features/commands';
+export * from './features/devices';
+export * from './features/sites';
+export * from './features/zones';
+export type { FakeData } from './types';

@@ -1,0 +1,37 @@
+import { authRoutes, buildUser } from './features/auth';
+import { commandRoutes } from './features/commands';
+import { deviceRoutes } from './features/devices';
+import { buildSite, buildTimezone, siteRoutes } from './features/sites';
+import { zoneRoutes } from './features/zones';
+import type { FakeData, OperationId, Routes } from './types';
+
+export const routes: Routes = {
+  ...authRoutes,
+  ...siteRoutes,
+  ...zoneRoutes,
+  ...deviceRoutes,
+  ...commandRoutes,
+};
+
+export function buildDefaultData(): FakeData {
+  return {
+    user: buildUser(),
+    timezones: [buildTimezone()],
+    sites: [buildSite()],
+    zones: [],
+    gateways: [],
+    devices: [],
+    commands: [],
+  };
+}
+
+export function matchRoute(method: string | undefined, pathname: string) {
+  for (const [operationId, route] of Object.entries(routes)) {
+    const pattern = route.url.replace(/{(\w+)}/g, '(?<$1>[^/]+)');
+    const match = new RegExp(`^${pattern}$`).exec(pathname);
+    if (match && route.method === method) {
+      return { operationId: operationId as OperationId, path: { ...match.groups } };
+    }
+  }
+  throw new Error(`No fake route matches method "${method}" and path "${pathname}".`);
+}

@@ -1,0 +1,50 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { QueryClient } from '@tanstack/react-query';
+import type {
+  PersistedClient,
+  PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+
+import { accountStorage } from '@/lib/storage';
+
+export type PersistOptions = PersistQueryClientProviderProps['persistOptions'];
+
+/** An axios error holds its request's Authorization header, which must not reach the storage. */
+function serializeWithoutErrors(client: PersistedClient): string {
+  const queries = client.clientState.queries.map((query) => ({
+    ...query,
+    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+  }));
+  return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
+}
+
+/** Persists every query that has data and an infinite `gcTime`, and no mutation. */
+export function createPersistOptions(writeIntervalMs: number): PersistOptions {
+  return {
+    persister: createAsyncStoragePersister({
+      key: 'query-cache',
+      throttleTime: writeIntervalMs,
+      serialize: serializeWithoutErrors,
+      storage: {
+        getItem: (key) => accountStorage.getString(key),
+        setItem: (key, value) => accountStorage.set(key, value),
+        removeItem: (key) => void accountStorage.remove(key),
+      },
+    }),
+    maxAge: Infinity,
+    // Another version of the app may have cached other response shapes.
+    buster: Constants.expoConfig?.version,
+    dehydrateOptions: {
+      // The default predicate drops a query whose last refetch failed.
+      shouldDehydrateQuery: (query) => query.state.data !== undefined && query.gcTime === Infinity,
+      shouldDehydrateMutation: () => false,
+    },
+  };
+}
+
+/** Empties the query cache and the account's storage, which holds its persisted copy. */
+export function clearCache(queryClient: QueryClient): void {
+  queryClient.clear();
+  accountStorage.clearAll();
+}

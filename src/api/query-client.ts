@@ -1,0 +1,27 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { isServerError } from '@/api/errors';
+
+const STALE_TIME_MS = 30_000;
+const COMMAND_GC_TIME_MS = 60_000;
+const MAX_RETRY_COUNT = 1;
+
+export function createQueryClient(): QueryClient {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: {
+        // Every socket connection refetches, which covers reconnecting and the foreground.
+        networkMode: 'always',
+        refetchOnWindowFocus: false,
+        staleTime: STALE_TIME_MS,
+        // Garbage collection would also remove a query from the persisted cache.
+        gcTime: Infinity,
+        retry: (failureCount, error) => isServerError(error) && failureCount < MAX_RETRY_COUNT,
+      },
+      // The default network mode queues mutations while offline and sends them on reconnect.
+      mutations: { networkMode: 'always' },
+    },
+  });
+  queryClient.setQueryDefaults([{ _id: 'getCommand' }], { gcTime: COMMAND_GC_TIME_MS });
+  return queryClient;
+}

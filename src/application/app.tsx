@@ -1,0 +1,23 @@
+import '@/global.css';
+
+import { useState } from 'react';
+
+import { AppProviders } from '@/application/app-providers';
+import { NavigationRoot } from '@/application/navigation-root';
+import { RootNavigator } from '@/application/root-navigator';
+import { createServices } from '@/application/services';
+import type { Adapters } from '@/platform';
+
+type AppProps = { adapters: Adapters; apiUrl: string };
+
+export function App({ adapters, apiUrl }: AppProps) {
+  const [services] = useState(() => createServices(apiUrl));
+
+  return (
+    <AppProviders adapters={adapters} services={services}>
+      <NavigationRoot>
+        <RootNavigator />
+      </NavigationRoot>
+    </AppProviders>
+  );
+}

@@ -1,0 +1,79 @@
+import { type Query, useQueryClient } from '@tanstack/react-query';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { useEffect } from 'react';
+
+import { isNetworkError, isServerError } from '@/api/errors';
+import type { OpenSocket } from '@/api/socket';
+import { useIsForeground } from '@/application/use-is-foreground';
+import { useSocket } from '@/application/use-socket';
+import { useSessionStore } from '@/features/auth/session-store';
+import { useConnectionStore } from '@/lib/connection';
+
+const RETRY_INTERVAL_MS = 5000;
+
+// `isInternetReachable` is ignored because the server may be on the local network.
+function storeNetworkState({ isConnected }: NetworkState): void {
+  useConnectionStore.setState({ hasNetwork: isConnected !== false });
+}
+
+function useNetworkMonitor(isForeground: boolean): void {
+  useEffect(() => {
+    if (!isForeground) {
+      return undefined;
+    }
+    void getNetworkStateAsync().then(storeNetworkState);
+    const subscription = addNetworkStateListener(storeNetworkState);
+    return () => subscription.remove();
+  }, [isForeground]);
+}
+
+function isRetryNeeded({ state }: Query): boolean {
+  return (
+    // After a mutation fails, only a query can detect that the server is reachable again.
+    useConnectionStore.getState().hasRequestFailed ||
+    isNetworkError(state.fetchFailureReason) ||
+    isServerError(state.fetchFailureReason)
+  );
+}
+
+/** Refetches active queries periodically after a transient failure. */
+function useQueryRetries(isEnabled: boolean): void {
+  const queryClient = useQueryClient();
+
+  useEffect(() => {
+    if (!isEnabled) {
+      return undefined;
+    }
+    const filters = { type: 'active', fetchStatus: 'idle', predicate: isRetryNeeded } as const;
+    const retryTimer = setInterval(() => queryClient.refetchQueries(filters), RETRY_INTERVAL_MS);
+    return () => clearInterval(retryTimer);
+  }, [isEnabled, queryClient]);
+}
+
+/** Maintains the socket and the connection store that `useIsOnline` reads. */
+export function ConnectionMonitor({ openSocket }: { openSocket: OpenSocket }) {
+  const queryClient = useQueryClient();
+  const token = useSessionStore((state) => state.token);
+  const hasNetwork = useConnectionStore((state) => state.hasNetwork);
+  const isForeground = useIsForeground();
+  const canConnect = isForeground && hasNetwork;
+
+  useNetworkMonitor(isForeground);
+  useSocket(openSocket, canConnect ? token : null);
+  useQueryRetries(canConnect);
+
+  // The system drops a suspended app's connections, which would count as failures on resuming.
+  useEffect(() => {
+    if (!isForeground) {
+      void queryClient.cancelQueries({ type: 'active' });
+    }
+  }, [isForeground, queryClient]);
+
+  useEffect(() => {
+    if (token === null) {
+      useConnectionStore.setState({ hasSocketFailed: false });
+    }
+  }, [token]);
+
+  return null;
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { User } from '@/api/generated';
+import { Avatar, Card, Skeleton, Text } from '@/components/ui';
+import { getUserName } from '@/features/auth/user-name';
+import { formatSiteTime } from '@/lib/time';
+
+export function ProfileCard({ user }: { user: User }) {
+  const { t } = useTranslation();
+  const name = getUserName(user);
+
+  return (
+    <Card className="items-center gap-3 py-6">
+      <Avatar name={name} size={80} />
+      <View className="w-full gap-1">
+        <Text variant="title" className="text-center">
+          {name}
+        </Text>
+        {name !== user.email && (
+          <Text color="muted" className="text-center">
+            {user.email}
+          </Text>
+        )}
+      </View>
+      <Text variant="caption" color="muted">
+        {t('auth.account.memberSince', { date: formatSiteTime(user.createdAt, 'MMMM YYYY') })}
+      </Text>
+    </Card>
+  );
+}
+
+export function ProfileCardSkeleton() {
+  return (
+    <Card className="items-center gap-3 py-6">
+      <Skeleton className="size-20 rounded-full" />
+      <Skeleton className="h-6 w-36" />
+      <Skeleton className="h-4 w-48" />
+      <Skeleton className="h-4 w-40" />
+    </Card>
+  );
+}

@@ -1,0 +1,78 @@
+import { revalidateLogic } from '@tanstack/react-form';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+
+import { setServerErrors } from '@/api/errors';
+import { signUp } from '@/api/generated';
+import { FormErrorBanner } from '@/components/form-error-banner';
+import { Card, useAppForm } from '@/components/ui';
+import { useStartSession } from '@/features/auth/hooks/use-start-session';
+import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from '@/features/auth/input-props';
+import { createSignUpSchema, MIN_PASSWORD_LENGTH } from '@/features/auth/schemas';
+
+export function SignUpForm() {
+  const { t } = useTranslation();
+  const startSession = useStartSession();
+  const emailInput = useRef<TextInput>(null);
+  const passwordInput = useRef<TextInput>(null);
+  const schema = createSignUpSchema(t);
+
+  const form = useAppForm({
+    defaultValues: { displayName: '', email: '', password: '' },
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: schema },
+    onSubmit: async ({ value, formApi }) => {
+      try {
+        const response = await signUp({ body: schema.parse(value), throwOnError: true });
+        await startSession(response.data);
+      } catch (error) {
+        setServerErrors(formApi, error);
+      }
+    },
+  });
+
+  return (
+    <Card className="gap-3">
+      <form.AppField name="displayName">
+        {(field) => (
+          <field.TextField
+            label={t('auth.fields.displayName')}
+            hint={t('auth.fields.displayNameHint')}
+            autoCapitalize="words"
+            autoComplete="name"
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => emailInput.current?.focus()}
+          />
+        )}
+      </form.AppField>
+      <form.AppField name="email">
+        {(field) => (
+          <field.TextField
+            {...EMAIL_INPUT_PROPS}
+            ref={emailInput}
+            label={t('auth.fields.email')}
+            onSubmitEditing={() => passwordInput.current?.focus()}
+          />
+        )}
+      </form.AppField>
+      <form.AppField name="password">
+        {(field) => (
+          <field.TextField
+            {...PASSWORD_INPUT_PROPS}
+            ref={passwordInput}
+            label={t('auth.fields.password')}
+            hint={t('auth.fields.passwordHint', { count: MIN_PASSWORD_LENGTH })}
+            autoComplete="new-password"
+            onSubmitEditing={() => void form.handleSubmit()}
+          />
+        )}
+      </form.AppField>
+      <FormErrorBanner form={form} />
+      <form.AppForm>
+        <form.SubmitButton label={t('auth.signUp.submit')} />
+      </form.AppForm>
+    </Card>
+  );
+}

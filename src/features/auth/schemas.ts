@@ -1,0 +1,37 @@
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+export const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 128;
+const MAX_DISPLAY_NAME_LENGTH = 60;
+
+// Only the outline is checked, so that every address the server accepts passes.
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
+
+export function createSignInSchema(t: TFunction) {
+  return z.object({
+    email: z
+      .string()
+      .trim()
+      .toLowerCase()
+      .min(1, t('auth.validation.emailRequired'))
+      .regex(EMAIL_PATTERN, t('auth.validation.emailInvalid')),
+    password: z.string().min(1, t('auth.validation.passwordRequired')),
+  });
+}
+
+export function createSignUpSchema(t: TFunction) {
+  return createSignInSchema(t).extend({
+    displayName: z
+      .string()
+      .trim()
+      .max(
+        MAX_DISPLAY_NAME_LENGTH,
+        t('auth.validation.tooLong', { count: MAX_DISPLAY_NAME_LENGTH }),
+      ),
+    password: z
+      .string()
+      .min(MIN_PASSWORD_LENGTH, t('auth.validation.tooShort', { count: MIN_PASSWORD_LENGTH }))
+      .max(MAX_PASSWORD_LENGTH, t('auth.validation.tooLong', { count: MAX_PASSWORD_LENGTH })),
+  });
+}

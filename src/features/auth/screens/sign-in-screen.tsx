@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Banner, Button, FormScrollView, Logo, Screen, ZoneArtwork } from '@/components/ui';
+import { AuthHeading } from '@/features/auth/components/auth-heading';
+import { SignInForm } from '@/features/auth/components/sign-in-form';
+import { useSessionStore } from '@/features/auth/session-store';
+import type { RootScreenProps } from '@/lib/navigation';
+
+const MAX_ARTWORK_WIDTH = 264;
+const ARTWORK_TO_WINDOW_HEIGHT_RATIO = 0.32;
+/** The height of the password field and the button, which stay above the keyboard. */
+const KEYBOARD_OFFSET = 120;
+
+export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
+  const { t } = useTranslation();
+  const isSessionExpired = useSessionStore((state) => state.isExpired);
+  const { height } = useWindowDimensions();
+  const artworkWidth = Math.min(MAX_ARTWORK_WIDTH, height * ARTWORK_TO_WINDOW_HEIGHT_RATIO);
+
+  return (
+    <Screen>
+      <FormScrollView keyboardOffset={KEYBOARD_OFFSET}>
+        <View className="pt-3">
+          <Logo />
+        </View>
+        <AuthHeading
+          artwork={<ZoneArtwork kind="lobby" width={artworkWidth} hasHalo />}
+          title={t('auth.signIn.title')}
+          subtitle={t('auth.signIn.subtitle')}
+        />
+        {isSessionExpired && <Banner icon="logout" message={t('auth.signIn.sessionExpired')} />}
+        <SignInForm />
+        <Button
+          variant="card"
+          size="small"
+          label={t('auth.signUp.submit')}
+          onPress={() => navigation.navigate('SignUp')}
+        />
+      </FormScrollView>
+    </Screen>
+  );
+}
