@@ -5,8 +5,9 @@ import devices from './en/devices.json';
 import errors from './en/errors.json';
 import settings from './en/settings.json';
 import sites from './en/sites.json';
+import time from './en/time.json';
 import zones from './en/zones.json';
 
 export const resources = {
-  en: { translation: { auth, commands, common, devices, errors, settings, sites, zones } },
+  en: { translation: { auth, commands, common, devices, errors, settings, sites, time, zones } },
 };

@@ -13,7 +13,7 @@ const buttonVariants = tv({
       primary: 'bg-primary',
       secondary: 'bg-fill',
       card: 'bg-card',
-      danger: 'bg-danger',
+      danger: 'bg-danger-surface',
       ghost: '',
     },
     size: { regular: 'min-h-13 px-6', small: 'min-h-11 px-4' },
@@ -25,7 +25,7 @@ const CONTENT_COLORS = {
   primary: 'on-primary',
   secondary: 'foreground',
   card: 'foreground',
-  danger: 'inverse',
+  danger: 'danger',
   ghost: 'muted',
 } as const;
 

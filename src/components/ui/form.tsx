@@ -8,7 +8,7 @@ import { TextField, type TextFieldProps } from './text-field';
 
 const { fieldContext, formContext, useFieldContext, useFormContext } = createFormHookContexts();
 
-type BoundProps = 'value' | 'onChange' | 'onChangeText' | 'onBlur' | 'error';
+type BoundProps = 'value' | 'onChange' | 'onChangeText' | 'error';
 
 /** A translated message, or a schema issue that holds one. */
 type FieldError = string | { message: string };
@@ -22,12 +22,11 @@ function useBoundField() {
   return { field, value, error };
 }
 
+// `field.handleBlur` is not bound: it would clear a server error that the user has not corrected.
 function BoundTextField(props: Omit<TextFieldProps, BoundProps>) {
   const { field, ...state } = useBoundField();
 
-  return (
-    <TextField onChangeText={field.handleChange} onBlur={field.handleBlur} {...state} {...props} />
-  );
+  return <TextField onChangeText={field.handleChange} {...state} {...props} />;
 }
 
 function BoundSelectField(props: Omit<SelectFieldProps<string>, BoundProps>) {

@@ -2,7 +2,8 @@ import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import logoImage from '../../../assets/artwork/logo.svg';
+import logoImage from '@assets/artwork/logo.svg';
+
 import { Text } from './text';
 
 export function Logo() {

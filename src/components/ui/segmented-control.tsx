@@ -8,7 +8,7 @@ import { tv } from './variants';
 
 const segmentVariants = tv({
   base: 'min-h-9.5 items-center justify-center rounded-full px-2',
-  variants: { isSelected: { true: 'bg-card shadow-sm' } },
+  variants: { isSelected: { true: 'bg-card shadow-sm dark:bg-fill-strong' } },
 });
 
 type SegmentedControlProps<Value extends string> = {
@@ -37,7 +37,7 @@ export function SegmentedControl<Value extends string>({
     <View
       role="radiogroup"
       aria-label={label}
-      className={cn('flex-row rounded-full bg-fill', isDisabled && 'opacity-50')}
+      className={cn('flex-row rounded-full bg-foreground/5', isDisabled && 'opacity-50')}
     >
       {options.map((option) => {
         const isSelected = option.value === value;

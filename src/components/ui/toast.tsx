@@ -1,5 +1,9 @@
-import { AccessibilityInfo, View } from 'react-native';
-import FlashMessage, { type MessageComponentProps, showMessage } from 'react-native-flash-message';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
+import FlashMessage, {
+  hideMessage,
+  type MessageComponentProps,
+  showMessage,
+} from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Icon } from './icon';
@@ -17,8 +21,9 @@ export function showToast({ title, message, tone = 'success' }: ToastOptions): v
 
 function Toast({ message: { message: title, description, type } }: MessageComponentProps) {
   return (
-    <View
+    <Pressable
       role="alert"
+      onPress={() => hideMessage()}
       className="min-h-13 flex-row items-center gap-3 rounded-tile bg-foreground px-4 py-3.5 shadow-lg"
     >
       <Icon
@@ -36,7 +41,7 @@ function Toast({ message: { message: title, description, type } }: MessageCompon
           </Text>
         ) : null}
       </View>
-    </View>
+    </Pressable>
   );
 }
 

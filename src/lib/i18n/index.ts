@@ -1,4 +1,7 @@
-import { createInstance } from 'i18next';
+// Hermes has no Intl.PluralRules, which i18next needs to choose a plural form.
+import 'intl-pluralrules';
+
+import i18n from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { resources } from '@/translations';
@@ -9,8 +12,6 @@ declare module 'i18next' {
   }
 }
 
-export const i18n = createInstance();
-
 void i18n.use(initReactI18next).init({
   resources,
   lng: 'en',
@@ -19,3 +20,5 @@ void i18n.use(initReactI18next).init({
   // React Native renders strings as text, so HTML escaping would corrupt names such as "R&D".
   interpolation: { escapeValue: false },
 });
+
+export { i18n };

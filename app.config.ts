@@ -1,0 +1,94 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'com.luxward.app';
+
+// iOS resolves a font by its PostScript name, so Android registers each file under that name too.
+const FONTS = [
+  { style: 'Medium', weight: 500 },
+  { style: 'SemiBold', weight: 600 },
+  { style: 'Bold', weight: 700 },
+].map(({ style, weight }) => ({
+  fontFamily: `Inter-${style}`,
+  path: `./node_modules/@expo-google-fonts/inter/${weight}${style}/Inter_${weight}${style}.ttf`,
+  weight,
+}));
+
+const themeCss = readFileSync(join(__dirname, 'src/global.css'), 'utf8');
+
+/** Returns the values of `--color-<name>`; global.css declares the light theme first. */
+function getThemeColors(name: string): { light?: string; dark?: string } {
+  const [light, dark] = themeCss.match(new RegExp(`(?<=--color-${name}: )#\\w+`, 'g')) ?? [];
+  return { light, dark };
+}
+
+const background = getThemeColors('background');
+
+const config: ExpoConfig = {
+  name: 'Luxward',
+  slug: 'luxward',
+  scheme: 'luxward',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID },
+  android: {
+    package: APPLICATION_ID,
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: getThemeColors('foreground').light,
+    },
+  },
+  plugins: [
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Luxward uses the camera to scan the QR codes on gateways and devices.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Luxward uses your location to set the position of a site.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-font',
+      {
+        ios: { fonts: FONTS.map(({ path }) => path) },
+        android: {
+          fonts: FONTS.map(({ fontFamily, ...definition }) => ({
+            fontFamily,
+            fontDefinitions: [definition],
+          })),
+        },
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 120,
+        backgroundColor: background.light,
+        dark: { image: './assets/splash-icon.png', backgroundColor: background.dark },
+      },
+    ],
+    'expo-localization',
+  ],
+};
+
+export default config;

@@ -1,0 +1,31 @@
+import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { showToast, ToastHost } from './toast';
+
+function renderToast() {
+  render(<ToastHost />);
+  act(() =>
+    showToast({
+      title: 'Device did not respond',
+      message: 'Pendant is still off.',
+      tone: 'danger',
+    }),
+  );
+}
+
+it('announces the toast to screen readers', () => {
+  renderToast();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Device did not respond. Pendant is still off.',
+  );
+});
+
+it('hides the toast when pressed', async () => {
+  renderToast();
+
+  await userEvent.press(screen.getByText('Device did not respond'));
+
+  await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
+});
