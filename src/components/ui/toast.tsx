@@ -4,7 +4,7 @@ import FlashMessage, {
   type MessageComponentProps,
   showMessage,
 } from 'react-native-flash-message';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 
 import { Icon } from './icon';
 import { GAP, GUTTER, TAB_BAR_HEIGHT, TRANSITION_DURATION_MS, useBottomInset } from './layout';
@@ -21,40 +21,45 @@ export function showToast({ title, message, tone = 'success' }: ToastOptions): v
 
 function Toast({ message: { message: title, description, type } }: MessageComponentProps) {
   return (
-    <Pressable
-      role="alert"
-      onPress={() => hideMessage()}
-      className="min-h-13 flex-row items-center gap-3 rounded-tile bg-foreground px-4 py-3.5 shadow-lg"
+    <Animated.View
+      entering={FadeInDown.duration(TRANSITION_DURATION_MS)}
+      exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
     >
-      <Icon
-        name={type === 'success' ? 'check-circle-outline' : 'alert-circle-outline'}
-        size={22}
-        color="inverse"
-      />
-      <View className="flex-1">
-        <Text variant="label" color="inverse">
-          {title}
-        </Text>
-        {description ? (
-          <Text variant="caption" color="inverse" className="opacity-75">
-            {description}
+      <Pressable
+        role="alert"
+        onPress={() => hideMessage()}
+        className="min-h-13 flex-row items-center gap-3 rounded-tile bg-foreground px-4 py-3.5 shadow-lg"
+      >
+        <Icon
+          name={type === 'success' ? 'check-circle-outline' : 'alert-circle-outline'}
+          size={22}
+          color="inverse"
+        />
+        <View className="flex-1">
+          <Text variant="label" color="inverse">
+            {title}
           </Text>
-        ) : null}
-      </View>
-    </Pressable>
+          {description ? (
+            <Text variant="caption" color="inverse" className="opacity-75">
+              {description}
+            </Text>
+          ) : null}
+        </View>
+      </Pressable>
+    </Animated.View>
   );
 }
 
 /** Mounted once, after the sheet provider. Toasts clear the tab bar and pinned submit buttons. */
 export function ToastHost() {
   const bottom = useBottomInset() + TAB_BAR_HEIGHT + GAP;
-  const isMotionReduced = useReducedMotion();
 
+  // Toast animates itself: FlashMessage's own animation ignores reduced motion.
   return (
     <FlashMessage
       position={{ bottom, left: GUTTER, right: GUTTER }}
-      animated={!isMotionReduced}
-      animationDuration={TRANSITION_DURATION_MS}
+      animated={false}
+
       MessageComponent={Toast}
     />
   );
