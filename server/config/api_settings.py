@@ -1,0 +1,56 @@
+"""Settings of Django REST framework and of the OpenAPI generator."""
+
+from typing import Any
+
+import environ
+
+env = environ.Env()
+
+REST_FRAMEWORK: dict[str, Any] = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["luxward.accounts.authentication.BearerAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
+    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_SCHEMA_CLASS": "luxward.core.schema.ApiSchema",
+    "DEFAULT_METADATA_CLASS": None,
+    "EXCEPTION_HANDLER": "drf_standardized_errors.handler.exception_handler",
+    "DEFAULT_THROTTLE_RATES": {
+        "sign_up": "60/hour",
+        "sign_in": "30/minute",
+    },
+    # With 0, X-Forwarded-For is ignored, so a client cannot choose its own throttle key.
+    "NUM_PROXIES": env.int("PROXY_COUNT", default=0),
+}
+
+DRF_STANDARDIZED_ERRORS = {"EXCEPTION_FORMATTER_CLASS": "luxward.core.error_format.ErrorFormatter"}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Luxward API",
+    "VERSION": "1",
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
+    "OAS_VERSION": "3.1.0",
+    "POSTPROCESSING_HOOKS": [
+        "luxward.sockets.schema.add_event_components",
+        "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",
+        "drf_spectacular.hooks.postprocess_schema_enums",
+    ],
+    "ENUM_NAME_OVERRIDES": {
+        "AirconMode": "luxward_control.devices.AirconMode",
+        "CommandAction": "luxward.commands.models.CommandAction",
+        "CommandError": "luxward.commands.models.CommandError",
+        "CommandStatus": "luxward.commands.models.CommandStatus",
+        "DeviceState": "luxward.devices.models.DeviceState",
+        "DeviceType": "luxward_control.devices.DeviceType",
+        "ErrorType": "luxward.core.error_format.ErrorType",
+        "FanMode": "luxward_control.devices.FanMode",
+        "GatewayStatus": "luxward.devices.models.GatewayStatus",
+        "OccupancyStatus": "luxward_control.occupancy.OccupancyStatus",
+        "ReadingKind": "luxward_control.devices.ReadingKind",
+        "Role": "luxward.sites.models.Role",
+        "SiteType": "luxward.sites.models.SiteType",
+        "ZoneArtworkKind": "luxward.zones.artwork.ZoneArtwork",
+        "ZoneMode": "luxward_control.zone_state.ZoneMode",
+        "ZoneStatusCode": "luxward_control.zone_state.StatusCode",
+    },
+}

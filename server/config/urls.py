@@ -1,0 +1,11 @@
+from django.urls import include, path
+
+urlpatterns = [
+    path("", include("luxward.core.urls")),
+    path("", include("luxward.accounts.urls")),
+    path("", include("luxward.sites.urls")),
+    path("", include("luxward.devices.urls")),
+    path("", include("luxward.commands.urls")),
+    path("", include("luxward.automation.urls")),
+    path("", include("luxward.workflows.urls")),
+]

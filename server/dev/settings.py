@@ -1,0 +1,20 @@
+"""Settings of `npm run dev` and of the end-to-end tests."""
+
+from pathlib import Path
+
+from config.base_settings import *  # noqa: F403
+from config.base_settings import DATABASES, INSTALLED_APPS, MIDDLEWARE, REST_FRAMEWORK
+
+SECRET_KEY = "development-only"
+ALLOWED_HOSTS = ["*"]
+INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
+
+# The browser preview is served from another port than the API.
+MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
+CORS_ALLOW_ALL_ORIGINS = True
+CORS_EXPOSE_HEADERS = ["Retry-After"]
+
+# Every end-to-end test signs up from the same address.
+REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"] |= {"sign_up": "1000/minute", "sign_in": "1000/minute"}
+
+DEV_STATE_DIRECTORY = Path(__file__).resolve().parents[2] / ".local" / DATABASES["default"]["NAME"]

@@ -1,0 +1,35 @@
+from typing import Any
+
+from django.contrib.auth import password_validation
+from rest_framework import serializers
+
+from luxward.accounts.models import User
+from luxward.core.fields import EmailAddressField, NameField
+
+MAX_PASSWORD_LENGTH = 128
+
+
+class SignInInputSerializer(serializers.Serializer[Any]):
+    email = EmailAddressField()
+    password = serializers.CharField(max_length=MAX_PASSWORD_LENGTH, trim_whitespace=False)
+
+
+class SignUpInputSerializer(SignInInputSerializer):
+    display_name = NameField(required=False, allow_blank=True)
+
+    def validate_password(self, password: str) -> str:
+        password_validation.validate_password(password)
+        return password
+
+
+class UserSerializer(serializers.Serializer[User]):
+    id = serializers.UUIDField()
+    email = serializers.EmailField()
+    display_name = serializers.CharField()
+    locale = serializers.CharField()
+    created_at = serializers.DateTimeField()
+
+
+class SessionSerializer(serializers.Serializer[Any]):
+    token = serializers.CharField()
+    user = UserSerializer()

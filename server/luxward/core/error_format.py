@@ -1,0 +1,42 @@
+"""The one shape of every HTTP error."""
+
+from enum import StrEnum
+from typing import Any
+
+from drf_standardized_errors.formatter import ExceptionFormatter
+from drf_standardized_errors.types import Error
+from pydantic.alias_generators import to_camel
+from rest_framework import serializers
+from rest_framework.settings import api_settings
+
+from luxward.core.fields import EnumField
+
+
+class ErrorType(StrEnum):
+    VALIDATION_ERROR = "validation_error"
+    CLIENT_ERROR = "client_error"
+    SERVER_ERROR = "server_error"
+
+
+class ErrorFormatter(ExceptionFormatter):
+    """Names fields in camelCase, as the request did, and uses null for non-field errors."""
+
+    def get_errors(self) -> list[Error]:
+        errors = super().get_errors()
+        for error in errors:
+            if error.attr is None or error.attr == api_settings.NON_FIELD_ERRORS_KEY:
+                error.attr = None
+            else:
+                error.attr = ".".join(map(to_camel, error.attr.split(".")))
+        return errors
+
+
+class ErrorDetailSerializer(serializers.Serializer[Any]):
+    code = serializers.CharField(help_text="Stable. Clients translate it.")
+    detail = serializers.CharField()
+    attr = serializers.CharField(allow_null=True, help_text="The input field, if any.")
+
+
+class ErrorResponseSerializer(serializers.Serializer[Any]):
+    type = EnumField(ErrorType)
+    errors = ErrorDetailSerializer(many=True)  # type: ignore[assignment]

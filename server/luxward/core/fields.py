@@ -1,0 +1,58 @@
+"""Serializer fields shared by every app."""
+
+import math
+from enum import StrEnum
+from typing import Any
+
+from rest_framework import serializers
+
+from luxward.core.models import MAX_NAME_LENGTH, list_choices
+
+
+class EnumField(serializers.ChoiceField):
+    def __init__(self, enum_class: type[StrEnum], **options: Any) -> None:
+        super().__init__(choices=list_choices(enum_class), **options)
+
+    def to_representation(self, value: Any) -> Any:
+        """Return null for a blank column."""
+        return str(value) or None
+
+
+class NameField(serializers.CharField):
+    """A name in any script, on one line."""
+
+    def __init__(self, **options: Any) -> None:
+        super().__init__(max_length=MAX_NAME_LENGTH, **options)
+
+    def to_internal_value(self, data: Any) -> str:
+        return " ".join(super().to_internal_value(data).splitlines())
+
+
+class EmailAddressField(serializers.EmailField):
+    def __init__(self, **options: Any) -> None:
+        super().__init__(max_length=254, **options)
+
+    def to_internal_value(self, data: Any) -> str:
+        return super().to_internal_value(data).lower()
+
+
+class NumberField(serializers.FloatField):
+    """A finite number, written with a decimal point or a decimal comma."""
+
+    def to_internal_value(self, data: Any) -> float:
+        if isinstance(data, str):
+            data = data.replace(",", ".")
+        number = super().to_internal_value(data)
+        if not math.isfinite(number):
+            self.fail("invalid")
+        return number
+
+
+class OptionalTextField(serializers.CharField):
+    """An output field that is null when its column is blank."""
+
+    def __init__(self, **options: Any) -> None:
+        super().__init__(allow_null=True, **options)
+
+    def to_representation(self, value: str) -> Any:
+        return value or None

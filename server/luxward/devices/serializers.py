@@ -1,0 +1,96 @@
+from typing import Any
+
+from django.core.exceptions import ValidationError as DjangoValidationError
+from django.core.validators import URLValidator
+from django.utils.translation import gettext as _
+from rest_framework import serializers
+
+from luxward.core.errors import FieldError
+from luxward.core.fields import EnumField, NameField
+from luxward.devices.models import DeviceState, GatewayStatus
+from luxward.devices.registry import DEVICE_PROFILES
+from luxward_control.devices import AirconMode, DeviceType, FanMode
+from luxward_control.serials import is_device_serial, is_gateway_serial, normalize_serial
+
+MAX_TYPED_SERIAL_LENGTH = 200
+
+
+class GatewayInputSerializer(serializers.Serializer[Any]):
+    serial = serializers.CharField(max_length=MAX_TYPED_SERIAL_LENGTH)
+    name = NameField(required=False, allow_blank=True)
+
+    def validate_serial(self, text: str) -> str:
+        serial = normalize_serial(text)
+        if not is_gateway_serial(serial):
+            message = _("A gateway's serial is GW followed by 20 letters and digits.")
+            raise serializers.ValidationError(message, code="invalid_gateway_serial")
+        return serial
+
+
+class DeviceInputSerializer(serializers.Serializer[Any]):
+    serial = serializers.CharField(max_length=MAX_TYPED_SERIAL_LENGTH)
+    type = EnumField(DeviceType)
+    name = NameField()
+    zone_id = serializers.UUIDField()
+    gateway_id = serializers.UUIDField()
+    endpoint = serializers.CharField(max_length=32, required=False, allow_blank=True)
+    stream_url = serializers.CharField(max_length=2000, required=False, allow_blank=True)
+
+    def validate_serial(self, text: str) -> str:
+        serial = normalize_serial(text)
+        if not is_device_serial(serial):
+            message = _("A device's serial has 4 to 64 letters and digits, and is not a gateway's.")
+            raise serializers.ValidationError(message, code="invalid_serial")
+        return serial
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if DEVICE_PROFILES[attrs["type"]].has_stream:
+            try:
+                URLValidator(schemes=["http", "https"])(attrs.get("stream_url"))
+            except DjangoValidationError as error:
+                message = _("Enter the stream's address, starting with http:// or https://.")
+                raise FieldError("stream_url", "invalid_stream_url", message) from error
+        return attrs
+
+
+class GatewaySerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField()
+    site_id = serializers.UUIDField()
+    serial = serializers.CharField()
+    name = serializers.CharField()
+    status = EnumField(GatewayStatus)
+    last_seen_at = serializers.DateTimeField(allow_null=True, help_text="Null until it connects.")
+    firmware = serializers.CharField()
+    device_count = serializers.IntegerField()
+
+
+class LastReadingSerializer(serializers.Serializer[Any]):
+    on = serializers.BooleanField(required=False)
+    level = serializers.IntegerField(required=False)
+    setpoint_c = serializers.FloatField(required=False)
+    aircon_mode = EnumField(AirconMode, required=False)
+    fan_mode = EnumField(FanMode, required=False)
+    locked = serializers.BooleanField(required=False)
+    open = serializers.BooleanField(required=False)
+    battery_percent = serializers.IntegerField(required=False)
+    occupancy = serializers.FloatField(required=False)
+    temp = serializers.FloatField(required=False)
+    lux = serializers.FloatField(required=False)
+    kwh = serializers.FloatField(required=False)
+
+
+class DeviceSerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField()
+    site_id = serializers.UUIDField()
+    gateway_id = serializers.UUIDField()
+    zone_id = serializers.UUIDField()
+    revision = serializers.IntegerField(help_text="Rises with every change.")
+    serial = serializers.CharField()
+    endpoint = serializers.CharField()
+    type = EnumField(DeviceType)
+    name = serializers.CharField()
+    state = EnumField(DeviceState)
+    state_changed_at = serializers.DateTimeField()
+    last_seen_at = serializers.DateTimeField(allow_null=True)
+    stream_url = serializers.CharField()
+    last_reading = LastReadingSerializer()

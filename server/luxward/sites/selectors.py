@@ -1,0 +1,7 @@
+from django.db.models import QuerySet
+
+from luxward.sites.models import Membership, MembershipStatus
+
+
+def list_active_memberships() -> QuerySet[Membership]:
+    return Membership.objects.filter(status=MembershipStatus.ACTIVE)
