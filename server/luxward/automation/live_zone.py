@@ -1,0 +1,76 @@
+"""A zone together with what its devices last reported."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from datetime import datetime
+from statistics import fmean
+
+from luxward.core.collections import group_by
+from luxward.devices.models import Device, DeviceState
+from luxward.devices.selectors import list_installed_devices
+from luxward.readings.averages import average_last_readings
+from luxward.zones.models import Zone
+from luxward_control.devices import DeviceType, ReadingKind
+from luxward_control.occupancy import OccupancyStatus
+from luxward_control.zone_rules import FULL_LEVEL
+
+
+@dataclass(frozen=True)
+class LightSummary:
+    count: int
+    on_count: int
+    level: int
+
+
+@dataclass(frozen=True)
+class LiveZone:
+    zone: Zone
+    devices: list[Device]
+
+    def list_confirmed_devices(self, device_type: DeviceType) -> list[Device]:
+        return [
+            device
+            for device in self.devices
+            if device.type == device_type and device.state != DeviceState.PENDING
+        ]
+
+    @property
+    def lights(self) -> LightSummary:
+        lights = self.list_confirmed_devices(DeviceType.LIGHT)
+        levels = [level for light in lights if light.is_online and (level := get_level(light))]
+        return LightSummary(len(lights), len(levels), round(fmean(levels)) if levels else 0)
+
+    @property
+    def temperature_c(self) -> float | None:
+        return average_last_readings(self.devices, ReadingKind.TEMP)
+
+    @property
+    def lux(self) -> float | None:
+        return average_last_readings(self.devices, ReadingKind.LUX)
+
+    @property
+    def occupancy_since(self) -> datetime | None:
+        return {
+            OccupancyStatus.OCCUPIED: self.zone.presence_started_at,
+            OccupancyStatus.EMPTY: self.zone.motion_ended_at,
+        }.get(self.zone.occupancy.status)
+
+    @property
+    def device_count(self) -> int:
+        return len(self.devices)
+
+    @property
+    def offline_device_count(self) -> int:
+        return sum(device.state == DeviceState.OFFLINE for device in self.devices)
+
+
+def load_live_zones(zones: Collection[Zone]) -> list[LiveZone]:
+    devices = list_installed_devices().filter(zone_id__in=[zone.id for zone in zones])
+    devices_by_zone = group_by(devices, lambda device: device.zone_id)
+    return [LiveZone(zone, devices_by_zone[zone.id]) for zone in zones]
+
+
+def get_level(light: Device) -> int:
+    """Return the light's output in percent. A relay reports no level."""
+    level: int = light.last_reading.get("level", FULL_LEVEL)
+    return level if light.last_reading.get("on") else 0

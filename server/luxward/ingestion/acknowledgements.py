@@ -1,0 +1,66 @@
+import logging
+from typing import Any
+
+from luxward.automation.overrides import start_override
+from luxward.automation.retries import record_failure, reset_backoff
+from luxward.commands.models import Command, CommandAction, CommandError
+from luxward.devices.models import Device
+from luxward.ingestion.batch import Batch
+from luxward.ingestion.device_updates import apply_state, is_outdated
+from luxward.ingestion.messages import ReceivedAck
+from luxward_control.devices import DeviceType, StateSource
+from luxward_control.messages import CommandAck, DeviceState
+
+logger = logging.getLogger(__name__)
+
+
+def apply_ack(batch: Batch, message: ReceivedAck) -> None:
+    ack = message.ack
+    command = batch.commands.get(ack.id)
+    device = batch.devices.get(command.device_id) if command else None
+    if command is None or device is None or device.gateway_id != message.gateway_id:
+        logger.warning("Gateway %s acknowledged unknown command %s", message.gateway_id, ack.id)
+        return
+
+    # A late acknowledgement leaves the command to expire, but still tells the device's state.
+    if ack.status == "done":
+        _apply_confirmed_state(batch, device, command, ack)
+    if command.is_pending and batch.now < command.expires_at:
+        _advance_command(batch, device, command, ack)
+
+
+def _advance_command(batch: Batch, device: Device, command: Command, ack: CommandAck) -> None:
+    command.status = ack.status
+    batch.changed_commands.add(command)
+    if command.is_pending:
+        return
+
+    zone = batch.zones[device.zone_id]
+    command.ack_at = batch.now
+    batch.zones_to_evaluate.add(zone)
+    if ack.status == "failed":
+        is_offline = ack.error == CommandError.DEVICE_OFFLINE
+        command.error = CommandError.DEVICE_OFFLINE if is_offline else CommandError.DEVICE_ERROR
+        record_failure(device, command, batch.now)
+    elif command.issued_by and device.type == DeviceType.LIGHT:
+        start_override(zone, at=command.created_at, actor_name=command.issued_by.display_name)
+
+
+def _apply_confirmed_state(batch: Batch, device: Device, command: Command, ack: CommandAck) -> None:
+    if is_outdated(command.created_at, device.confirmed_command_at):
+        return
+    values = ack.state.model_dump(exclude_none=True) if ack.state else _infer_state(command)
+    state = DeviceState.model_validate(values | {"online": True, "source": StateSource.COMMAND})
+    apply_state(batch, device, state, command.created_at)
+    device.confirmed_command_at = command.created_at
+    device.confirmed_target = command.target
+    reset_backoff(device)
+
+
+def _infer_state(command: Command) -> dict[str, Any]:
+    """Return the state that `command` produces, for an acknowledgement that carries none."""
+    match command.action:
+        case CommandAction.DIM if command.value["level"] > 0:
+            return {"on": True, "level": command.value["level"]}
+        case _:
+            return {"on": command.action == CommandAction.ON}

@@ -1,0 +1,81 @@
+"""The rows that one group of gateway messages reads and changes."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from datetime import datetime
+from uuid import UUID
+
+from django.db.models import Q
+from django.utils import timezone
+
+from luxward.commands.models import Command
+from luxward.core.collections import group_by
+from luxward.devices.locks import lock_gateways
+from luxward.devices.models import Device, Gateway
+from luxward.devices.selectors import list_gateway_devices
+from luxward.ingestion.messages import ReceivedAck, ReceivedMessage, ReceivedReport
+from luxward.readings.models import Reading
+from luxward.zones.locks import lock_zones
+from luxward.zones.models import Zone
+from luxward_control.devices import DeviceType
+
+DeviceKey = tuple[UUID, str, str, str]
+"""Gateway id, serial, type and endpoint."""
+
+
+@dataclass(kw_only=True)
+class Batch:
+    now: datetime
+    gateways: dict[UUID, Gateway]
+    zones: dict[UUID | None, Zone]
+    devices: dict[UUID | None, Device]
+    devices_by_key: dict[DeviceKey, Device]
+    devices_by_zone: defaultdict[UUID | None, list[Device]]
+    """Holds every motion sensor of a zone if the messages address one of them."""
+    commands: dict[UUID, Command]
+
+    new_readings: list[Reading] = field(default_factory=list)
+    changed_commands: set[Command] = field(default_factory=set)
+    devices_with_new_state: set[Device] = field(default_factory=set)
+    devices_with_new_reading: set[Device] = field(default_factory=set)
+    zones_to_evaluate: set[Zone] = field(default_factory=set)
+
+
+def load_batch(messages: Sequence[ReceivedMessage]) -> Batch:
+    """Lock and load what `messages` refer to, with a constant number of queries."""
+    gateway_rows = lock_gateways(Q(id__in={message.gateway_id for message in messages}))
+    gateways = {gateway.id: gateway for gateway in gateway_rows}
+    reports = [message for message in messages if isinstance(message, ReceivedReport)]
+    command_ids = {message.ack.id for message in messages if isinstance(message, ReceivedAck)}
+    commands = Command.objects.filter(id__in=command_ids)
+
+    # The end of a backlog releases the commands withheld from all of the gateway's zones.
+    backlog_gateway_ids = {gateway.id for gateway in gateway_rows if gateway.has_backlog}
+    is_addressed = (
+        Q(serial__in={event.serial for report in reports for event in report.events})
+        | Q(id__in=list(commands.values_list("device_id", flat=True)))
+        | Q(gateway_id__in=backlog_gateway_ids)
+    )
+    installed_devices = list_gateway_devices()
+    addressed_devices = installed_devices.filter(is_addressed, gateway_id__in=gateways)
+    zone_rows = lock_zones(Q(id__in=addressed_devices.values("zone_id")))
+    zones: dict[UUID | None, Zone] = {zone.id: zone for zone in zone_rows}
+
+    is_needed = is_addressed | Q(type=DeviceType.PIR)
+    devices = list(installed_devices.filter(is_needed, zone__in=zone_rows))
+    for device in devices:
+        device.site = zones[device.zone_id].site
+
+    return Batch(
+        now=timezone.now(),
+        gateways=gateways,
+        zones=zones,
+        devices={device.id: device for device in devices},
+        devices_by_key={
+            (device.gateway_id, device.serial, device.type, device.endpoint): device
+            for device in devices
+        },
+        devices_by_zone=group_by(devices, lambda device: device.zone_id),
+        commands={command.id: command for command in commands.select_related("issued_by")},
+    )

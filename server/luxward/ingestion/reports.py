@@ -1,0 +1,41 @@
+import logging
+
+from luxward.devices.registry import DEVICE_PROFILES
+from luxward.ingestion.batch import Batch
+from luxward.ingestion.device_updates import apply_reading, apply_state, is_outdated
+from luxward.ingestion.messages import ReceivedReport
+from luxward_control.messages import GatewayEvent
+
+logger = logging.getLogger(__name__)
+
+
+def apply_report(batch: Batch, report: ReceivedReport) -> None:
+    """Apply the events of `report` whose sequences are not stored yet."""
+    gateway = batch.gateways[report.gateway_id]
+    for event in sorted(report.events, key=lambda event: event.sequence):
+        if event.sequence > gateway.last_sequence:
+            gateway.last_sequence = event.sequence
+            _apply_event(batch, report, event)
+    gateway.last_sequence = max(gateway.last_sequence, report.last_sequence)
+    gateway.has_backlog = report.has_more
+
+
+def _apply_event(batch: Batch, report: ReceivedReport, event: GatewayEvent) -> None:
+    device = batch.devices_by_key.get((report.gateway_id, event.serial, event.type, event.endpoint))
+    reading_kind = DEVICE_PROFILES[event.type].reading_kind
+    # A timestamp in the future would make every later event look outdated.
+    at = min(event.at, batch.now)
+
+    if device and event.state:
+        if not is_outdated(at, device.state_reported_at):
+            apply_state(batch, device, event.state, at)
+    elif device and event.reading and event.reading.kind is reading_kind:
+        apply_reading(batch, device, event.reading, at)
+    else:
+        logger.warning(
+            "Skipped event %d of gateway %s: no %s device %r accepts it",
+            event.sequence,
+            report.gateway_id,
+            event.type,
+            event.serial,
+        )

@@ -1,0 +1,53 @@
+from collections.abc import Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.db import transaction
+
+from luxward.automation.evaluation import evaluate_zones
+from luxward.commands.lifecycle import report_progress
+from luxward.commands.models import Command
+from luxward.core.models import save_locked_rows
+from luxward.devices.events import publish_devices
+from luxward.devices.models import Gateway
+from luxward.devices.services import save_devices
+from luxward.ingestion.acknowledgements import apply_ack
+from luxward.ingestion.batch import load_batch
+from luxward.ingestion.messages import ReceivedMessage, ReceivedReport
+from luxward.ingestion.reports import apply_report
+from luxward.readings.models import Reading
+
+
+@dataclass(frozen=True)
+class IngestResult:
+    last_sequences: dict[UUID, int]
+    """By gateway id."""
+    read_device_ids: set[UUID]
+    """The devices that have a new latest reading."""
+
+
+@transaction.atomic
+def ingest_messages(messages: Sequence[ReceivedMessage]) -> IngestResult:
+    """Apply reports and acknowledgements in order. The query count is independent of their size."""
+    batch = load_batch(messages)
+    for message in messages:
+        if isinstance(message, ReceivedReport):
+            apply_report(batch, message)
+        else:
+            apply_ack(batch, message)
+
+    Reading.objects.bulk_create(batch.new_readings)
+    save_devices(batch.devices_with_new_state | batch.devices_with_new_reading)
+    save_locked_rows(Command, batch.changed_commands)
+    save_locked_rows(Gateway, batch.gateways.values())
+
+    # Events leave in this order: commands to gateways, new state, and last the settled commands,
+    # so that a phone never shows a control's old value between the two.
+    evaluate_zones(batch.zones_to_evaluate, batch.now)
+    publish_devices(batch.devices_with_new_state)
+    report_progress(batch.changed_commands)
+
+    return IngestResult(
+        last_sequences={id: gateway.last_sequence for id, gateway in batch.gateways.items()},
+        read_device_ids={device.id for device in batch.devices_with_new_reading},
+    )

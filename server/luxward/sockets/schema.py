@@ -1,0 +1,40 @@
+"""Adds the payloads of the app's socket events to the OpenAPI components."""
+
+from typing import Any
+
+from drf_spectacular.generators import SchemaGenerator
+from rest_framework.serializers import Serializer
+from rest_framework.views import APIView
+
+from luxward.automation import events as automation_events
+from luxward.commands.events import COMMAND_UPDATE
+from luxward.commands.serializers import CommandSerializer
+from luxward.core.schema import ApiSchema
+from luxward.devices import events as device_events
+from luxward.devices.serializers import GatewaySerializer
+from luxward.readings.events import READING, ReadingEventSerializer
+from luxward.sites.events import MEMBERSHIP_UPDATE, MembershipUpdateEventSerializer
+
+APP_EVENTS: dict[str, type[Serializer[Any]]] = {
+    COMMAND_UPDATE: CommandSerializer,
+    device_events.DEVICE_STATE: device_events.DeviceStateEventSerializer,
+    device_events.GATEWAY_STATUS: GatewaySerializer,
+    MEMBERSHIP_UPDATE: MembershipUpdateEventSerializer,
+    READING: ReadingEventSerializer,
+    automation_events.ZONE_DELETE: automation_events.ZoneDeleteEventSerializer,
+    automation_events.ZONE_UPDATE: automation_events.ZoneUpdateEventSerializer,
+}
+
+
+def add_event_components(
+    result: dict[str, Any], generator: SchemaGenerator, **kwargs: Any
+) -> dict[str, Any]:
+    schema = ApiSchema()
+    schema.registry = generator.registry
+    schema.view = APIView(request=None)
+    result["x-socket-events"] = {
+        name: schema.resolve_serializer(serializer_class(), "response").ref
+        for name, serializer_class in APP_EVENTS.items()
+    }
+    result["components"] = generator.registry.build({})
+    return result

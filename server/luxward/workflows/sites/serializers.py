@@ -1,0 +1,34 @@
+from typing import Any
+
+from django.utils.timezone import override as override_timezone
+from rest_framework import serializers
+
+from luxward.core.fields import EnumField
+from luxward.sites.models import Role, SiteType
+from luxward.workflows.sites.selectors import SiteOverview
+from luxward.zones.artwork import ZoneArtwork
+
+
+class SiteSummarySerializer(serializers.Serializer[Any]):
+    zone_count = serializers.IntegerField()
+    lit_zone_count = serializers.IntegerField()
+    gateway_count = serializers.IntegerField()
+    offline_gateway_count = serializers.IntegerField()
+
+
+class SiteSerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField(source="site.id")
+    name = serializers.CharField(source="site.name")
+    type = EnumField(SiteType, source="site.type")
+    timezone = serializers.CharField(source="site.timezone")
+    utc_offset_minutes = serializers.IntegerField()
+    lat = serializers.FloatField(source="site.lat", allow_null=True)
+    lng = serializers.FloatField(source="site.lng", allow_null=True)
+    role = EnumField(Role)
+    artwork = EnumField(ZoneArtwork)
+    created_at = serializers.DateTimeField(source="site.created_at")
+    summary = SiteSummarySerializer(allow_null=True, help_text="Null for an occupant.")
+
+    def to_representation(self, instance: SiteOverview) -> dict[str, Any]:
+        with override_timezone(instance.site.tzinfo):
+            return super().to_representation(instance)

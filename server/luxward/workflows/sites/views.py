@@ -1,0 +1,25 @@
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from luxward.accounts.base_view import AuthenticatedView
+from luxward.core.validation import validate_input
+from luxward.sites.selectors import list_active_memberships
+from luxward.sites.serializers import SiteInputSerializer
+from luxward.sites.services import create_site
+from luxward.workflows.sites.selectors import list_site_overviews
+from luxward.workflows.sites.serializers import SiteSerializer
+
+
+class SiteListView(AuthenticatedView):
+    @extend_schema("listSites", responses=SiteSerializer(many=True))
+    def get(self, request: Request) -> Response:
+        overviews = list_site_overviews(list_active_memberships().filter(user=self.user))
+        return Response(SiteSerializer(overviews, many=True).data)
+
+    @extend_schema("createSite", request=SiteInputSerializer, responses={201: SiteSerializer})
+    def post(self, request: Request) -> Response:
+        site = create_site(owner=self.user, **validate_input(SiteInputSerializer, request.data))
+        [overview] = list_site_overviews(site.memberships.filter(user=self.user))
+        return Response(SiteSerializer(overview).data, status.HTTP_201_CREATED)

@@ -1,0 +1,27 @@
+import logging
+
+from celery import shared_task
+
+from luxward.automation.evaluation import evaluate_due_zones
+from luxward.automation.expiry import expire_overdue_commands
+from luxward.ingestion.config import send_requested_configs
+from luxward.ingestion.heartbeats import mark_silent_gateways_offline
+
+logger = logging.getLogger(__name__)
+
+SWEEP_STEPS = [
+    expire_overdue_commands,
+    mark_silent_gateways_offline,
+    evaluate_due_zones,
+    send_requested_configs,
+]
+
+
+@shared_task
+def sweep_deadlines() -> None:
+    """Act on every deadline column that is due. A step that raises does not stop the others."""
+    for step in SWEEP_STEPS:
+        try:
+            step()
+        except Exception:
+            logger.exception("Sweep step %s failed", step.__name__)

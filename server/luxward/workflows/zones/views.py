@@ -1,0 +1,57 @@
+from uuid import UUID
+
+from django.shortcuts import get_object_or_404
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from luxward.accounts.base_view import AuthenticatedView
+from luxward.automation.live_zone import load_live_zones
+from luxward.automation.serializers import ZoneSerializer
+from luxward.core.validation import validate_input
+from luxward.sites.permissions import ManagerRequiredError, require_manager, require_member
+from luxward.sites.site_time import SiteResponse
+from luxward.workflows.zones.services import add_zone, delete_zone, update_zone
+from luxward.zones.models import Zone
+from luxward.zones.serializers import ZoneInputSerializer
+
+
+class ZoneListView(AuthenticatedView):
+    @extend_schema("listZones", responses=ZoneSerializer(many=True))
+    def get(self, request: Request, site_id: UUID) -> Response:
+        """An occupant gets only their assigned zone."""
+        membership = require_member(self.user, site_id)
+        zones = membership.site.zones.order_by("created_at", "id")
+        if not membership.can_manage:
+            zones = zones.filter(memberships=membership)
+        return SiteResponse(ZoneSerializer(load_live_zones(zones), many=True), membership.site)
+
+    @extend_schema("createZone", request=ZoneInputSerializer, responses={201: ZoneSerializer})
+    def post(self, request: Request, site_id: UUID) -> Response:
+        site = require_manager(self.user, site_id).site
+        live_zone = add_zone(site=site, settings=validate_input(ZoneInputSerializer, request.data))
+        return SiteResponse(ZoneSerializer(live_zone), site, status.HTTP_201_CREATED)
+
+
+class ZoneDetailView(AuthenticatedView):
+    @extend_schema("getZone", responses=ZoneSerializer)
+    def get(self, request: Request, zone_id: UUID) -> Response:
+        zone = get_object_or_404(Zone, id=zone_id)
+        membership = require_member(self.user, zone.site_id)
+        if not membership.can_manage and membership.zone_id != zone.id:
+            raise ManagerRequiredError
+        [live_zone] = load_live_zones([zone])
+        return SiteResponse(ZoneSerializer(live_zone), membership.site)
+
+    @extend_schema("updateZone", request=ZoneInputSerializer, responses=ZoneSerializer)
+    def patch(self, request: Request, zone_id: UUID) -> Response:
+        site = require_manager(self.user, get_object_or_404(Zone, id=zone_id).site_id).site
+        changes = validate_input(ZoneInputSerializer, request.data, partial=True)
+        return SiteResponse(ZoneSerializer(update_zone(zone_id=zone_id, changes=changes)), site)
+
+    @extend_schema("deleteZone", responses={204: None})
+    def delete(self, request: Request, zone_id: UUID) -> Response:
+        site = require_manager(self.user, get_object_or_404(Zone, id=zone_id).site_id).site
+        delete_zone(site=site, zone_id=zone_id)
+        return Response(status=status.HTTP_204_NO_CONTENT)
