@@ -1,0 +1,137 @@
+"""The gateway agent, which connects a driver's devices to the server."""
+
+import asyncio
+import logging
+import time
+from datetime import timedelta
+from importlib.metadata import version
+from typing import NoReturn
+
+from luxward_control.messages import (
+    PROTOCOL_VERSION,
+    CommandAck,
+    CommandMessage,
+    GatewayAuth,
+    HeartbeatAck,
+)
+from luxward_gateway.clock import ServerClock
+from luxward_gateway.commands import AckSender, CommandExecutor
+from luxward_gateway.connection import NotClaimedError, ServerConnection, ServerConnectionError
+from luxward_gateway.driver import Driver
+from luxward_gateway.registry import DeviceRegistry
+from luxward_gateway.reports import ReportBuffer
+from luxward_gateway.storage import GatewayStorage
+from luxward_gateway.timing import Backoff, Timing
+
+logger = logging.getLogger(__name__)
+
+# An outage logs one warning, after this many retries, so that a server restart logs none.
+OUTAGE_RETRY_COUNT = 5
+
+
+class GatewayAgent:
+    def __init__(
+        self, *, server_url: str, storage: GatewayStorage, driver: Driver, timing: Timing
+    ) -> None:
+        self.is_connected = False
+        self._server_url = server_url
+        self._driver = driver
+        self._timing = timing
+        self._auth = GatewayAuth(
+            serial=storage.serial,
+            secret=storage.secret,
+            firmware=version("luxward-gateway"),
+            protocol_version=PROTOCOL_VERSION,
+        )
+        self._clock = ServerClock()
+        self._backoff = Backoff(timing)
+        self._buffer = ReportBuffer(storage, self._clock, timing)
+        self._registry = DeviceRegistry(storage, driver, self._buffer)
+        self._executor = CommandExecutor(storage, driver, self._buffer, self._clock, timing)
+
+    async def run(self) -> None:
+        """Run until cancelled. Events are buffered and doors relocked while disconnected too."""
+        async with asyncio.TaskGroup() as tasks:
+            tasks.create_task(self._driver.run(self._registry))
+            tasks.create_task(self._executor.run())
+            tasks.create_task(self.maintain_connection())
+
+    async def maintain_connection(self) -> NoReturn:
+        while True:
+            is_claimed = True
+            try:
+                await self._serve_connection(ServerConnection(self._timing.server_timeout))
+            except* NotClaimedError:
+                is_claimed = False
+            except* (ServerConnectionError, TimeoutError) as errors:
+                self._log_connection_error(errors.exceptions[0])
+            except* Exception:
+                logger.exception("Gateway %s disconnected after an error", self._auth.serial)
+            finally:
+                self.is_connected = False
+            _raise_if_cancelled()
+            if is_claimed:
+                await self._backoff.wait()
+            else:
+                await asyncio.sleep(self._timing.unclaimed_retry_delay)
+
+    def handle_command(self, command: CommandMessage, send_ack: AckSender) -> None:
+        self._executor.submit_command(command, send_ack)
+
+    def _log_connection_error(self, error: Exception) -> None:
+        is_outage = self._backoff.retry_count == OUTAGE_RETRY_COUNT
+        level = logging.WARNING if is_outage else logging.INFO
+        logger.log(level, "Gateway %s is not connected: %r", self._auth.serial, error)
+
+    async def _serve_connection(self, connection: ServerConnection) -> None:
+        acks: asyncio.Queue[CommandAck] = asyncio.Queue()
+        async with asyncio.TaskGroup() as tasks:
+            tasks.create_task(connection.run(self._server_url, self._auth))
+            await self._complete_handshake(connection)
+            tasks.create_task(self._send_heartbeats(connection))
+            tasks.create_task(self._buffer.send_reports(connection))
+            tasks.create_task(self._registry.send_inventories(connection))
+            tasks.create_task(self._receive_configs(connection))
+            tasks.create_task(self._receive_commands(connection, acks.put_nowait))
+            while True:
+                await connection.send_event("command:ack", await acks.get())
+
+    async def _complete_handshake(self, connection: ServerConnection) -> None:
+        """Learn the server's time and verify the site, before any command or report."""
+        async with asyncio.timeout(self._timing.server_timeout):
+            await connection.accepted.wait()
+            config = await connection.configs.get()
+        await self._send_heartbeat(connection)
+        self._registry.clear_confirmations()
+        self._registry.apply_config(config)
+        self._backoff.reset()
+        self.is_connected = True
+        logger.info("Gateway %s is connected", self._auth.serial)
+
+    async def _send_heartbeats(self, connection: ServerConnection) -> NoReturn:
+        while True:
+            await asyncio.sleep(self._timing.heartbeat_interval)
+            await self._send_heartbeat(connection)
+
+    async def _send_heartbeat(self, connection: ServerConnection) -> None:
+        start_time = time.monotonic()
+        ack = HeartbeatAck.model_validate(await connection.send_request("heartbeat", {}))
+        round_trip = timedelta(seconds=time.monotonic() - start_time)
+        self._clock.synchronize(server_time=ack.server_time, round_trip=round_trip)
+
+    async def _receive_configs(self, connection: ServerConnection) -> NoReturn:
+        while True:
+            self._registry.apply_config(await connection.configs.get())
+
+    async def _receive_commands(
+        self, connection: ServerConnection, send_ack: AckSender
+    ) -> NoReturn:
+        while True:
+            self.handle_command(await connection.commands.get(), send_ack)
+
+
+def _raise_if_cancelled() -> None:
+    """Before Python 3.13, a TaskGroup drops a cancellation that coincides with a task's error."""
+    task = asyncio.current_task()
+    if task and task.cancelling():
+        raise asyncio.CancelledError

@@ -1,0 +1,57 @@
+from datetime import timedelta
+
+from luxward_control.messages import DeviceAddress, DeviceState, InventoryDevice, Reading
+from luxward_gateway.driver import DeviceEvent
+
+LIGHT = DeviceAddress(serial="LIGHT1", type="light")
+DOOR = DeviceAddress(serial="DOOR1", type="door")
+SENSOR = DeviceAddress(serial="SENSOR1", type="lux")
+UNPAIRED_LIGHT = DeviceAddress(serial="LIGHT2", type="light")
+SNAPSHOT_LUX = 320
+
+
+class FakeDriver:
+    """Records calls. `gates` holds back a device's answer; `errors` are raised one per call."""
+
+    def __init__(self):
+        self.listener = None
+        self.addresses = [LIGHT, DOOR, SENSOR]
+        self.calls = []
+        self.gates = {}
+        self.errors = []
+
+    async def run(self, listener):
+        self.listener = listener
+
+    def list_devices(self):
+        return [InventoryDevice(**address.to_payload(), model="Fake") for address in self.addresses]
+
+    def get_snapshot(self, address):
+        contents = [DeviceState(online=True)]
+        if address == SENSOR:
+            contents.append(Reading(kind="lux", value=SNAPSHOT_LUX))
+        return [DeviceEvent(address, content) for content in contents]
+
+    async def execute_action(self, address, action, value):
+        await self._record_call(address, action)
+        if action == "open_door":
+            return DeviceState(online=True, locked=False)
+        return DeviceState(online=True, on=action != "off", level=value.get("level"))
+
+    async def lock_door(self, address):
+        await self._record_call(address, "lock")
+        return DeviceState(online=True, locked=True)
+
+    def publish_lux(self, *values, age=timedelta()):
+        readings = [Reading(kind="lux", value=value) for value in values]
+        self.listener.handle_events([DeviceEvent(SENSOR, reading, age) for reading in readings])
+
+    def list_actions(self, address):
+        return [action for called_address, action in self.calls if called_address == address]
+
+    async def _record_call(self, address, action):
+        self.calls.append((address, action))
+        if address in self.gates:
+            await self.gates[address].wait()
+        if self.errors:
+            raise self.errors.pop()
