@@ -1,0 +1,19 @@
+"""The demo data's entry point. A feature adds its own module and one entry in `SEED_STEPS`."""
+
+from django.db import transaction
+
+from dev.demo.seed_accounts import seed_accounts
+from dev.demo.seed_sites import seed_sites
+from luxward.accounts.models import User
+
+SEED_STEPS = (seed_accounts, seed_sites)
+
+
+@transaction.atomic
+def seed_demo_data() -> bool:
+    """Run `SEED_STEPS` in order if the database has no account, and return whether they ran."""
+    if User.objects.exists():
+        return False
+    for seed_step in SEED_STEPS:
+        seed_step()
+    return True
