@@ -1,0 +1,63 @@
+import { useStore } from '@tanstack/react-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormErrorBanner } from '@/components/form-error-banner';
+import { Banner, Sheet } from '@/components/ui';
+import { DeviceFields } from '@/features/devices/components/device-fields';
+import {
+  type AddDeviceFormOptions,
+  useAddDeviceForm,
+} from '@/features/devices/hooks/use-add-device-form';
+import { SERIAL_INPUT_PROPS } from '@/features/devices/serial-input-props';
+import { normalizeSerial } from '@/features/devices/serials';
+import { useIsOnline } from '@/lib/connection';
+
+type DeviceFormSheetProps = AddDeviceFormOptions & { onClose: () => void };
+
+export function DeviceFormSheet({ onClose, ...formOptions }: DeviceFormSheetProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { siteId, scannedSerial, devices, gateways } = formOptions;
+  const form = useAddDeviceForm(formOptions);
+  const { values, isDefaultValue, isSubmitting } = useStore(form.store, (state) => state);
+  const serial = normalizeSerial(values.serial);
+  const gateway = gateways.find(({ id }) => id === values.gatewayId);
+  // Not an error: a multi-sensor is added once for each of its types.
+  const knownDevice = devices.find((device) => device.serial === serial);
+
+  return (
+    <Sheet
+      isOpen
+      isDirty={!isDefaultValue}
+      onClose={onClose}
+      title={t(scannedSerial ? 'devices.device.found' : 'devices.device.details')}
+      subtitle={[scannedSerial, gateway?.name].filter(Boolean).join(' · ')}
+      footer={
+        <form.AppForm>
+          <FormErrorBanner form={form} />
+          <form.SubmitButton label={t('devices.device.add')} isDisabled={!isOnline} />
+        </form.AppForm>
+      }
+    >
+      {scannedSerial === null && (
+        <form.AppField name="serial">
+          {(field) => (
+            <field.TextField
+              label={t('devices.form.serial')}
+              placeholder={t('devices.device.serialPlaceholder')}
+              {...SERIAL_INPUT_PROPS}
+            />
+          )}
+        </form.AppField>
+      )}
+      {knownDevice && !isSubmitting && (
+        <Banner
+          tone="info"
+          icon="information-outline"
+          message={t('devices.device.alreadyAdded', { name: knownDevice.name })}
+        />
+      )}
+      <DeviceFields form={form} siteId={siteId} gateways={gateways} />
+    </Sheet>
+  );
+}

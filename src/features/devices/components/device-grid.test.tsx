@@ -1,0 +1,94 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { renderScreen } from '@/lib/test-utils';
+import { buildDevice, buildSite, SITE_ID } from '@dev/fake-api';
+
+import { DeviceGrid } from './device-grid';
+
+const zoneId = 'zone-0';
+const light = buildDevice({ zoneId, lastReading: { on: true, level: 62 } });
+
+const renderGrid = (data) =>
+  renderScreen(<DeviceGrid siteId={SITE_ID} zoneId={zoneId} />, { data });
+
+afterEach(() => jest.useRealTimers());
+
+test.each([
+  ['light', { on: true, level: 62 }, 'On · 62%'],
+  ['light', { on: true }, 'On'],
+  ['light', { on: false, level: 62 }, 'Off'],
+  ['aircon', { on: true, airconMode: 'cool', setpointC: 24 }, 'Cooling · 24 °C'],
+  ['aircon', { on: false, setpointC: 24 }, 'Off'],
+  ['pir', { occupancy: 1 }, 'Motion detected'],
+  ['pir', { occupancy: 0 }, 'No motion'],
+  ['lux', { lux: 0 }, '0 lx'],
+  ['temp', { temp: 24.62 }, '24.6 °C'],
+  ['temp', {}, 'Online'],
+  ['meter', { kwh: 48210.44 }, '48,210.4 kWh'],
+  ['door', { locked: true, open: false }, 'Locked'],
+  ['door', { locked: true, open: true }, 'Open'],
+  ['camera', {}, 'Online'],
+])('a %s that reports %j shows "%s"', async (type, lastReading, expectedText) => {
+  await renderGrid({ devices: [buildDevice({ zoneId, type, lastReading })] });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('an offline light shows the duration and has no power button', async () => {
+  jest.useFakeTimers({ now: Date.parse('2027-01-04T14:00:00+07:00') });
+  const stateChangedAt = '2027-01-04T12:00:00+07:00';
+
+  await renderGrid({ devices: [{ ...light, state: 'offline', stateChangedAt }] });
+
+  expect(await screen.findByText('Offline for 2 h')).toBeOnTheScreen();
+  expect(screen.queryByRole('switch')).not.toBeOnTheScreen();
+});
+
+test('a pending device comes online through a socket event', async () => {
+  const { socket } = await renderGrid({ devices: [{ ...light, state: 'pending' }] });
+  await screen.findByText('Pending');
+
+  await socket.emit('device:state', { siteId: SITE_ID, devices: [{ ...light, revision: 2 }] });
+
+  expect(await screen.findByText('On · 62%')).toBeOnTheScreen();
+});
+
+test.each([
+  [true, 'off'],
+  [false, 'on'],
+])('the power button of a light with on=%s sends %s', async (on, action) => {
+  const { api } = await renderGrid({ devices: [{ ...light, lastReading: { on } }] });
+
+  await userEvent.press(await screen.findByRole('switch', { name: light.name }));
+
+  expect(await screen.findByRole('switch', { busy: true, checked: on })).toBeOnTheScreen();
+  expect(api.getRequests('createCommand')).toMatchObject([
+    { body: { deviceId: light.id, action } },
+  ]);
+});
+
+test('offline, the power button and Add device are disabled', async () => {
+  const { socket } = await renderGrid({ devices: [light] });
+  await screen.findByText(light.name);
+
+  await socket.disconnect();
+
+  expect(screen.getByRole('switch')).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Add device' })).toBeDisabled();
+});
+
+test('a zone is empty when the devices are in other zones', async () => {
+  await renderGrid({ devices: [buildDevice()] });
+
+  expect(await screen.findByText('No devices yet')).toBeOnTheScreen();
+});
+
+test('an occupant sees no devices and requests none', async () => {
+  const { api, queryClient } = await renderGrid({ sites: [buildSite({ role: 'occupant' })] });
+
+  await waitFor(() => expect(api.getRequests('listSites')).not.toEqual([]));
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+  expect(screen.queryByText('Devices')).not.toBeOnTheScreen();
+  expect(api.getRequests('listDevices')).toEqual([]);
+});

@@ -1,0 +1,69 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { renderApp } from '@/lib/test-utils';
+import { buildGateway, buildSite, SITE_ID } from '@dev/fake-api';
+
+const route = { name: 'SiteHome', params: { siteId: SITE_ID, screen: 'Settings' } };
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+
+afterEach(() => jest.useRealTimers());
+
+test('the site card shows the type, timezone and position', async () => {
+  await renderApp({ route, data: { sites: [buildSite({ lat: 0, lng: 103.8515 })] } });
+
+  expect(await screen.findByText('Office · Ho Chi Minh time')).toBeOnTheScreen();
+  expect(screen.getByText('0, 103.8515')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Online', { deviceCount: 31 }, '31 devices · firmware 1.0.0'],
+  ['Offline', { status: 'offline', lastSeenAt: '2027-01-04T12:00:00+07:00' }, 'Last seen 2 h ago'],
+  ['Waiting', { status: 'offline', lastSeenAt: null }, /Waiting to connect/],
+])('a gateway row shows the status %s', async (expectedBadge, overrides, expectedSubtitle) => {
+  jest.useFakeTimers({ now: Date.parse('2027-01-04T14:00:00+07:00') });
+
+  await renderApp({ route, data: { gateways: [buildGateway(overrides)] } });
+
+  expect(await screen.findByText(expectedBadge)).toBeOnTheScreen();
+  expect(screen.getByText(expectedSubtitle)).toBeOnTheScreen();
+});
+
+test('a gateway row follows socket events', async () => {
+  const gateway = buildGateway();
+  const { socket } = await renderApp({ route, data: { gateways: [gateway] } });
+  await screen.findByText('Online');
+
+  await socket.emit('gateway:status', { ...gateway, status: 'offline' });
+
+  expect(await screen.findByText('Offline')).toBeOnTheScreen();
+});
+
+test.each([
+  [/Add gateway/, 'AddGateway'],
+  [/Account/, 'Account'],
+])('the row %s leads to %s', async (name, expectedRoute) => {
+  const { navigation } = await renderApp({ route });
+
+  await pressButton(name);
+
+  expect(navigation.getCurrentRoute().name).toBe(expectedRoute);
+});
+
+test('Add gateway is disabled offline', async () => {
+  const { socket } = await renderApp({ route });
+  const addButton = await screen.findByRole('button', { name: /Add gateway/ });
+
+  await socket.disconnect();
+
+  expect(addButton).toBeDisabled();
+});
+
+test('an occupant sees no gateways and requests none', async () => {
+  const sites = [buildSite({ role: 'occupant', summary: null })];
+  const { api } = await renderApp({ route, data: { sites } });
+
+  await screen.findByText('No GPS pin');
+
+  expect(screen.queryByText(/gateway/i)).not.toBeOnTheScreen();
+  expect(api.getRequests('listGateways')).toEqual([]);
+});

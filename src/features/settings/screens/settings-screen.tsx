@@ -1,0 +1,61 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
+
+import { OfflineBanner } from '@/components/offline-banner';
+import { QueryView } from '@/components/query-view';
+import {
+  Banner,
+  IconTile,
+  ListGroup,
+  ListRow,
+  Screen,
+  ScreenScrollView,
+  SectionHeader,
+  Skeleton,
+} from '@/components/ui';
+import { useCurrentUser } from '@/features/auth/hooks/use-current-user';
+import { GatewaySection } from '@/features/settings/components/gateway-section';
+import { SiteDetailsCard } from '@/features/settings/components/site-details-card';
+import { SiteTabHeader } from '@/features/sites/components/site-tab-header';
+import { useCanManageSite, useSite } from '@/features/sites/hooks/use-site';
+import type { SiteTabProps } from '@/lib/navigation';
+import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
+
+export function SettingsScreen({ navigation, route }: SiteTabProps<'Settings'>) {
+  const { t } = useTranslation();
+  const { siteId } = route.params;
+  const queryClient = useQueryClient();
+  const siteQuery = useSite(siteId);
+  const canManageSite = useCanManageSite(siteId);
+  const { data: user } = useCurrentUser();
+  const refreshProps = usePullToRefresh(() => queryClient.refetchQueries({ type: 'active' }));
+
+  return (
+    <Screen>
+      <SiteTabHeader siteId={siteId} title={t('settings.title')} />
+      <ScreenScrollView refreshControl={<RefreshControl {...refreshProps} />}>
+        <OfflineBanner />
+        <QueryView query={siteQuery} skeleton={<Skeleton className="h-29 rounded-card" />}>
+          {(site) =>
+            site ? (
+              <SiteDetailsCard site={site} />
+            ) : (
+              <Banner message={t('errors.codes.not_found')} />
+            )
+          }
+        </QueryView>
+        {canManageSite && <GatewaySection siteId={siteId} />}
+        <SectionHeader title={t('settings.preferences')} />
+        <ListGroup>
+          <ListRow
+            leading={<IconTile icon="account-outline" tone="secondary" />}
+            title={t('settings.account')}
+            subtitle={user?.email}
+            onPress={() => navigation.navigate('Account')}
+          />
+        </ListGroup>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { Site, SiteSummary } from '@/api/generated';
+import { Card, Text, ZoneArtwork } from '@/components/ui';
+import { GatewayHealthBadge } from '@/features/sites/components/gateway-health-badge';
+import { useIsOnline } from '@/lib/connection';
+
+const ARTWORK_WIDTH_RATIO = 0.38;
+const MAX_ARTWORK_WIDTH = 160;
+
+function LitZoneCount({ summary }: { summary: SiteSummary }) {
+  const { t } = useTranslation();
+
+  if (summary.zoneCount === 0) {
+    return <Text color="muted">{t('sites.noZones')}</Text>;
+  }
+  return (
+    <Text variant="largeTitle" isTabular>
+      {summary.litZoneCount}
+      <Text variant="caption" color="muted" className="leading-[34px] tracking-normal">
+        {` ${t('sites.litZones', { count: summary.zoneCount })}`}
+      </Text>
+    </Text>
+  );
+}
+
+export function SiteCard({ site, onPress }: { site: Site; onPress: () => void }) {
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const isOnline = useIsOnline();
+  const { summary } = site;
+  const isUnlit = summary !== null && summary.zoneCount > 0 && summary.litZoneCount === 0;
+
+  return (
+    <Card
+      variant={isUnlit ? 'plain' : 'lit'}
+      onPress={onPress}
+      className="min-h-43 flex-row items-center pr-1.5"
+    >
+      <View className="flex-1 gap-4">
+        <View>
+          <Text variant="heading" numberOfLines={3}>
+            {site.name}
+          </Text>
+          <Text variant="caption" color="muted">
+            {t(`sites.types.${site.type}`)} · {t(`sites.roles.${site.role}`)}
+          </Text>
+        </View>
+        {summary && (
+          <View className="items-start gap-4">
+            <LitZoneCount summary={summary} />
+            <GatewayHealthBadge summary={summary} />
+          </View>
+        )}
+      </View>
+      <ZoneArtwork
+        kind={site.artwork}
+        width={Math.min(width * ARTWORK_WIDTH_RATIO, MAX_ARTWORK_WIDTH)}
+        level={isUnlit ? 0 : 100}
+        isStale={!isOnline}
+      />
+    </Card>
+  );
+}
