@@ -509,7 +509,9 @@ components:
         status:
           $ref: '#/components/schemas/CommandStatus'
         error:
-          $ref: '#/components/schemas/CommandError'
+          oneOf:
+          - $ref: '#/components/schemas/CommandError'
+          - $ref: '#/components/schemas/NullEnum'
         createdAt:
           type: string
           format: date-time
@@ -583,7 +585,9 @@ components:
         status:
           $ref: '#/components/schemas/CommandStatus'
         error:
-          $ref: '#/components/schemas/CommandError'
+          oneOf:
+          - $ref: '#/components/schemas/CommandError'
+          - $ref: '#/components/schemas/NullEnum'
       required:
       - deviceId
       - deviceName
@@ -873,6 +877,8 @@ components:
           format: uuid
       required:
       - siteId
+    NullEnum:
+      type: 'null'
     OccupancyStatus:
       enum:
       - occupied

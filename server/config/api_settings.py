@@ -28,7 +28,6 @@ SPECTACULAR_SETTINGS = {
     "TITLE": "Luxward API",
     "VERSION": "1",
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
-    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
     "OAS_VERSION": "3.1.0",
     "POSTPROCESSING_HOOKS": [
         "luxward.sockets.schema.add_event_components",
