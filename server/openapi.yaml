@@ -93,7 +93,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
-  /commands/{command_id}:
+  /commands/{commandId}:
     get:
       operationId: getCommand
       parameters:
@@ -187,7 +187,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
-  /sites/{site_id}/devices:
+  /sites/{siteId}/devices:
     get:
       operationId: listDevices
       parameters:
@@ -248,7 +248,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
-  /sites/{site_id}/gateways:
+  /sites/{siteId}/gateways:
     get:
       operationId: listGateways
       parameters:
@@ -309,7 +309,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
-  /sites/{site_id}/zones:
+  /sites/{siteId}/zones:
     get:
       operationId: listZones
       description: An occupant gets only their assigned zone.
@@ -393,7 +393,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
-  /zones/{zone_id}:
+  /zones/{zoneId}:
     get:
       operationId: getZone
       parameters:

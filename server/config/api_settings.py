@@ -22,7 +22,10 @@ REST_FRAMEWORK: dict[str, Any] = {
     "NUM_PROXIES": env.int("PROXY_COUNT", default=0),
 }
 
-DRF_STANDARDIZED_ERRORS = {"EXCEPTION_FORMATTER_CLASS": "luxward.core.error_format.ErrorFormatter"}
+DRF_STANDARDIZED_ERRORS = {
+    "EXCEPTION_HANDLER_CLASS": "luxward.core.error_format.ErrorHandler",
+    "EXCEPTION_FORMATTER_CLASS": "luxward.core.error_format.ErrorFormatter",
+}
 
 SPECTACULAR_SETTINGS = {
     "TITLE": "Luxward API",
@@ -31,6 +34,7 @@ SPECTACULAR_SETTINGS = {
     "OAS_VERSION": "3.1.0",
     "POSTPROCESSING_HOOKS": [
         "luxward.sockets.schema.add_event_components",
+        "luxward.core.schema.camelize_path_parameters",
         "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",
         "drf_spectacular.hooks.postprocess_schema_enums",
     ],

@@ -3,12 +3,16 @@
 from enum import StrEnum
 from typing import Any
 
+from django.core.exceptions import RequestDataTooBig
 from drf_standardized_errors.formatter import ExceptionFormatter
+from drf_standardized_errors.handler import ExceptionHandler
 from drf_standardized_errors.types import Error
 from pydantic.alias_generators import to_camel
 from rest_framework import serializers
+from rest_framework.exceptions import ParseError
 from rest_framework.settings import api_settings
 
+from luxward.core.errors import RequestTooLargeError
 from luxward.core.fields import EnumField
 
 
@@ -16,6 +20,15 @@ class ErrorType(StrEnum):
     VALIDATION_ERROR = "validation_error"
     CLIENT_ERROR = "client_error"
     SERVER_ERROR = "server_error"
+
+
+class ErrorHandler(ExceptionHandler):
+    def convert_known_exceptions(self, exc: Exception) -> Exception:
+        if isinstance(exc, RequestDataTooBig):
+            return RequestTooLargeError()
+        if isinstance(exc, RecursionError):
+            return ParseError("The request body is nested too deeply.")
+        return super().convert_known_exceptions(exc)
 
 
 class ErrorFormatter(ExceptionFormatter):

@@ -1,3 +1,4 @@
+from django.conf import settings
 from rest_framework import exceptions, status
 
 
@@ -10,3 +11,9 @@ class FieldError(exceptions.ValidationError):
 
 class ConflictError(exceptions.APIException):
     status_code = status.HTTP_409_CONFLICT
+
+
+class RequestTooLargeError(exceptions.APIException):
+    status_code = status.HTTP_413_REQUEST_ENTITY_TOO_LARGE
+    default_code = "request_too_large"
+    default_detail = f"The request body exceeds {settings.DATA_UPLOAD_MAX_MEMORY_SIZE} bytes."

@@ -1,6 +1,8 @@
+import re
 from typing import Any
 
 from drf_spectacular.openapi import AutoSchema
+from pydantic.alias_generators import to_camel
 
 from luxward.core.error_format import ErrorResponseSerializer
 
@@ -17,3 +19,12 @@ class ApiSchema(AutoSchema):
                 "content": {"application/json": {"schema": component.ref}},
             }
         return operation
+
+
+def camelize_path_parameters(result: dict[str, Any], **kwargs: Any) -> dict[str, Any]:
+    """Rename `{site_id}` in each path to `{siteId}`, which is the parameter's name."""
+    result["paths"] = {
+        re.sub(r"(?<={)\w+(?=})", lambda match: to_camel(match[0]), path): operations
+        for path, operations in result["paths"].items()
+    }
+    return result
