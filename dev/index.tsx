@@ -22,8 +22,10 @@ const FONTS = {
   'Inter-Bold': Inter_700Bold,
 };
 
+// The end-to-end tests share one export, and pass their server in the `apiUrl` query parameter.
+const apiUrlParameter = new URLSearchParams(window.location.search).get('apiUrl');
+const apiUrl = new URL(parseApiUrl(apiUrlParameter ?? process.env.EXPO_PUBLIC_API_URL, true));
 // The configured hostname is the LAN address for phones, which a browser may be unable to reach.
-const apiUrl = new URL(parseApiUrl(process.env.EXPO_PUBLIC_API_URL, true));
 apiUrl.hostname = window.location.hostname;
 
 // BottomSheetTextInput calls `currentlyFocusedInput`, which react-native-web does not implement.

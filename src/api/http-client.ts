@@ -2,7 +2,7 @@ import { HttpStatusCode, isAxiosError } from 'axios';
 
 import { getErrorStatus, isNetworkError } from '@/api/errors';
 import { client } from '@/api/generated/client.gen';
-import { recordSyncTime, useConnectionStore } from '@/lib/connection';
+import { useConnectionStore } from '@/lib/connection';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
@@ -35,9 +35,6 @@ export function configureHttpClient({
   responseInterceptors.use(
     (response) => {
       useConnectionStore.setState({ hasRequestFailed: false });
-      if (response.config.method === 'get') {
-        recordSyncTime();
-      }
       return response;
     },
     (error: unknown) => {

@@ -19,8 +19,11 @@ function serializeWithoutErrors(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
 }
 
-/** Persists every query that has data and an infinite `gcTime`, and no mutation. */
-export function createPersistOptions(writeIntervalMs: number): PersistOptions {
+/** During a session, persists every query with data and an infinite `gcTime`, and no mutation. */
+export function createPersistOptions(
+  writeIntervalMs: number,
+  hasSession: () => boolean,
+): PersistOptions {
   return {
     persister: createAsyncStoragePersister({
       key: 'query-cache',
@@ -37,7 +40,8 @@ export function createPersistOptions(writeIntervalMs: number): PersistOptions {
     buster: Constants.expoConfig?.version,
     dehydrateOptions: {
       // The default predicate drops a query whose last refetch failed.
-      shouldDehydrateQuery: (query) => query.state.data !== undefined && query.gcTime === Infinity,
+      shouldDehydrateQuery: (query) =>
+        hasSession() && query.state.data !== undefined && query.gcTime === Infinity,
       shouldDehydrateMutation: () => false,
     },
   };

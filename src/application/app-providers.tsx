@@ -6,11 +6,11 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { clearCache } from '@/api/persistence';
 import { ConnectionMonitor } from '@/application/connection-monitor';
 import { ErrorScreen } from '@/application/error-screen';
 import type { Services } from '@/application/services';
 import { SessionProvider } from '@/application/session-provider';
-import { clearCache } from '@/api/persistence';
 import { i18n } from '@/lib/i18n';
 import { type Adapters, AdaptersProvider } from '@/platform';
 

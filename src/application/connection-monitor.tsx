@@ -1,4 +1,4 @@
-import { type Query, useQueryClient } from '@tanstack/react-query';
+import { type Query, type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { useEffect } from 'react';
 
@@ -7,7 +7,7 @@ import type { OpenSocket } from '@/api/socket';
 import { useIsForeground } from '@/application/use-is-foreground';
 import { useSocket } from '@/application/use-socket';
 import { useSessionStore } from '@/features/auth/session-store';
-import { useConnectionStore } from '@/lib/connection';
+import { useConnectionStore, useIsOnline } from '@/lib/connection';
 
 const RETRY_INTERVAL_MS = 5000;
 
@@ -50,17 +50,32 @@ function useQueryRetries(isEnabled: boolean): void {
   }, [isEnabled, queryClient]);
 }
 
+/** Called when live events stop: until then they kept every valid query current. */
+function recordUpdateTime(queryClient: QueryClient): void {
+  queryClient.setQueriesData(
+    { predicate: ({ state }) => !state.isInvalidated },
+    (data: unknown) => data,
+  );
+}
+
 /** Maintains the socket and the connection store that `useIsOnline` reads. */
 export function ConnectionMonitor({ openSocket }: { openSocket: OpenSocket }) {
   const queryClient = useQueryClient();
   const token = useSessionStore((state) => state.token);
   const hasNetwork = useConnectionStore((state) => state.hasNetwork);
+  const isOnline = useIsOnline();
   const isForeground = useIsForeground();
   const canConnect = isForeground && hasNetwork;
 
+  const isSocketConnected = useSocket(openSocket, canConnect ? token : null);
   useNetworkMonitor(isForeground);
-  useSocket(openSocket, canConnect ? token : null);
   useQueryRetries(canConnect);
+
+  const isReceivingEvents = isSocketConnected && isOnline;
+  useEffect(
+    () => (isReceivingEvents ? () => recordUpdateTime(queryClient) : undefined),
+    [isReceivingEvents, queryClient],
+  );
 
   // The system drops a suspended app's connections, which would count as failures on resuming.
   useEffect(() => {

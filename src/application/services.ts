@@ -6,19 +6,17 @@ import { createQueryClient } from '@/api/query-client';
 import { type OpenSocket, openSocket } from '@/api/socket';
 import { expireSession, getSessionToken } from '@/features/auth/session-store';
 
-const CACHE_WRITE_INTERVAL_MS = 1000;
-
 export type Services = {
   queryClient: QueryClient;
   persistOptions: PersistOptions;
   openSocket: OpenSocket;
 };
 
-export function createServices(apiUrl: string): Services {
+export function createServices(apiUrl: string, { cacheWriteIntervalMs = 1000 } = {}): Services {
   configureHttpClient({ apiUrl, getToken: getSessionToken, onTokenRejected: expireSession });
   return {
     queryClient: createQueryClient(),
-    persistOptions: createPersistOptions(CACHE_WRITE_INTERVAL_MS),
+    persistOptions: createPersistOptions(cacheWriteIntervalMs, () => getSessionToken() !== null),
     openSocket: (token, listeners) => openSocket(apiUrl, token, listeners),
   };
 }

@@ -2,8 +2,8 @@ import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { type PropsWithChildren, useEffect } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
-import { setSessionToken, useSessionStore } from '@/features/auth/session-store';
 import { clearCache } from '@/api/persistence';
+import { setSessionToken, useSessionStore } from '@/features/auth/session-store';
 import { useAdapters } from '@/platform';
 
 /**

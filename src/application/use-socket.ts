@@ -1,10 +1,10 @@
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { OpenSocket } from '@/api/socket';
 import { applyLiveEvent } from '@/application/live-events';
 import { expireSession } from '@/features/auth/session-store';
-import { recordSyncTime, useConnectionStore } from '@/lib/connection';
+import { useConnectionStore } from '@/lib/connection';
 
 /** Invalidation alone would reuse a first fetch that started before the socket connected. */
 async function refetchAllQueries(queryClient: QueryClient): Promise<void> {
@@ -12,25 +12,36 @@ async function refetchAllQueries(queryClient: QueryClient): Promise<void> {
   await queryClient.invalidateQueries();
 }
 
-/** Keeps a socket open while `token` is not null, and applies its events to the query cache. */
-export function useSocket(openSocket: OpenSocket, token: string | null): void {
+/**
+ * Keeps a socket open while `token` is not null, applies its events to the query cache, and
+ * returns whether it is connected.
+ */
+export function useSocket(openSocket: OpenSocket, token: string | null): boolean {
   const queryClient = useQueryClient();
+  const [isConnected, setIsConnected] = useState(false);
 
   useEffect(() => {
     if (token === null) {
       return undefined;
     }
-    return openSocket(token, {
+    const closeSocket = openSocket(token, {
       onConnect: () => {
+        setIsConnected(true);
         useConnectionStore.setState({ hasSocketFailed: false });
         void refetchAllQueries(queryClient);
       },
-      onFailure: () => useConnectionStore.setState({ hasSocketFailed: true }),
-      onTokenRejected: expireSession,
-      onEvent: (name, event) => {
-        applyLiveEvent(queryClient, name, event);
-        recordSyncTime();
+      onFailure: () => {
+        setIsConnected(false);
+        useConnectionStore.setState({ hasSocketFailed: true });
       },
+      onTokenRejected: expireSession,
+      onEvent: (name, event) => applyLiveEvent(queryClient, name, event),
     });
+    return () => {
+      closeSocket();
+      setIsConnected(false);
+    };
   }, [openSocket, token, queryClient]);
+
+  return isConnected;
 }

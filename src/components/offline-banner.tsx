@@ -4,28 +4,24 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui';
-import { useIsOnline, useLastSyncTime } from '@/lib/connection';
+import { useIsOnline } from '@/lib/connection';
 
 type OfflineBannerProps = { className?: string };
 
-/**
- * Returns the time at which the oldest data in use was current, in epoch milliseconds. Live events
- * keep a query current until the last sync, unless it was invalidated and not refetched.
- */
+/** Returns when the oldest data in use was last known to be current, in epoch milliseconds. */
 function useLastUpdateTime(): number | undefined {
   const queryCache = useQueryClient().getQueryCache();
-  const lastSyncTime = useLastSyncTime();
   const subscribeToCache = useCallback(
     (onChange: () => void) => queryCache.subscribe(notifyManager.batchCalls(onChange)),
     [queryCache],
   );
 
   return useSyncExternalStore(subscribeToCache, () => {
-    const fetchTimes = queryCache
+    const updateTimes = queryCache
       .findAll({ type: 'active' })
-      .filter(({ state }) => state.isInvalidated && state.data !== undefined)
+      .filter(({ state }) => state.data !== undefined)
       .map(({ state }) => state.dataUpdatedAt);
-    return lastSyncTime && Math.min(lastSyncTime, ...fetchTimes);
+    return updateTimes.length > 0 ? Math.min(...updateTimes) : undefined;
   });
 }
 

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { client } from '@/api/generated/client.gen';
-import { createPersistOptions } from '@/api/persistence';
 import { AppProviders } from '@/application/app-providers';
 import { NavigationRoot } from '@/application/navigation-root';
 import { RootNavigator } from '@/application/root-navigator';
@@ -39,7 +38,8 @@ afterEach(() => queryClients.splice(0).forEach((queryClient) => queryClient.clea
 beforeEach(() => accountStorage.clearAll());
 
 function createTestServices(api: FakeApi, socket: FakeSocket): Services {
-  const { queryClient } = createServices('https://api.example.com');
+  const services = createServices('https://api.example.com', { cacheWriteIntervalMs: 0 });
+  const { queryClient } = services;
   const { queries, mutations } = queryClient.getDefaultOptions();
   queryClient.setDefaultOptions({
     queries: { ...queries, retryDelay: 0 },
@@ -48,7 +48,7 @@ function createTestServices(api: FakeApi, socket: FakeSocket): Services {
   });
   queryClients.push(queryClient);
   client.setConfig({ adapter: api.adapter });
-  return { queryClient, persistOptions: createPersistOptions(0), openSocket: socket.open };
+  return { ...services, openSocket: socket.open };
 }
 
 function buildNavigationState(route: Route) {

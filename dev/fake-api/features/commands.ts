@@ -15,7 +15,7 @@ export function buildCommand(overrides: Partial<Command> = {}): Command {
     action: 'on',
     value: {},
     status: 'sent',
-    error: '',
+    error: null,
     createdAt: new Date(now).toISOString(),
     expiresAt: new Date(now + COMMAND_LIFETIME_MS).toISOString(),
     ackAt: null,

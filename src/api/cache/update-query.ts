@@ -14,9 +14,10 @@ export function updateQuery<Data>(
   const query = queryClient.getQueryCache().find({ queryKey });
 
   function applyUpdate(): void {
-    // One change does not make up for events missed while offline, so stale data stays stale.
-    const { dataUpdatedAt, isInvalidated } = query?.state ?? {};
-    queryClient.setQueryData<Data>(queryKey, update, { updatedAt: dataUpdatedAt || Date.now() });
+    // One change does not make up for missed events, so an invalidated query stays as old as it is.
+    const isInvalidated = query?.state.isInvalidated;
+    const updatedAt = isInvalidated ? query.state.dataUpdatedAt : Date.now();
+    queryClient.setQueryData<Data>(queryKey, update, { updatedAt });
     if (isInvalidated) {
       query?.invalidate();
     }

@@ -12,7 +12,7 @@ export function ProfileCard({ user }: { user: User }) {
 
   return (
     <Card className="items-center gap-3 py-6">
-      <Avatar name={name} size={80} />
+      <Avatar name={name} size="large" />
       <View className="w-full gap-1">
         <Text variant="title" className="text-center">
           {name}
@@ -33,7 +33,7 @@ export function ProfileCard({ user }: { user: User }) {
 export function ProfileCardSkeleton() {
   return (
     <Card className="items-center gap-3 py-6">
-      <Skeleton className="size-20 rounded-full" />
+      <Skeleton className="size-19 rounded-full" />
       <Skeleton className="h-6 w-36" />
       <Skeleton className="h-4 w-48" />
       <Skeleton className="h-4 w-40" />
