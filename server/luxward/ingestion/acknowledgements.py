@@ -42,6 +42,7 @@ def _advance_command(batch: Batch, device: Device, command: Command, ack: Comman
         is_offline = ack.error == CommandError.DEVICE_OFFLINE
         command.error = CommandError.DEVICE_OFFLINE if is_offline else CommandError.DEVICE_ERROR
         record_failure(device, command, batch.now)
+        batch.devices_with_new_state.add(device)
     elif command.issued_by and device.type == DeviceType.LIGHT:
         start_override(zone, at=command.created_at, actor_name=command.issued_by.display_name)
 

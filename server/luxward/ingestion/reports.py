@@ -17,6 +17,10 @@ def apply_report(batch: Batch, report: ReceivedReport) -> None:
             gateway.last_sequence = event.sequence
             _apply_event(batch, report, event)
     gateway.last_sequence = max(gateway.last_sequence, report.last_sequence)
+
+    if gateway.has_backlog and not report.has_more:
+        devices = [device for device in batch.devices.values() if device.gateway_id == gateway.id]
+        batch.zones_to_evaluate.update(batch.zones[device.zone_id] for device in devices)
     gateway.has_backlog = report.has_more
 
 

@@ -1,0 +1,101 @@
+from datetime import UTC, timedelta
+
+import pytest
+import time_machine
+from django.core.cache import cache
+from django.utils import timezone
+from hypothesis import settings
+
+from luxward.core.events import send_through_redis, set_event_sink
+from luxward.devices.models import Gateway
+from tests.factories import MembershipFactory, SiteFactory, ZoneFactory
+from tests.fake_gateway import FakeGateway
+from tests.helpers import START_TIME, ApiClient, EventLog, parse_site_time, run_sweep
+
+settings.register_profile("repeatable", derandomize=True, deadline=None)
+settings.load_profile("repeatable")
+
+
+class Clock:
+    """A frozen clock. While it advances, online gateways send heartbeats and the sweep runs."""
+
+    def __init__(self, traveller):
+        self._traveller = traveller
+
+    def jump_to(self, destination):
+        """Set the time without a heartbeat or a sweep, as during an outage."""
+        if isinstance(destination, str):
+            destination = parse_site_time(destination)
+        self._traveller.move_to(destination.astimezone(UTC))
+
+    def advance_to(self, destination):
+        self.jump_to(destination)
+        Gateway.objects.filter(status="online").update(last_seen_at=timezone.now())
+        run_sweep()
+
+    def advance_by(self, **duration):
+        self.advance_to(timezone.now() + timedelta(**duration))
+
+
+@pytest.fixture
+def clock():
+    with time_machine.travel(START_TIME.astimezone(UTC), tick=False) as traveller:
+        yield Clock(traveller)
+
+
+@pytest.fixture
+def events(db):
+    event_log = EventLog()
+    set_event_sink(event_log.append)
+    yield event_log
+    set_event_sink(send_through_redis)
+
+
+@pytest.fixture(autouse=True)
+def reset_throttles():
+    cache.clear()
+
+
+@pytest.fixture
+def site(clock, events):
+    return SiteFactory(name="Harbour Office", owner__display_name="Alex")
+
+
+@pytest.fixture
+def zone(site):
+    return ZoneFactory(site=site, name="Open office")
+
+
+@pytest.fixture
+def gateway(zone, events):
+    return FakeGateway(zone, events)
+
+
+@pytest.fixture
+def light(gateway):
+    return gateway.add_device("light", name="Pendant", last_reading={"on": False, "level": 100})
+
+
+@pytest.fixture
+def pir(gateway):
+    return gateway.add_device("pir")
+
+
+@pytest.fixture
+def occupant(site, zone):
+    return MembershipFactory(site=site, zone=zone, user__display_name="Priya")
+
+
+@pytest.fixture
+def anonymous_api(events):
+    return ApiClient()
+
+
+@pytest.fixture
+def owner_api(site):
+    return ApiClient(site.owner)
+
+
+@pytest.fixture
+def occupant_api(occupant):
+    return ApiClient(occupant.user)

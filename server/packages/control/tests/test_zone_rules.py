@@ -1,0 +1,63 @@
+from datetime import UTC, datetime, timedelta
+
+import pytest
+
+from luxward_control.occupancy import MotionSensor, Occupancy, OccupancyStatus
+from luxward_control.zone_rules import evaluate_zone
+from luxward_control.zone_state import StatusCode, ZoneMode, ZoneState
+
+NOW = datetime(2027, 1, 4, 10, 0, tzinfo=UTC)
+MINUTE = timedelta(minutes=1)
+MOTION = MotionSensor(is_online=True, has_motion=True)
+NO_MOTION = MotionSensor(is_online=True, has_motion=False)
+
+
+def evaluate_state(*sensors, **fields):
+    defaults = {
+        "mode": ZoneMode.AUTO,
+        "vacancy_timeout": 10 * MINUTE,
+        "has_lights": True,
+        "occupancy": Occupancy(),
+        "override_started_at": None,
+    }
+    return evaluate_zone(ZoneState(motion_sensors=sensors, **defaults | fields), NOW)
+
+
+@pytest.mark.parametrize(
+    ("sensors", "expected_level", "expected_code"),
+    [
+        ([], None, StatusCode.NO_MOTION_SENSOR),
+        ([MotionSensor(is_online=True)], None, StatusCode.AWAITING_MOTION_SENSOR),
+        ([MotionSensor(is_online=False, has_motion=False)], 100, StatusCode.SENSORS_OFFLINE),
+        ([NO_MOTION, MOTION], 100, StatusCode.OCCUPIED),
+        ([NO_MOTION, MotionSensor(is_online=False, has_motion=True)], 0, StatusCode.VACANT),
+    ],
+)
+def test_auto_follows_the_online_sensors(sensors, expected_level, expected_code):
+    decision = evaluate_state(*sensors)
+
+    assert (decision.light_level, decision.status.code) == (expected_level, expected_code)
+
+
+def test_zone_without_lights_says_so():
+    assert evaluate_state(MOTION, has_lights=False).status.code is StatusCode.NO_LIGHTS
+
+
+def test_manual_mode_has_no_override():
+    decision = evaluate_state(MOTION, mode=ZoneMode.MANUAL, override_started_at=NOW)
+
+    assert decision.override_started_at is None
+
+
+def test_next_evaluation_is_the_vacancy_deadline():
+    occupancy = Occupancy(OccupancyStatus.EMPTY, motion_ended_at=NOW - 6 * MINUTE)
+
+    assert evaluate_state(NO_MOTION, occupancy=occupancy).next_evaluation_at == NOW + 4 * MINUTE
+
+
+def test_timeout_that_elapsed_before_an_override_does_not_end_it():
+    occupancy = Occupancy(OccupancyStatus.EMPTY, motion_ended_at=NOW - 60 * MINUTE)
+
+    decision = evaluate_state(NO_MOTION, occupancy=occupancy, override_started_at=NOW - MINUTE)
+
+    assert decision.status.until == NOW + 119 * MINUTE

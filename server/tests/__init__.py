@@ -1,0 +1,1 @@
+"""Factories and helpers shared by the tests of every app."""
