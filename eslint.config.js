@@ -66,6 +66,11 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    // Playwright requires a destructured first parameter, and its `use` is not React's.
+    files: ['e2e/support/fixtures.ts'],
+    rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
+  },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   { files: ['dev/jest/setup.js'], languageOptions: { globals: globals.jest } },
 ]);

@@ -1,4 +1,13 @@
 // `expo export` takes its entry from package.json, so the preview is exported as its own project.
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withUniwindConfig } = require('uniwind/metro');
+
 const rootConfig = require('../metro.config');
 
-module.exports = { ...rootConfig, projectRoot: __dirname, watchFolders: [rootConfig.projectRoot] };
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+config.resolver.blockList = rootConfig.resolver.blockList;
+
+module.exports = withUniwindConfig(config, { cssEntryFile: './src/global.css' });

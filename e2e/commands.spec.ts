@@ -1,0 +1,41 @@
+import { getCommand } from '@/api/generated';
+
+import { expect, test } from './support/fixtures';
+import { getSimulatedState, setGatewayBehaviour } from './support/simulator';
+
+const COMMAND_EXPIRY_MS = 15_000;
+
+test.beforeEach(async ({ app, account, site, zone }) => {
+  await app.signIn(account);
+  await app.openZone(site, zone);
+});
+
+test('Acceptance check 3: dim a light', async ({ app, zoneDetail, client, light }) => {
+  const { id: commandId } = await zoneDetail.setLevel(40);
+
+  await expect(app.getText('On · 40%')).toBeVisible();
+  await expect(zoneDetail.dimmer).toBeEnabled();
+  await expect(zoneDetail.dimmer).toHaveAttribute('aria-valuenow', '40');
+  expect((await getCommand({ client, path: { commandId } })).data?.status).toBe('done');
+  expect(await getSimulatedState(light.serial)).toMatchObject({ on: true, level: 40 });
+});
+
+test('Acceptance check 4: command timeout', async ({ app, zoneDetail, client, gateway, light }) => {
+  await setGatewayBehaviour(gateway.serial, 'silent');
+  const lightSwitch = zoneDetail.getDeviceSwitch(light);
+
+  const { id: commandId, createdAt, expiresAt } = await zoneDetail.sendCommand(lightSwitch);
+
+  expect(Date.parse(expiresAt) - Date.parse(createdAt)).toBe(COMMAND_EXPIRY_MS);
+  await expect(lightSwitch).toBeChecked();
+  await expect(lightSwitch).toBeDisabled();
+
+  await expect(app.getText('Device did not respond')).toBeVisible({
+    timeout: 2 * COMMAND_EXPIRY_MS,
+  });
+  await expect(lightSwitch).not.toBeChecked();
+  await expect(lightSwitch).toBeEnabled();
+  await expect
+    .poll(async () => (await getCommand({ client, path: { commandId } })).data?.status)
+    .toBe('expired');
+});

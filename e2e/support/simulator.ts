@@ -1,0 +1,50 @@
+// A client of the simulator's control API; see docs/simulator.md.
+import { create } from 'axios';
+
+import type { Device } from '@/api/generated';
+
+import { SIMULATOR_URL } from './environment';
+
+export type SimulatedDevice = {
+  serial: string;
+  type: Device['type'];
+  state: { on?: boolean; level?: number };
+};
+
+type SimulatedGateway = { serial: string; devices: SimulatedDevice[] };
+
+type Reading = {
+  kind: 'occupancy' | 'temp' | 'lux' | 'kwh';
+  value: number;
+  /** Back-dates the reading's timestamp. */
+  ageSeconds?: number;
+};
+
+const httpClient = create({ baseURL: SIMULATOR_URL, proxy: false });
+
+/** Starts an unclaimed gateway whose devices report only what a test tells them to. */
+export async function createSimulatedGateway(
+  deviceTypes: Device['type'][],
+): Promise<SimulatedGateway> {
+  const devices = deviceTypes.map((type) => ({ type }));
+  return (await httpClient.post<SimulatedGateway>('/gateways', { devices })).data;
+}
+
+export async function setGatewayBehaviour(
+  serial: string,
+  behaviour: 'acknowledge' | 'silent' | 'disconnect',
+): Promise<void> {
+  await httpClient.put(`/gateways/${serial}/behaviour`, { behaviour });
+}
+
+export async function getSimulatedState(serial: string): Promise<SimulatedDevice['state']> {
+  return (await httpClient.get<SimulatedDevice>(`/devices/${serial}`)).data.state;
+}
+
+export async function sendReading(serial: string, reading: Reading): Promise<void> {
+  await httpClient.post(`/devices/${serial}/readings`, reading);
+}
+
+export async function triggerMotion(serial: string): Promise<void> {
+  await httpClient.post(`/devices/${serial}/motion`);
+}
