@@ -18,9 +18,10 @@ CONNECT_TIMEOUT_SECONDS = 5
 @contextmanager
 def connect_to_postgres() -> Iterator[psycopg.Connection[Any]]:
     """Connect to the maintenance database of the server that DATABASE_URL names."""
-    overrides = {"dbname": "postgres", "connect_timeout": CONNECT_TIMEOUT_SECONDS}
+    parameters = connection.get_connection_params()
+    parameters.update(dbname="postgres", connect_timeout=CONNECT_TIMEOUT_SECONDS)
     try:
-        server = psycopg.connect(**connection.get_connection_params() | overrides, autocommit=True)
+        server = psycopg.connect(**parameters, autocommit=True)
     except psycopg.OperationalError as error:
         raise _build_connection_error("PostgreSQL", "DATABASE_URL", error) from error
     with server:
