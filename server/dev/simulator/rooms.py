@@ -9,6 +9,8 @@ from dev.simulator.devices import SimulatedDevice
 from dev.simulator.layout import RoomLayout
 from luxward_control.devices import AirconMode, DeviceType
 
+# The first state is not random, so that no site starts entirely dark by chance.
+MIN_INITIALLY_OCCUPIED_SHARE = 0.4
 SUNRISE_HOUR = 7
 DAYLIGHT_HOURS = 12
 CLOUD_PERIOD_HOURS = 0.3
@@ -35,7 +37,7 @@ class SimulatedRoom:
         self._generator = generator
         self._hour = _get_fractional_hour(local_time)
         share = layout.occupancy.get_share(local_time.hour) if layout.occupancy else 0
-        self.is_occupied = generator.random() < share
+        self.is_occupied = share >= MIN_INITIALLY_OCCUPIED_SHARE
         self.temperature_c = self._get_target_temperature()
 
     def advance_time(self, local_time: datetime, elapsed_seconds: float) -> None:
