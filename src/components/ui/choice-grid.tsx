@@ -12,11 +12,12 @@ const FOUR_COLUMN_MIN_WIDTH = 385;
 
 const gridVariants = tv({
   slots: {
+    grid: '-my-0.75 flex-row flex-wrap',
     cell: 'w-1/4 p-0.75 active:opacity-70',
     tile: 'grow items-center justify-center gap-1 rounded-field border border-transparent py-2',
   },
   variants: {
-    variant: { plain: { cell: 'px-0' }, filled: { tile: 'bg-fill' } },
+    variant: { plain: { cell: 'px-0' }, filled: { grid: '-mx-0.75', tile: 'bg-fill' } },
     isNarrow: { true: { cell: 'w-1/3' } },
     isSelected: { true: { tile: 'border-primary bg-success-surface' } },
   },
@@ -40,7 +41,7 @@ export function ChoiceGrid<Value extends string>({
   error,
 }: ChoiceGridProps<Value>) {
   const { width, fontScale } = useWindowDimensions();
-  const { cell, tile } = gridVariants({
+  const { grid, cell, tile } = gridVariants({
     variant,
     isNarrow: width / fontScale < FOUR_COLUMN_MIN_WIDTH,
   });
@@ -52,7 +53,7 @@ export function ChoiceGrid<Value extends string>({
 
   return (
     <View>
-      <View role="radiogroup" aria-label={label} className="-m-0.75 flex-row flex-wrap">
+      <View role="radiogroup" aria-label={label} className={grid()}>
         {options.map((option) => (
           <Pressable
             key={option.value}

@@ -15,3 +15,12 @@ it.each([
 ])('matches query "%s" to %j', (query, expectedValues) => {
   expect(filterOptions(OPTIONS, query).map(({ value }) => value)).toEqual(expectedValues);
 });
+
+it('lists labels that start with the query first', () => {
+  const options = [
+    { value: 'lusaka', label: 'Lusaka' },
+    { value: 'santiago', label: 'Santiago' },
+  ];
+
+  expect(filterOptions(options, 'sa').map(({ value }) => value)).toEqual(['santiago', 'lusaka']);
+});

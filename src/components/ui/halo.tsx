@@ -12,7 +12,7 @@ export function Halo() {
     <Svg width="100%" height="100%">
       <Defs>
         <RadialGradient id={gradientId}>
-          <Stop offset={0.55} stopColor={color} />
+          <Stop offset={0.4} stopColor={color} />
           <Stop offset={1} stopColor={color} stopOpacity={0} />
         </RadialGradient>
       </Defs>

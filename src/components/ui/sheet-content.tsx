@@ -1,8 +1,8 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { type PropsWithChildren, type ReactNode, useRef } from 'react';
+import { TextInput, View } from 'react-native';
 
-import { useBottomInset } from './layout';
+import { GAP, useBottomInset } from './layout';
 import { SheetHeader, type SheetHeaderProps } from './sheet-header';
 import { useMeasuredHeight } from './use-measured-height';
 
@@ -15,19 +15,35 @@ export function SheetContent({ footer, children, ...headerProps }: SheetContentP
   const bottomInset = useBottomInset();
   const [headerHeight, measureHeader] = useMeasuredHeight();
   const [footerHeight, measureFooter] = useMeasuredHeight();
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
+
+  // The keyboard shrinks the viewport of a tall sheet, which can hide the focused input.
+  function scrollToFocusedInput() {
+    const input = TextInput.State.currentlyFocusedInput();
+    if (input && contentRef.current) {
+      input.measureLayout(contentRef.current, (_x, y) => {
+        scrollViewRef.current?.scrollTo({ y: y - headerHeight - GAP, animated: false });
+      });
+    }
+  }
 
   // Dynamic sizing measures only the scroll content. The scroll view therefore extends under the
   // header and footer, and its content is padded by their heights.
   return (
     <>
-      <View onLayout={measureHeader} className="z-10 bg-card">
+      <View onLayout={measureHeader} className="z-10 rounded-t-field bg-card">
         <SheetHeader {...headerProps} />
       </View>
       <BottomSheetScrollView
+        ref={scrollViewRef}
+        onLayout={scrollToFocusedInput}
         keyboardShouldPersistTaps="handled"
         style={{ marginTop: -headerHeight, marginBottom: -footerHeight }}
       >
         <View
+          ref={contentRef}
+          onFocus={scrollToFocusedInput}
           className="gap-3 px-5"
           style={{ paddingTop: headerHeight, paddingBottom: footerHeight }}
         >

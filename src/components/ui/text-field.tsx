@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { cn } from 'tailwind-variants';
 
 import { FieldMessage, type FieldMessageProps } from './field-message';
 import { fieldVariants } from './field-variants';
@@ -43,7 +44,10 @@ export function TextField({
             aria-label={label}
             accessibilityHint={error ?? hint}
             secureTextEntry={secureTextEntry && !isRevealed}
-            className="-mt-6.5 min-h-14 px-4 pt-6.5 pb-2 font-semibold text-[16px] text-foreground outline-0"
+            className={cn(
+              '-mt-6.5 min-h-14 px-4 pt-6.5 pb-1.5 text-[16px] text-foreground outline-0',
+              props.value ? 'font-semibold' : 'font-medium',
+            )}
             onFocus={(event) => {
               setIsFocused(true);
               onFocus?.(event);
