@@ -1,3 +1,4 @@
+import gc
 import os
 
 from django.core.asgi import get_asgi_application
@@ -9,3 +10,6 @@ http_application = get_asgi_application()
 from luxward.sockets.application import create_application  # noqa: E402
 
 application = create_application(http_application)
+
+# Without this, every full garbage collection scans all imported modules and pauses ingestion.
+gc.freeze()

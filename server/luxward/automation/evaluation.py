@@ -29,6 +29,8 @@ def evaluate_zones(
 
     The resulting commands become children of `parent`.
     """
+    if not zones:
+        return []
     live_zones = load_live_zones(zones)
     zone_commands = list_pending_commands().filter(zone_id__in=[zone.id for zone in zones])
     pending_commands = {command.device_id: command for command in zone_commands}
@@ -44,7 +46,8 @@ def evaluate_zones(
             else:
                 due_corrections.append(correction)
 
-    _dispatch_corrections(due_corrections, parent)
+    if due_corrections:
+        _dispatch_corrections(due_corrections, parent)
     save_locked_rows(Zone, zones)
     for live_zone in live_zones:
         publish_zone(live_zone)

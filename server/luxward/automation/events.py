@@ -20,13 +20,17 @@ class ZoneDeleteEventSerializer(SiteEventSerializer):
 
 def publish_zone(live_zone: LiveZone) -> None:
     zone = live_zone.zone
-    serializer = ZoneUpdateEventSerializer({"site_id": zone.site_id, "zones": [live_zone]})
-    publish_site_event(ZONE_UPDATE, serializer, site=zone.site, rooms=_list_rooms(zone))
+    event = {"site_id": zone.site_id, "zones": [live_zone]}
+    publish_site_event(
+        ZONE_UPDATE, ZoneUpdateEventSerializer, event, site=zone.site, rooms=_list_rooms(zone)
+    )
 
 
 def publish_zone_deletion(zone: Zone) -> None:
-    serializer = ZoneDeleteEventSerializer({"site_id": zone.site_id, "zone_id": zone.id})
-    publish_site_event(ZONE_DELETE, serializer, site=zone.site, rooms=_list_rooms(zone))
+    event = {"site_id": zone.site_id, "zone_id": zone.id}
+    publish_site_event(
+        ZONE_DELETE, ZoneDeleteEventSerializer, event, site=zone.site, rooms=_list_rooms(zone)
+    )
 
 
 def _list_rooms(zone: Zone) -> list[str]:

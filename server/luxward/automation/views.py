@@ -11,7 +11,7 @@ from luxward.commands.serializers import CommandInputSerializer, CommandSerializ
 from luxward.core.validation import validate_input
 from luxward.devices.selectors import list_installed_devices
 from luxward.sites.permissions import require_manager
-from luxward.sites.site_time import SiteResponse
+from luxward.sites.responses import SiteResponse
 from luxward.zones.models import Zone
 
 

@@ -6,4 +6,4 @@ COMMAND_UPDATE = "command:update"
 
 
 def publish_command(command: Command) -> None:
-    publish_site_event(COMMAND_UPDATE, CommandSerializer(command), site=command.site)
+    publish_site_event(COMMAND_UPDATE, CommandSerializer, command, site=command.site)

@@ -26,6 +26,8 @@ def report_progress(commands: Collection[Command]) -> None:
         for command in commands
         if command.parent_id or command.issued_by_id
     }
+    if not root_ids:
+        return
     # The lock serializes transactions that settle children in different zones.
     locked_commands = list_commands_with_results().select_for_update(of=["self"], no_key=True)
     roots = list(locked_commands.filter(id__in=root_ids).order_by("id"))

@@ -9,7 +9,7 @@ from luxward.accounts.base_view import AuthenticatedView
 from luxward.commands.selectors import list_commands_with_results
 from luxward.commands.serializers import CommandSerializer
 from luxward.sites.permissions import require_manager
-from luxward.sites.site_time import SiteResponse
+from luxward.sites.responses import SiteResponse
 
 
 class CommandDetailView(AuthenticatedView):

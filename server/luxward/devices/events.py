@@ -16,11 +16,13 @@ class DeviceStateEventSerializer(SiteEventSerializer):
 
 def publish_devices(devices: Collection[Device]) -> None:
     for site_id, site_devices in group_by(devices, lambda device: device.site_id).items():
-        serializer = DeviceStateEventSerializer({"site_id": site_id, "devices": site_devices})
-        publish_site_event(DEVICE_STATE, serializer, site=site_devices[0].site)
+        event = {"site_id": site_id, "devices": site_devices}
+        publish_site_event(
+            DEVICE_STATE, DeviceStateEventSerializer, event, site=site_devices[0].site
+        )
 
 
 def publish_gateways(gateways: Collection[Gateway]) -> None:
     rows = list_gateways_with_device_count().filter(id__in=[gateway.id for gateway in gateways])
     for gateway in rows.select_related("site"):
-        publish_site_event(GATEWAY_STATUS, GatewaySerializer(gateway), site=gateway.site)
+        publish_site_event(GATEWAY_STATUS, GatewaySerializer, gateway, site=gateway.site)

@@ -16,7 +16,7 @@ from luxward.devices.serializers import (
 )
 from luxward.devices.services import add_device, add_gateway
 from luxward.sites.permissions import require_manager
-from luxward.sites.site_time import SiteResponse
+from luxward.sites.responses import SiteResponse
 
 
 class GatewayListView(AuthenticatedView):

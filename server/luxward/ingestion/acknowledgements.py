@@ -3,7 +3,7 @@ from typing import Any
 
 from luxward.automation.overrides import start_override
 from luxward.automation.retries import record_failure, reset_backoff
-from luxward.commands.models import Command, CommandAction, CommandError
+from luxward.commands.models import Command, CommandAction, CommandError, CommandStatus
 from luxward.devices.models import Device
 from luxward.ingestion.batch import Batch
 from luxward.ingestion.device_updates import apply_state, is_outdated
@@ -23,7 +23,7 @@ def apply_ack(batch: Batch, message: ReceivedAck) -> None:
         return
 
     # A late acknowledgement leaves the command to expire, but still tells the device's state.
-    if ack.status == "done":
+    if ack.status == "done" and command.status != CommandStatus.DONE:
         _apply_confirmed_state(batch, device, command, ack)
     if command.is_pending and batch.now < command.expires_at:
         _advance_command(batch, device, command, ack)

@@ -19,6 +19,7 @@ from luxward.readings.models import Reading
 from luxward.zones.locks import lock_zones
 from luxward.zones.models import Zone
 from luxward_control.devices import DeviceType
+from luxward_control.messages import GatewayEvent
 
 DeviceKey = tuple[UUID, str, str, str]
 """Gateway id, serial, type and endpoint."""
@@ -44,32 +45,27 @@ class Batch:
 
 def load_batch(messages: Sequence[ReceivedMessage]) -> Batch:
     """Lock and load what `messages` refer to, with a constant number of queries."""
-    gateway_rows = lock_gateways(Q(id__in={message.gateway_id for message in messages}))
-    gateways = {gateway.id: gateway for gateway in gateway_rows}
-    reports = [message for message in messages if isinstance(message, ReceivedReport)]
+    gateways = lock_gateways(Q(id__in={message.gateway_id for message in messages}))
+    events = [
+        event
+        for message in messages
+        if isinstance(message, ReceivedReport)
+        for event in message.events
+    ]
     command_ids = {message.ack.id for message in messages if isinstance(message, ReceivedAck)}
-    commands = Command.objects.filter(id__in=command_ids)
 
-    # The end of a backlog releases the commands withheld from all of the gateway's zones.
-    backlog_gateway_ids = {gateway.id for gateway in gateway_rows if gateway.has_backlog}
-    is_addressed = (
-        Q(serial__in={event.serial for report in reports for event in report.events})
-        | Q(id__in=list(commands.values_list("device_id", flat=True)))
-        | Q(gateway_id__in=backlog_gateway_ids)
-    )
-    installed_devices = list_gateway_devices()
-    addressed_devices = installed_devices.filter(is_addressed, gateway_id__in=gateways)
+    is_addressed = _match_addressed_devices(gateways, events, command_ids)
+    addressed_devices = list_gateway_devices().filter(is_addressed, gateway__in=gateways)
     zone_rows = lock_zones(Q(id__in=addressed_devices.values("zone_id")))
     zones: dict[UUID | None, Zone] = {zone.id: zone for zone in zone_rows}
 
-    is_needed = is_addressed | Q(type=DeviceType.PIR)
-    devices = list(installed_devices.filter(is_needed, zone__in=zone_rows))
+    devices = _add_other_motion_sensors(list(addressed_devices))
     for device in devices:
         device.site = zones[device.zone_id].site
 
     return Batch(
         now=timezone.now(),
-        gateways=gateways,
+        gateways={gateway.id: gateway for gateway in gateways},
         zones=zones,
         devices={device.id: device for device in devices},
         devices_by_key={
@@ -77,5 +73,27 @@ def load_batch(messages: Sequence[ReceivedMessage]) -> Batch:
             for device in devices
         },
         devices_by_zone=group_by(devices, lambda device: device.zone_id),
-        commands={command.id: command for command in commands.select_related("issued_by")},
+        commands=Command.objects.select_related("issued_by").in_bulk(command_ids),
     )
+
+
+def _match_addressed_devices(
+    gateways: list[Gateway], events: list[GatewayEvent], command_ids: set[UUID]
+) -> Q:
+    condition = Q(serial__in={event.serial for event in events})
+    if command_ids:
+        commands = Command.objects.filter(id__in=command_ids)
+        condition |= Q(id__in=list(commands.values_list("device_id", flat=True)))
+    # The end of a backlog releases the commands withheld from all of the gateway's zones.
+    if gateways_with_backlog := [gateway for gateway in gateways if gateway.has_backlog]:
+        condition |= Q(gateway__in=gateways_with_backlog)
+    return condition
+
+
+def _add_other_motion_sensors(devices: list[Device]) -> list[Device]:
+    """Return `devices` and the motion sensors that share a zone with one among them."""
+    zone_ids = {device.zone_id for device in devices if device.type == DeviceType.PIR}
+    if not zone_ids:
+        return devices
+    sensors = list_gateway_devices().filter(Q(zone_id__in=zone_ids, type=DeviceType.PIR))
+    return [*devices, *(set(sensors) - set(devices))]

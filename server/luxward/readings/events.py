@@ -49,13 +49,13 @@ def publish_readings(device_ids: Collection[UUID]) -> None:
         readings = [_build_device_reading(device) for device in devices if device.id in device_ids]
         zones = _build_zone_readings(devices)
         event = {"site_id": site.id, "readings": readings, "zones": zones}
-        publish_site_event(READING, ReadingEventSerializer(event), site=site)
+        publish_site_event(READING, ReadingEventSerializer, event, site=site)
 
         for zone in zones:
             if zone["zone_id"] in assigned_zone_ids:
                 event = {"site_id": site.id, "readings": [], "zones": [zone]}
                 rooms = [get_zone_room(zone["zone_id"])]
-                publish_site_event(READING, ReadingEventSerializer(event), site=site, rooms=rooms)
+                publish_site_event(READING, ReadingEventSerializer, event, site=site, rooms=rooms)
 
 
 def _build_device_reading(device: Device) -> dict[str, Any]:

@@ -139,3 +139,13 @@ def test_sensor_accepts_no_command(owner_api, pir):
 
 def test_command_without_a_target_is_refused(owner_api):
     assert owner_api.post("/commands", {"id": uuid4(), "action": "on"}).status_code == 400
+
+
+def test_repeated_acknowledgement_does_not_replace_a_newer_report(owner_api, gateway, light):
+    command = owner_api.send_command(light, "on").json()
+    gateway.send_acks([command])
+    gateway.send_state(light, on=False, source="manual")
+
+    gateway.send_acks([command])
+
+    assert owner_api.get_device(light)["lastReading"]["on"] is False

@@ -11,7 +11,7 @@ from luxward.automation.live_zone import load_live_zones
 from luxward.automation.serializers import ZoneSerializer
 from luxward.core.validation import validate_input
 from luxward.sites.permissions import ManagerRequiredError, require_manager, require_member
-from luxward.sites.site_time import SiteResponse
+from luxward.sites.responses import SiteResponse
 from luxward.workflows.zones.services import add_zone, delete_zone, update_zone
 from luxward.zones.models import Zone
 from luxward.zones.serializers import ZoneInputSerializer

@@ -8,14 +8,11 @@ from rest_framework.status import HTTP_200_OK
 from luxward.sites.models import Site
 
 
-def serialize_in_site_time(serializer: BaseSerializer[Any], site: Site) -> Any:
-    """Return the data of `serializer` with every timestamp at the UTC offset of `site`."""
-    with timezone.override(site.tzinfo):
-        return serializer.data
-
-
 class SiteResponse(Response):
+    """The data of `serializer`, with every timestamp at the UTC offset of `site`."""
+
     def __init__(
         self, serializer: BaseSerializer[Any], site: Site, status_code: int = HTTP_200_OK
     ) -> None:
-        super().__init__(serialize_in_site_time(serializer, site), status_code)
+        with timezone.override(site.tzinfo):
+            super().__init__(serializer.data, status_code)
