@@ -7,7 +7,7 @@ type AuthHeadingProps = { artwork: ReactNode; title: string; subtitle: string };
 
 export function AuthHeading({ artwork, title, subtitle }: AuthHeadingProps) {
   return (
-    <View className="items-center pb-1">
+    <View className="items-center pt-3 pb-1">
       {artwork}
       <Text role="heading" variant="largeTitle" className="mt-1 text-center">
         {title}

@@ -5,6 +5,7 @@ import type { TextInput } from 'react-native';
 
 import { setServerErrors } from '@/api/errors';
 import { signUp } from '@/api/generated';
+import { DiscardGuard } from '@/components/discard-guard';
 import { FormErrorBanner } from '@/components/form-error-banner';
 import { Card, useAppForm } from '@/components/ui';
 import { useStartSession } from '@/features/auth/hooks/use-start-session';
@@ -73,6 +74,7 @@ export function SignUpForm() {
       <form.AppForm>
         <form.SubmitButton label={t('auth.signUp.submit')} />
       </form.AppForm>
+      <DiscardGuard form={form} />
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 
 import { Banner, Button, FormScrollView, Logo, Screen, ZoneArtwork } from '@/components/ui';
 import { AuthHeading } from '@/features/auth/components/auth-heading';
@@ -7,8 +8,10 @@ import { SignInForm } from '@/features/auth/components/sign-in-form';
 import { useSessionStore } from '@/features/auth/session-store';
 import type { RootScreenProps } from '@/lib/navigation';
 
+const MIN_ARTWORK_WIDTH = 120;
 const MAX_ARTWORK_WIDTH = 264;
-const ARTWORK_TO_WINDOW_HEIGHT_RATIO = 0.32;
+/** The height of everything but the artwork, which shrinks so that the screen fits. */
+const CONTENT_HEIGHT = 490;
 /** The height of the password field and the button, which stay above the keyboard. */
 const KEYBOARD_OFFSET = 120;
 
@@ -16,12 +19,12 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const isSessionExpired = useSessionStore((state) => state.isExpired);
   const { height } = useWindowDimensions();
-  const artworkWidth = Math.min(MAX_ARTWORK_WIDTH, height * ARTWORK_TO_WINDOW_HEIGHT_RATIO);
+  const artworkWidth = clamp(height - CONTENT_HEIGHT, MIN_ARTWORK_WIDTH, MAX_ARTWORK_WIDTH);
 
   return (
     <Screen>
       <FormScrollView keyboardOffset={KEYBOARD_OFFSET}>
-        <View className="pt-3">
+        <View className="-mb-3 pt-3">
           <Logo />
         </View>
         <AuthHeading

@@ -33,6 +33,16 @@ describe('SignUpScreen', () => {
     ]);
   });
 
+  it('asks before discarding typed text', async () => {
+    const { navigation } = await renderSignUp();
+    await fireEventAsync.changeText(screen.getByLabelText('Name'), 'Minh');
+
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Back' }));
+
+    expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+    expect(navigation.getCurrentRoute().name).toBe('SignUp');
+  });
+
   it('accepts an empty name', async () => {
     await renderSignUp();
 
