@@ -44,28 +44,23 @@ export function buildManageCommand(stack: Stack, name: string, args: string): Co
   return buildServerCommand(stack, name, `python manage.py ${args}`);
 }
 
-/** Returns the ASGI server, the Celery worker and Celery beat. */
-export function buildServerCommands(stack: Stack): Command[] {
-  const address = `--host ${stack.apiHost} --port ${stack.apiPort}`;
+export function buildApiCommand(stack: Stack): Command {
+  const options = `--host ${stack.apiHost} --port ${stack.apiPort} --log-level warning`;
+  return buildServerCommand(stack, 'api', `uvicorn config.asgi:application ${options}`);
+}
+
+export function buildCeleryCommands(stack: Stack): Command[] {
   return Object.entries({
-    api: `uvicorn config.asgi:application ${address} --log-level warning`,
-    worker: 'celery --app config --quiet worker --pool threads --concurrency 2 --without-mingle',
-    beat: `celery --app config --quiet beat --schedule ../${getStateDirectory(stack)}/beat`,
-  }).map(([name, command]) => buildServerCommand(stack, name, command));
+    worker: '--pool threads --concurrency 2 --without-mingle',
+    beat: `--schedule ../${getStateDirectory(stack)}/beat`,
+  }).map(([name, options]) =>
+    buildServerCommand(stack, name, `celery --app config --quiet ${name} ${options}`),
+  );
 }
 
 export function buildSimulatorCommand(stack: Stack): Command {
   const options = `--server-url http://127.0.0.1:${stack.apiPort} --port ${stack.simulatorPort}`;
   return buildManageCommand(stack, 'simulator', `run_simulator ${options}`);
-}
-
-/** Makes `serverCommand` restart whenever the server's Python source changes. */
-export function addAutoReload(serverCommand: Command): Command {
-  const watcher = '.venv/bin/watchfiles --filter python --verbosity warning';
-  return {
-    ...serverCommand,
-    command: `${watcher} '${serverCommand.command}' config luxward packages/control`,
-  };
 }
 
 export function buildExpoCommand(name: string, args: string, env?: Command['env']): Command {

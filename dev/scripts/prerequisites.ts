@@ -23,7 +23,7 @@ export function requireServerPackages(): void {
 
 /** Returns the port set in `variableName`, or `defaultPort`. Exits if it is invalid or in use. */
 export async function requireFreePort(variableName: string, defaultPort: number): Promise<number> {
-  const { [variableName]: value = defaultPort } = process.env;
+  const value = process.env[variableName] ?? defaultPort;
   const { data: port } = portSchema.safeParse(value);
   if (port === undefined) {
     exitWithError(`${variableName} must be a port from 1 to 65535, not "${value}".`);

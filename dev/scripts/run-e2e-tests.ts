@@ -4,9 +4,10 @@ import path from 'node:path';
 import getPort from 'get-port';
 
 import {
+  buildApiCommand,
+  buildCeleryCommands,
   buildExpoCommand,
   buildManageCommand,
-  buildServerCommands,
   buildSimulatorCommand,
   type Command,
   getDatabaseUrl,
@@ -55,7 +56,8 @@ async function runTestsOnStack(stack: Stack): Promise<boolean> {
   const previewPort = await getPort();
   return runServices(
     [
-      ...buildServerCommands(stack),
+      buildApiCommand(stack),
+      ...buildCeleryCommands(stack),
       buildSimulatorCommand(stack),
       buildFileServerCommand(exportDirectory, previewPort),
       buildPlaywrightCommand(stack, previewPort),

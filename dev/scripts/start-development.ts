@@ -4,16 +4,29 @@ import waitOn from 'wait-on';
 
 import logins from '../logins.json';
 import {
-  addAutoReload,
+  buildApiCommand,
+  buildCeleryCommands,
   buildExpoCommand,
   buildManageCommand,
-  buildServerCommands,
   buildSimulatorCommand,
+  type Command,
   getDatabaseUrl,
   type Stack,
 } from './commands';
 import { requireFreePort, requireServerPackages } from './prerequisites';
 import { runServices, runTasks } from './processes';
+
+const WATCHED_DIRECTORIES = ['config', 'luxward', 'packages/control'];
+
+function addUvicornReload(api: Command): Command {
+  const options = WATCHED_DIRECTORIES.map((directory) => `--reload-dir ${directory}`).join(' ');
+  return { ...api, command: `${api.command} --reload ${options}` };
+}
+
+function addCeleryReload(celery: Command): Command {
+  const watcher = '.venv/bin/watchfiles --filter python --verbosity warning';
+  return { ...celery, command: `${watcher} '${celery.command}' ${WATCHED_DIRECTORIES.join(' ')}` };
+}
 
 /** Returns the address at which a phone on the same network reaches this machine. */
 async function getLanHost(): Promise<string> {
@@ -61,7 +74,8 @@ async function startDevelopment(): Promise<boolean> {
 
   void printSummaryWhenReady(stack, lanHost, metroPort);
   return runServices([
-    ...buildServerCommands(stack).map(addAutoReload),
+    addUvicornReload(buildApiCommand(stack)),
+    ...buildCeleryCommands(stack).map(addCeleryReload),
     buildSimulatorCommand(stack),
     buildExpoCommand('metro', `start --dev-client --port ${metroPort}`, {
       EXPO_PUBLIC_API_URL: `http://${lanHost}:${stack.apiPort}`,
