@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
+
+import type { Site } from '@/api/generated';
+import { OfflineBanner } from '@/components/offline-banner';
+import { QueryView } from '@/components/query-view';
+import { EmptyState, IconButton, ScreenScrollView, showToast } from '@/components/ui';
+import { SiteTabHeader } from '@/features/sites/components/site-tab-header';
+import { ZoneFormSheet, type ZoneFormValues } from '@/features/zones/components/zone-form-sheet';
+import { ZoneList } from '@/features/zones/components/zone-list';
+import { ZoneListSkeleton } from '@/features/zones/components/zone-skeletons';
+import { useCreateZone } from '@/features/zones/hooks/use-zone-mutations';
+import { useZones } from '@/features/zones/hooks/use-zones';
+import type { ZoneFilter } from '@/features/zones/zone-filters';
+import { useIsOnline } from '@/lib/connection';
+import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
+
+/** The Zones tab of an owner or a manager. */
+export function ManagerZones({ site }: { site: Site }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const refreshProps = usePullToRefresh();
+  const zonesQuery = useZones(site.id);
+  const createZone = useCreateZone();
+  const [filter, setFilter] = useState<ZoneFilter>('all');
+  const [isFormOpen, setIsFormOpen] = useState(false);
+  const zones = zonesQuery.data ?? [];
+  const hasZones = zones.length > 0;
+  const addButtonProps = {
+    icon: 'plus',
+    variant: 'primary',
+    label: t('zones.add'),
+    onPress: () => setIsFormOpen(true),
+    isDisabled: !isOnline,
+  } as const;
+
+  async function addZone(body: ZoneFormValues) {
+    await createZone.mutateAsync({ path: { siteId: site.id }, body });
+    setFilter('all');
+    showToast({ title: t('zones.added') });
+  }
+
+  return (
+    <>
+      <SiteTabHeader
+        siteId={site.id}
+        title={t('zones.title')}
+        actions={hasZones && <IconButton {...addButtonProps} />}
+      />
+      <OfflineBanner className="mx-4 mb-3" />
+      {hasZones ? (
+        <ZoneList siteId={site.id} zones={zones} filter={filter} onFilterChange={setFilter} />
+      ) : (
+        <ScreenScrollView refreshControl={<RefreshControl {...refreshProps} />}>
+          <QueryView query={zonesQuery} skeleton={<ZoneListSkeleton />}>
+            {() => (
+              <EmptyState
+                title={t('zones.empty.title')}
+                message={t('zones.empty.message')}
+                action={addButtonProps}
+              />
+            )}
+          </QueryView>
+        </ScreenScrollView>
+      )}
+      <ZoneFormSheet
+        isOpen={isFormOpen}
+        onClose={() => setIsFormOpen(false)}
+        title={t('zones.form.createTitle')}
+        submitLabel={t('zones.form.create')}
+        defaultValues={{ name: '', artwork: site.artwork }}
+        onSubmit={addZone}
+      />
+    </>
+  );
+}

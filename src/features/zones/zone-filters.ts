@@ -1,0 +1,20 @@
+import type { Zone } from '@/api/generated';
+
+export const ZONE_FILTERS = ['all', 'lit', 'occupied', 'offline'] as const;
+
+export type ZoneFilter = (typeof ZONE_FILTERS)[number];
+
+export function isZoneLit(zone: Zone): boolean {
+  return zone.lights.onCount > 0;
+}
+
+const PREDICATES: Record<ZoneFilter, (zone: Zone) => boolean> = {
+  all: () => true,
+  lit: isZoneLit,
+  occupied: (zone) => zone.occupancy === 'occupied',
+  offline: (zone) => zone.offlineDeviceCount > 0,
+};
+
+export function filterZones(zones: Zone[], filter: ZoneFilter): Zone[] {
+  return zones.filter(PREDICATES[filter]);
+}

@@ -1,0 +1,10 @@
+import type { ZoneMode } from '@/api/generated';
+import type { IconName, Tone } from '@/components/ui';
+
+/** Each mode's appearance, in the order of the selector. Its label is `zones.modes.<mode>`. */
+export const MODE_APPEARANCES: Record<ZoneMode, { icon: IconName; tone: Tone }> = {
+  auto: { icon: 'brightness-auto', tone: 'success' },
+  manual: { icon: 'gesture-tap', tone: 'warning' },
+};
+
+export const ZONE_MODES = Object.keys(MODE_APPEARANCES) as ZoneMode[];
