@@ -21,19 +21,20 @@ test('Acceptance check 3: dim a light', async ({ app, zoneDetail, client, light 
 
 test('Acceptance check 4: command timeout', async ({ app, zoneDetail, client, gateway, light }) => {
   await setGatewayBehaviour(gateway.serial, 'silent');
-  const lightSwitch = zoneDetail.getDeviceSwitch(light);
+  const { masterSwitch } = zoneDetail;
 
-  const { id: commandId, createdAt, expiresAt } = await zoneDetail.sendCommand(lightSwitch);
+  const { id: commandId, createdAt, expiresAt } = await zoneDetail.sendCommand(masterSwitch);
 
   const lifetimeSeconds = (Date.parse(expiresAt) - Date.parse(createdAt)) / 1000;
   expect(Math.round(lifetimeSeconds)).toBe(15);
-  await expect(lightSwitch).toBeChecked();
-  await expect(lightSwitch).toBeDisabled();
+  await expect(masterSwitch).toBeChecked();
+  await expect(masterSwitch).toBeDisabled();
 
   await expect(app.getText('Device did not respond')).toBeVisible({ timeout: 30_000 });
-  await expect(lightSwitch).not.toBeChecked();
-  await expect(lightSwitch).toBeEnabled();
+  await expect(masterSwitch).not.toBeChecked();
+  await expect(masterSwitch).toBeEnabled();
   await expect
     .poll(async () => (await getCommand({ client, path: { commandId } })).data?.status)
     .toBe('expired');
+  expect(await getSimulatedState(light.serial)).toMatchObject({ on: false });
 });
