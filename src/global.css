@@ -68,7 +68,6 @@
       --color-chart-violet: #a78bfa;
       --color-chart-amber: #ffc53d;
       --color-thumb: #ffffff;
-      --color-scrim: #000000;
     }
 
     @variant dark {
@@ -105,7 +104,6 @@
       --color-chart-violet: #a78bfa;
       --color-chart-amber: #ffc53d;
       --color-thumb: #ffffff;
-      --color-scrim: #000000;
     }
   }
 }

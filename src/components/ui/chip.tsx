@@ -4,9 +4,8 @@ import { Text } from './text';
 import { tv } from './variants';
 
 const chipVariants = tv({
-  base: 'min-h-9 min-w-11 items-center justify-center rounded-full px-3.5',
+  base: 'min-h-9 min-w-11 items-center justify-center rounded-full bg-card px-3.5',
   variants: {
-    variant: { card: 'bg-card', secondary: 'bg-fill' },
     isSelected: { true: 'bg-foreground' },
   },
 });
@@ -15,11 +14,10 @@ type ChipProps = {
   label: string;
   isSelected: boolean;
   onPress: () => void;
-  variant?: 'card' | 'secondary';
 };
 
 /** One option of a single-choice filter. The parent has `role="radiogroup"`. */
-export function Chip({ label, isSelected, onPress, variant = 'card' }: ChipProps) {
+export function Chip({ label, isSelected, onPress }: ChipProps) {
   return (
     <Pressable
       role="radio"
@@ -27,7 +25,7 @@ export function Chip({ label, isSelected, onPress, variant = 'card' }: ChipProps
       onPress={onPress}
       className="py-1 active:opacity-70"
     >
-      <View className={chipVariants({ variant, isSelected })}>
+      <View className={chipVariants({ isSelected })}>
         <Text
           variant="captionStrong"
           color={isSelected ? 'inverse' : 'foreground'}

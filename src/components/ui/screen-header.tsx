@@ -32,7 +32,7 @@ export function ScreenHeader({
         onPress={() => onBack()}
       />
       <View className="flex-1">
-        <Text role="heading" variant="heading" numberOfLines={1} className="text-center">
+        <Text role="heading" variant="heading" numberOfLines={2} className="text-center">
           {title}
         </Text>
         {subtitle ? (

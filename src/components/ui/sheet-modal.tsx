@@ -76,6 +76,14 @@ export function SheetModal({
     return () => subscription.remove();
   }, [isOpen]);
 
+  // A modal that unmounts while open still reports its dismissal, which must not call `onClose`.
+  useLayoutEffect(
+    () => () => {
+      isPresentedRef.current = false;
+    },
+    [],
+  );
+
   const handleDismiss = useCallback(() => {
     if (isPresentedRef.current) {
       isPresentedRef.current = false;

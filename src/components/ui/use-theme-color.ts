@@ -33,8 +33,7 @@ export type ThemeColor =
   | 'chart-blue'
   | 'chart-violet'
   | 'chart-amber'
-  | 'thumb'
-  | 'scrim';
+  | 'thumb';
 
 /** Returns the active theme's value of `--color-<name>`, for props that take no class name. */
 export function useThemeColor(name: ThemeColor): string {
