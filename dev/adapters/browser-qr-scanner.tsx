@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
-import { Pressable, Text, TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
+import { Button, Icon, TextField } from '@/components/ui';
 import type { QrScannerProps } from '@/platform';
 
 /** Stands in for the camera: text submitted with Enter is reported as a scanned QR code. */
@@ -19,19 +20,22 @@ export function BrowserQrScanner({ onScan, onStatusChange }: QrScannerProps) {
     return null;
   }
   return (
-    <View className="absolute inset-0 justify-center gap-1 p-4">
-      <TextInput
-        aria-label="Simulated QR code"
-        placeholder="QR text, then Enter"
-        placeholderTextColorClassName="accent-muted"
-        className="h-11 rounded-xl bg-background px-2 text-center text-foreground"
+    <View className="absolute inset-0 items-center justify-center gap-2 p-4">
+      <Icon name="qrcode-scan" size={64} color="muted" />
+      <TextField
+        label="Simulated QR code"
+        placeholder="Type, then Enter"
+        className="w-full pt-2"
         value={text}
         onChangeText={setText}
         onSubmitEditing={submitText}
       />
-      <Pressable role="button" className="h-11 justify-center" onPress={() => setIsRefused(true)}>
-        <Text className="text-center text-muted underline">Refuse camera</Text>
-      </Pressable>
+      <Button
+        variant="ghost"
+        size="small"
+        label="Refuse camera"
+        onPress={() => setIsRefused(true)}
+      />
     </View>
   );
 }

@@ -1,5 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import dayjs from 'dayjs';
 
+import { Screen } from '@/components/ui';
 import { renderScreen } from '@/lib/test-utils';
 import { buildDevice, buildSite, SITE_ID } from '@dev/fake-api';
 
@@ -9,9 +11,12 @@ const zoneId = 'zone-0';
 const light = buildDevice({ zoneId, lastReading: { on: true, level: 62 } });
 
 const renderGrid = (data) =>
-  renderScreen(<DeviceGrid siteId={SITE_ID} zoneId={zoneId} />, { data });
-
-afterEach(() => jest.useRealTimers());
+  renderScreen(
+    <Screen>
+      <DeviceGrid siteId={SITE_ID} zoneId={zoneId} />
+    </Screen>,
+    { data },
+  );
 
 test.each([
   ['light', { on: true, level: 62 }, 'On · 62%'],
@@ -28,19 +33,18 @@ test.each([
   ['door', { locked: true, open: false }, 'Locked'],
   ['door', { locked: true, open: true }, 'Open'],
   ['camera', {}, 'Online'],
-])('a %s that reports %j shows "%s"', async (type, lastReading, expectedText) => {
+])('type %s with reading %j shows "%s"', async (type, lastReading, expectedText) => {
   await renderGrid({ devices: [buildDevice({ zoneId, type, lastReading })] });
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('an offline light shows the duration and has no power button', async () => {
-  jest.useFakeTimers({ now: Date.parse('2027-01-04T14:00:00+07:00') });
-  const stateChangedAt = '2027-01-04T12:00:00+07:00';
+  const stateChangedAt = dayjs().subtract(50, 'hours').format();
 
   await renderGrid({ devices: [{ ...light, state: 'offline', stateChangedAt }] });
 
-  expect(await screen.findByText('Offline for 2 h')).toBeOnTheScreen();
+  expect(await screen.findByText('Offline for 2 days')).toBeOnTheScreen();
   expect(screen.queryByRole('switch')).not.toBeOnTheScreen();
 });
 

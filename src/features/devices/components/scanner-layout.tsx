@@ -60,7 +60,7 @@ export function ScannerSkeleton() {
       aria-label={t('common.loading')}
       className="items-center gap-5 pt-4"
     >
-      <Skeleton className="size-60 rounded-sheet" />
+      <Skeleton className="aspect-square w-4/5 max-w-80 rounded-sheet" />
       <Skeleton className="h-6 w-56" />
       <Skeleton className="h-11 w-52 rounded-full" />
     </View>

@@ -1,7 +1,8 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { renderScanner, scanQrCode } from '@/features/devices/test-utils';
+import { pressButton } from '@/lib/input-test-utils';
 import { buildGateway, SITE_ID } from '@dev/fake-api';
 
 const SERIAL = '00124B0029F3A1C7';
@@ -9,10 +10,6 @@ const options = {
   route: { name: 'AddDevice', params: { siteId: SITE_ID } },
   data: { gateways: [buildGateway()] },
 };
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-
-afterEach(() => jest.useRealTimers());
 
 test('the torch switches on', async () => {
   const { adapters } = await renderScanner(options);
@@ -47,13 +44,15 @@ test.each([
   [500, 0],
   [2000, 1],
 ])('a dismissed code seen again after %i ms opens %i forms', async (delayMs, expectedCount) => {
-  jest.useFakeTimers();
   const { adapters } = await renderScanner(options);
+  const startTime = Date.now();
+  const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(startTime);
   await scanQrCode(adapters, SERIAL);
   await userEvent.press(screen.getAllByRole('button', { name: 'Close' }).at(-1));
 
-  await act(() => jest.advanceTimersByTimeAsync(delayMs));
+  nowSpy.mockReturnValue(startTime + delayMs);
   await scanQrCode(adapters, SERIAL);
+  nowSpy.mockRestore();
 
   expect(screen.queryAllByText('Device found')).toHaveLength(expectedCount);
 });

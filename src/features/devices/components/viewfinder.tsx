@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui';
 import { type QrScannerProps, useAdapters } from '@/platform';
 
 const frameVariants = tv({
-  base: 'size-60 items-center justify-center self-center overflow-hidden rounded-sheet border-4 border-primary bg-fill',
+  base: 'aspect-square w-4/5 max-w-80 items-center justify-center self-center overflow-hidden rounded-sheet border-4 border-primary bg-fill',
   variants: { hasCameraFailed: { true: 'border-fill-strong' } },
 });
 

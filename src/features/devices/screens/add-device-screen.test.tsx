@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderScanner, scanQrCode } from '@/features/devices/test-utils';
+import { fillField, pressButton, selectOption } from '@/lib/input-test-utils';
 import { renderApp } from '@/lib/test-utils';
 import { buildApiError, buildDevice, buildGateway, buildZone, SITE_ID } from '@dev/fake-api';
 
@@ -10,10 +11,6 @@ const lobby = buildZone({ name: 'Lobby' });
 const gateway = buildGateway();
 const route = { name: 'AddDevice', params: { siteId: SITE_ID, zoneId: office.id } };
 const siteData = { zones: [office, lobby], gateways: [gateway] };
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-const fillField = (label, text) => userEvent.paste(screen.getByLabelText(label), text);
-const selectOption = async (name) => userEvent.press(await screen.findByRole('radio', { name }));
 
 async function renderScannedForm(data) {
   const app = await renderScanner({ route, data: { ...siteData, ...data } });

@@ -1,13 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderScanner, scanQrCode } from '@/features/devices/test-utils';
+import { fillField, pressButton } from '@/lib/input-test-utils';
 import { buildApiError, buildGateway, SITE_ID } from '@dev/fake-api';
 
 const SERIAL = 'GWABCDEFGHIJKLMNOP2345';
 const route = { name: 'AddGateway', params: { siteId: SITE_ID } };
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-const fillField = (label, text) => userEvent.paste(screen.getByLabelText(label), text);
 
 async function submitSerial(text) {
   await pressButton('Type the serial instead');

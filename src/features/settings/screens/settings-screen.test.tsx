@@ -1,12 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import dayjs from 'dayjs';
 
+import { pressButton } from '@/lib/input-test-utils';
 import { renderApp } from '@/lib/test-utils';
 import { buildGateway, buildSite, SITE_ID } from '@dev/fake-api';
 
 const route = { name: 'SiteHome', params: { siteId: SITE_ID, screen: 'Settings' } };
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-
-afterEach(() => jest.useRealTimers());
 
 test('the site card shows the type, timezone and position', async () => {
   await renderApp({ route, data: { sites: [buildSite({ lat: 0, lng: 103.8515 })] } });
@@ -17,11 +16,13 @@ test('the site card shows the type, timezone and position', async () => {
 
 test.each([
   ['Online', { deviceCount: 31 }, '31 devices · firmware 1.0.0'],
-  ['Offline', { status: 'offline', lastSeenAt: '2027-01-04T12:00:00+07:00' }, 'Last seen 2 h ago'],
+  [
+    'Offline',
+    { status: 'offline', lastSeenAt: dayjs().subtract(50, 'hours').format() },
+    'Last seen 2 days ago',
+  ],
   ['Waiting', { status: 'offline', lastSeenAt: null }, /Waiting to connect/],
 ])('a gateway row shows the status %s', async (expectedBadge, overrides, expectedSubtitle) => {
-  jest.useFakeTimers({ now: Date.parse('2027-01-04T14:00:00+07:00') });
-
   await renderApp({ route, data: { gateways: [buildGateway(overrides)] } });
 
   expect(await screen.findByText(expectedBadge)).toBeOnTheScreen();

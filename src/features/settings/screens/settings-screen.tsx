@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
@@ -25,11 +24,10 @@ import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 export function SettingsScreen({ navigation, route }: SiteTabProps<'Settings'>) {
   const { t } = useTranslation();
   const { siteId } = route.params;
-  const queryClient = useQueryClient();
   const siteQuery = useSite(siteId);
   const canManageSite = useCanManageSite(siteId);
   const { data: user } = useCurrentUser();
-  const refreshProps = usePullToRefresh(() => queryClient.refetchQueries({ type: 'active' }));
+  const refreshProps = usePullToRefresh();
 
   return (
     <Screen>

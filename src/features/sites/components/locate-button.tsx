@@ -22,14 +22,6 @@ export function LocateButton({ onLocate }: LocateButtonProps) {
 
   return (
     <>
-      <Button
-        variant="secondary"
-        size="small"
-        icon="crosshairs-gps"
-        label={t('sites.location.use')}
-        isLoading={positionRequest.isPending}
-        onPress={() => positionRequest.mutate()}
-      />
       {status === 'refused' && (
         <Banner
           icon="map-marker-off-outline"
@@ -43,6 +35,14 @@ export function LocateButton({ onLocate }: LocateButtonProps) {
       {status === 'unavailable' && (
         <Banner icon="crosshairs-question" message={t('sites.location.unavailable')} />
       )}
+      <Button
+        variant="secondary"
+        size="small"
+        icon="crosshairs-gps"
+        label={t('sites.location.use')}
+        isLoading={positionRequest.isPending}
+        onPress={() => positionRequest.mutate()}
+      />
     </>
   );
 }

@@ -22,9 +22,11 @@ export const PositionFields = withForm({
       form.setFieldValue('lng', lng);
     }
 
-    function applyPair(text: string) {
+    function applyPastedPair(text: string, previousText: string) {
       const pair = splitCoordinatePair(text);
-      if (pair) {
+      // Splitting a pair while it is typed would append the remaining digits to the wrong number.
+      const isKeystroke = text.slice(0, -1) === previousText;
+      if (pair && !isKeystroke) {
         setPosition(pair.lat, pair.lng);
       }
     }
@@ -36,16 +38,7 @@ export const PositionFields = withForm({
             <form.AppField
               key={name}
               name={name}
-              listeners={{
-                onChange: ({ value }) => {
-                  // A pair that is typed key by key is incomplete until the field loses focus.
-                  const isKeystroke = value.slice(0, -1) === renderedValues[name];
-                  if (!isKeystroke) {
-                    applyPair(value);
-                  }
-                },
-                onBlur: ({ value }) => applyPair(value),
-              }}
+              listeners={{ onChange: ({ value }) => applyPastedPair(value, renderedValues[name]) }}
             >
               {(field) => (
                 <field.TextField

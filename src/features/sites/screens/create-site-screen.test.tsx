@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { useCalendars } from 'expo-localization';
 
+import { fillField, pressButton, selectOption } from '@/lib/input-test-utils';
 import { renderApp } from '@/lib/test-utils';
 import { buildApiError, buildTimezone } from '@dev/fake-api';
 
@@ -20,16 +21,12 @@ const timezones = [
   }),
 ];
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-const fillField = (label, text) => userEvent.paste(screen.getByLabelText(label), text);
-
 async function renderForm(adapters) {
   const app = await renderApp({
     route: { name: 'CreateSite' },
     data: { sites: [], timezones },
     adapters,
   });
-  await screen.findByLabelText('Name');
   await fillField('Name', ' Shop A ');
   return app;
 }
@@ -46,7 +43,7 @@ describe('submitting', () => {
   it("sends the name, the type and the phone's timezone", async () => {
     const { api } = await renderForm();
 
-    await userEvent.press(screen.getByRole('radio', { name: 'Condo' }));
+    await selectOption('Condo');
 
     expect(await submitForm(api)).toEqual({
       name: 'Shop A',
@@ -128,7 +125,7 @@ describe('timezone', () => {
     await pressButton('Timezone');
 
     await userEvent.paste(screen.getByPlaceholderText('Search by city or country'), query);
-    await userEvent.press(screen.getByRole('radio', { name: /GMT/ }));
+    await selectOption(/GMT/);
 
     expect(screen.getByRole('button', { name: 'Timezone' })).toHaveAccessibilityValue({
       text: expectedLabel,
@@ -146,12 +143,20 @@ describe('position', () => {
     expect(await submitForm(api)).toMatchObject({ lat: -33.86, lng: 151.2 });
   });
 
-  it.each(['paste', 'type'])('splits a pair entered by %s', async (method) => {
+  it.each(['Latitude', 'Longitude'])('splits a pair pasted into %s', async (label) => {
     const { api } = await renderForm();
 
-    await userEvent[method](screen.getByLabelText('Latitude'), '1.2839, 103.8515');
+    await fillField(label, '1.2839, 103.8515');
 
     expect(await submitForm(api)).toMatchObject({ lat: 1.2839, lng: 103.8515 });
+  });
+
+  it('does not split a pair while it is typed', async () => {
+    await renderForm();
+
+    await userEvent.type(screen.getByLabelText('Latitude'), '1.2, 3.45');
+
+    expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('1.2, 3.45');
   });
 
   it("is filled from the phone's location", async () => {

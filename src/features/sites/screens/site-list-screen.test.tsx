@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
+import { pressButton } from '@/lib/input-test-utils';
 import { renderApp } from '@/lib/test-utils';
 import { buildApiError, buildSite } from '@dev/fake-api';
 
@@ -8,7 +9,6 @@ const summary = { zoneCount: 6, litZoneCount: 4, gatewayCount: 1, offlineGateway
 const site = buildSite({ summary });
 
 const renderSites = (sites, options) => renderApp({ data: { sites }, ...options });
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 test('a card shows the type, the role and the lit zones', async () => {
   await renderSites([site]);

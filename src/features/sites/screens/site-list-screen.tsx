@@ -39,7 +39,7 @@ export function SiteListScreen({ navigation }: RootScreenProps<'SiteList'>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const sitesQuery = useSites();
-  const refreshProps = usePullToRefresh(sitesQuery.refetch);
+  const refreshProps = usePullToRefresh();
   const createAction = {
     icon: 'plus',
     label: t('sites.create'),
