@@ -4,14 +4,20 @@ import {
   type BottomSheetBackgroundProps,
   BottomSheetModal,
 } from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, useCallback, useEffect, useLayoutEffect, useRef } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import {
+  type PropsWithChildren,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+} from 'react';
+import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GAP, TRANSITION_DURATION_MS } from './layout';
 
 const ANIMATION_CONFIG = { duration: TRANSITION_DURATION_MS };
-const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 export type SheetVisibilityProps = { isOpen: boolean; onClose: () => void };
 
@@ -41,6 +47,12 @@ export function SheetModal({
   children,
 }: SheetModalProps) {
   const { top } = useSafeAreaInsets();
+  // The gap is not part of `topInset`: after a window resize the library ignores position 0.
+  const maxHeight = useWindowDimensions().height - top - GAP;
+  const snapPoints = useMemo(
+    () => (isFullHeight ? [maxHeight] : undefined),
+    [isFullHeight, maxHeight],
+  );
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   // Read through a ref, so that a new `onClose` neither remounts the backdrop nor reorders the
@@ -112,8 +124,9 @@ export function SheetModal({
       accessibilityRole={null}
       accessibilityLabel={null}
       stackBehavior="push"
-      topInset={top + GAP}
-      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      topInset={top}
+      maxDynamicContentSize={maxHeight}
+      snapPoints={snapPoints}
       enableDynamicSizing={!isFullHeight}
       enablePanDownToClose={canSwipeToClose}
       keyboardBlurBehavior="restore"
