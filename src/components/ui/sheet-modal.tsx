@@ -103,6 +103,13 @@ export function SheetModal({
     }
   }, []);
 
+  // The library can drop a dismiss() made as the opening animation starts, and open anyway.
+  const handleChange = useCallback((index: number) => {
+    if (index >= 0 && !isPresentedRef.current) {
+      modalRef.current?.dismiss();
+    }
+  }, []);
+
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
       <BottomSheetBackdrop
@@ -134,6 +141,7 @@ export function SheetModal({
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      onChange={handleChange}
       onDismiss={handleDismiss}
     >
       <View role="dialog" aria-modal onAccessibilityEscape={onClose} className="flex-1">
