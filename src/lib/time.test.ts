@@ -3,7 +3,13 @@ import { t } from 'i18next';
 
 import '@/lib/i18n';
 
-import { formatElapsedTime, formatRemainingTime, formatSiteTime, useNow } from './time';
+import {
+  formatElapsedTime,
+  formatRemainingTime,
+  formatSiteTime,
+  useNow,
+  useNowSelector,
+} from './time';
 
 const NOW = Date.parse('2027-03-01T14:20:00+08:00');
 
@@ -52,7 +58,6 @@ describe('formatRemainingTime', () => {
 
 describe('useNow', () => {
   beforeEach(() => jest.useFakeTimers({ now: NOW }));
-  afterEach(() => jest.useRealTimers());
 
   it('advances every second', () => {
     const { result } = renderHook(useNow);
@@ -70,5 +75,20 @@ describe('useNow', () => {
     act(() => jest.advanceTimersByTime(1000));
 
     expect(secondCaller.result.current).toBe(NOW + 1000);
+  });
+});
+
+describe('useNowSelector', () => {
+  beforeEach(() => jest.useFakeTimers({ now: NOW }));
+
+  it('re-renders only when the selected value changes', () => {
+    const useMinuteCount = jest.fn(() => useNowSelector((now) => Math.floor((now - NOW) / 60_000)));
+    const { result } = renderHook(useMinuteCount);
+
+    act(() => jest.advanceTimersByTime(59_000));
+    act(() => jest.advanceTimersByTime(1000));
+
+    expect(result.current).toBe(1);
+    expect(useMinuteCount).toHaveBeenCalledTimes(2);
   });
 });

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 import type { TFunction } from 'i18next';
-import { useSyncExternalStore } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 
 dayjs.extend(utc);
 
@@ -45,28 +45,39 @@ export function formatRemainingTime(timestamp: string, now: number, t: TFunction
 
 const tickListeners = new Set<() => void>();
 let tickInterval: ReturnType<typeof setInterval> | undefined;
+let lastTickTime: number | undefined;
+
+function emitTick(): void {
+  lastTickTime = Date.now();
+  tickListeners.forEach((listener) => listener());
+}
 
 function subscribeToTicks(listener: () => void): () => void {
   if (tickListeners.size === 0) {
-    tickInterval = setInterval(() => tickListeners.forEach((notify) => notify()), SECOND_MS);
+    tickInterval = setInterval(emitTick, SECOND_MS);
   }
   tickListeners.add(listener);
   return () => {
     tickListeners.delete(listener);
     if (tickListeners.size === 0) {
       clearInterval(tickInterval);
+      lastTickTime = undefined;
     }
   };
 }
 
-function getCurrentSecond(): number {
-  return Math.floor(Date.now() / SECOND_MS) * SECOND_MS;
+/**
+ * Returns the primitive that `select` derives from the current time in epoch milliseconds, and
+ * re-renders only when it changes. All callers share one 1-second interval.
+ */
+export function useNowSelector<Value extends string | number>(
+  select: (now: number) => Value,
+): Value {
+  const [mountTime] = useState(Date.now);
+  return useSyncExternalStore(subscribeToTicks, () => select(lastTickTime ?? mountTime));
 }
 
-/**
- * Returns the current time in epoch milliseconds and re-renders every second, so call it in leaf
- * components. All callers share one interval.
- */
+/** Returns the current time in epoch milliseconds, and re-renders every second. */
 export function useNow(): number {
-  return useSyncExternalStore(subscribeToTicks, getCurrentSecond);
+  return useNowSelector((now) => now);
 }

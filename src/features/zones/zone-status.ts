@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Zone } from '@/api/generated';
+import { isZoneLit } from '@/features/zones/zone-filters';
 import { formatRemainingTime, formatSiteTime } from '@/lib/time';
 
 /** Returns why a zone's lights are in their current state. `now` is in epoch milliseconds. */
@@ -21,4 +22,10 @@ export function describeZoneStatus(
       : t('zones.status.vacancyElapsed', { time: formatSiteTime(until) });
   }
   return t(`zones.status.${code}`);
+}
+
+export function describeLightLevel(zone: Zone, t: TFunction): string {
+  return isZoneLit(zone)
+    ? t('zones.lights.level', { level: zone.lights.level })
+    : t('zones.card.lightsOff');
 }

@@ -1,30 +1,14 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { cn } from 'tailwind-variants';
 
 import type { Zone } from '@/api/generated';
-import { Badge, Card, Icon, type IconName, Text, ZoneArtwork } from '@/components/ui';
-import { useZoneStatusText } from '@/features/zones/hooks/use-zone-status-text';
+import { Card, Icon, type IconName, Text, ZoneArtwork } from '@/components/ui';
+import { ZoneHeading } from '@/features/zones/components/zone-heading';
+import { useIsCompactLayout } from '@/features/zones/hooks/use-is-compact-layout';
 import { isZoneLit } from '@/features/zones/zone-filters';
-import { MODE_APPEARANCES } from '@/features/zones/zone-modes';
-
-const MAX_ARTWORK_WIDTH = 140;
-/** The part of the window's width that the gutters and the text column need. */
-const RESERVED_WIDTH = 236;
-
-const OCCUPANCY_ICONS = {
-  occupied: 'walk',
-  empty: 'account-off-outline',
-  unknown: 'account-question-outline',
-} as const;
-
-function StatusLine({ status }: { status: Zone['status'] }) {
-  return (
-    <Text variant="caption" color="muted" numberOfLines={2}>
-      {useZoneStatusText(status)}
-    </Text>
-  );
-}
+import { describeLightLevel } from '@/features/zones/zone-status';
 
 function Metric({ icon, label, value }: { icon: IconName; label: string; value: string }) {
   return (
@@ -50,11 +34,7 @@ function Metrics({ zone }: { zone: Zone }) {
         <Metric
           icon="lightbulb-outline"
           label={t('zones.lights.title')}
-          value={
-            isZoneLit(zone)
-              ? t('zones.lights.level', { level: lights.level })
-              : t('zones.card.lightsOff')
-          }
+          value={describeLightLevel(zone, t)}
         />
       )}
       {temperatureC !== null && (
@@ -83,44 +63,22 @@ type ZoneCardProps = {
 
 export const ZoneCard = memo(function ZoneCard({ zone, onOpen }: ZoneCardProps) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
 
   return (
     <Card
       variant={isZoneLit(zone) ? 'lit' : 'plain'}
       onPress={onOpen && (() => onOpen(zone))}
-      className="flex-row items-center gap-1 py-1.5 pr-1.5"
+      className={cn('py-1.5 pr-1.5', isCompact && 'pb-3.5')}
     >
-      <View className="flex-1 gap-2.5 py-2">
-        <View>
-          <Text variant="heading" numberOfLines={2}>
-            {zone.name}
-          </Text>
-          <StatusLine status={zone.status} />
+      <View className="flex-row items-center gap-1">
+        <View className="flex-1 gap-2.5 py-2">
+          <ZoneHeading zone={zone} />
+          {!isCompact && <Metrics zone={zone} />}
         </View>
-        <View className="flex-row flex-wrap gap-1.5">
-          <Badge label={t(`zones.modes.${zone.mode}`)} {...MODE_APPEARANCES[zone.mode]} />
-          {zone.occupancy !== 'no_sensor' && (
-            <Badge
-              label={t(`zones.occupancy.${zone.occupancy}`)}
-              icon={OCCUPANCY_ICONS[zone.occupancy]}
-            />
-          )}
-          {zone.offlineDeviceCount > 0 && (
-            <Badge
-              label={t('zones.card.offlineDevices', { count: zone.offlineDeviceCount })}
-              icon="cloud-off-outline"
-              tone="danger"
-            />
-          )}
-        </View>
-        <Metrics zone={zone} />
+        <ZoneArtwork kind={zone.artwork} width={isCompact ? 88 : 136} level={zone.lights.level} />
       </View>
-      <ZoneArtwork
-        kind={zone.artwork}
-        width={Math.min(MAX_ARTWORK_WIDTH, width - RESERVED_WIDTH)}
-        level={zone.lights.level}
-      />
+      {isCompact && <Metrics zone={zone} />}
     </Card>
   );
 });

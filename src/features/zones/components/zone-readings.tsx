@@ -2,20 +2,21 @@ import { useTranslation } from 'react-i18next';
 
 import type { Zone } from '@/api/generated';
 import { type Stat, StatRow } from '@/components/ui';
-import { formatElapsedTime, useNow } from '@/lib/time';
+import { formatElapsedTime, useNowSelector } from '@/lib/time';
 
 export function ZoneReadings({ zone }: { zone: Zone }) {
   const { t } = useTranslation();
-  const now = useNow();
   const { occupancy, occupancySince } = zone;
   const isOccupancyKnown = occupancy === 'occupied' || occupancy === 'empty';
+  const occupancyLabel = useNowSelector((now) =>
+    isOccupancyKnown && occupancySince
+      ? t('zones.readings.duration', { duration: formatElapsedTime(occupancySince, now, t) })
+      : t('zones.readings.occupancy'),
+  );
 
   const occupancyStat: Stat = {
     value: t(`zones.occupancy.${occupancy}`),
-    label:
-      isOccupancyKnown && occupancySince
-        ? t('zones.readings.duration', { duration: formatElapsedTime(occupancySince, now, t) })
-        : t('zones.readings.occupancy'),
+    label: occupancyLabel,
     color: isOccupancyKnown ? 'foreground' : 'muted',
   };
 

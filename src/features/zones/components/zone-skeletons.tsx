@@ -13,7 +13,7 @@ function StatRowSkeleton() {
   );
 }
 
-export function ZoneCardSkeleton() {
+function ZoneCardSkeleton() {
   return (
     <Card className="flex-row items-center gap-6">
       <View className="flex-1 gap-3">

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Zone } from '@/api/generated';
 import { describeZoneStatus } from '@/features/zones/zone-status';
-import { useNow } from '@/lib/time';
+import { useNowSelector } from '@/lib/time';
 
-/** Returns the status line and re-renders every second, so call it in leaf components. */
+/** Returns the status line, with its countdown kept current. */
 export function useZoneStatusText(status: Zone['status']): string {
   const { t } = useTranslation();
-  return describeZoneStatus(status, useNow(), t);
+  return useNowSelector((now) => describeZoneStatus(status, now, t));
 }

@@ -1,0 +1,116 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { emitCommandUpdate, waitForCommand } from '@/features/commands/test-utils';
+import { buildLitZone, emitZoneUpdate, renderZoneDetail } from '@/features/zones/test-utils';
+import { buildDevice, buildZone, SITE_ID } from '@dev/fake-api';
+
+const zone = buildLitZone();
+const overriddenZone = buildLitZone({
+  status: { code: 'override', until: '2027-03-01T19:00:00+08:00', actorName: 'Minh' },
+});
+
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-03-01T14:20:00+08:00') }));
+
+it('shows the status, readings, lights and devices', async () => {
+  await renderZoneDetail(zone, { devices: [buildDevice({ zoneId: zone.id, name: 'Window row' })] });
+
+  for (const text of ['Lights on while occupied', '24.6 °C', '496 lx', '6 of 8 on', 'Window row']) {
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  }
+});
+
+it('shows how long the zone has been occupied', async () => {
+  await renderZoneDetail(buildLitZone({ occupancySince: '2027-03-01T12:10:00+08:00' }));
+
+  expect(screen.getByText('for 2 h 10 min')).toBeOnTheScreen();
+});
+
+it('distinguishes a reading of zero from a missing one', async () => {
+  await renderZoneDetail(buildLitZone({ temperatureC: null, lux: 0 }));
+
+  expect(screen.getByText('0 lx')).toBeOnTheScreen();
+  expect(screen.getByText('No data')).toBeOnTheScreen();
+});
+
+it('switches every light off while any is on', async () => {
+  const { api } = await renderZoneDetail(zone);
+
+  fireEvent.press(screen.getByRole('switch', { name: 'All lights', checked: true }));
+
+  expect(await waitForCommand(api)).toMatchObject({ zoneId: zone.id, action: 'off' });
+});
+
+it('shows a requested mode as busy', async () => {
+  const { api } = await renderZoneDetail(zone);
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Manual' }));
+
+  expect(await screen.findByRole('radio', { name: 'Manual', busy: true })).toBeChecked();
+  expect(await waitForCommand(api)).toMatchObject({ action: 'mode', value: { mode: 'manual' } });
+});
+
+it('keeps a mode that the server applied although a light did not respond', async () => {
+  const app = await renderZoneDetail(zone);
+  fireEvent.press(screen.getByRole('radio', { name: 'Manual' }));
+  await screen.findByRole('radio', { name: 'Manual', busy: true });
+
+  await emitZoneUpdate(app.socket, zone, { mode: 'manual' });
+  await emitCommandUpdate(app, { status: 'expired' });
+  await screen.findByText('Device did not respond');
+
+  expect(await screen.findByRole('radio', { name: 'Manual', busy: false })).toBeChecked();
+});
+
+it('ends an override by sending the current mode', async () => {
+  const { api } = await renderZoneDetail(overriddenZone);
+  expect(screen.getByText('Held by Minh until 19:00')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Resume Auto' }));
+
+  expect(await waitForCommand(api)).toMatchObject({ action: 'mode', value: { mode: 'auto' } });
+});
+
+it('shows the banner and disables every control while offline', async () => {
+  const { phone } = await renderZoneDetail(overriddenZone);
+
+  await phone.setHasNetwork(false);
+
+  expect(screen.getByText(/Last updated/)).toBeOnTheScreen();
+  expect(
+    screen.getByRole(/button|switch|radio$|adjustable/, { disabled: false }),
+  ).toHaveAccessibleName('Back');
+});
+
+it('leads to Add device when the zone has no lights', async () => {
+  const emptyZone = buildZone();
+  const { navigation } = await renderZoneDetail(emptyZone);
+  expect(screen.queryByRole('adjustable')).toBeNull();
+
+  fireEvent.press(screen.getByRole('button', { name: /Add a light/ }));
+
+  await waitFor(() =>
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'AddDevice',
+      params: { zoneId: emptyZone.id },
+    }),
+  );
+});
+
+it('closes when another phone deletes the zone', async () => {
+  const { socket, navigation } = await renderZoneDetail(zone);
+
+  await socket.emit('zone:delete', { siteId: SITE_ID, zoneId: zone.id });
+
+  expect(await screen.findByText('Zone deleted')).toBeOnTheScreen();
+  expect(navigation.getCurrentRoute().name).toBe('Zones');
+});
+
+it('closes when the user is demoted to occupant', async () => {
+  const { api, socket, navigation } = await renderZoneDetail(zone);
+  api.data.sites[0].role = 'occupant';
+
+  await socket.emit('membership:update', { siteId: SITE_ID });
+
+  expect(await screen.findByText('Your zone')).toBeOnTheScreen();
+  expect(navigation.getCurrentRoute().name).toBe('Zones');
+});
