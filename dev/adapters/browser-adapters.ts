@@ -1,3 +1,4 @@
+import { showToast } from '@/components/ui';
 import type { Adapters, LocationAdapter, TokenStorage } from '@/platform';
 
 import { BrowserQrScanner } from './browser-qr-scanner';
@@ -27,4 +28,13 @@ const location: LocationAdapter = {
     }),
 };
 
-export const browserAdapters: Adapters = { tokenStorage, location, QrScanner: BrowserQrScanner };
+function openSystemSettings(): void {
+  showToast({ title: 'On a phone, this opens the system settings' });
+}
+
+export const browserAdapters: Adapters = {
+  tokenStorage,
+  location,
+  openSystemSettings,
+  QrScanner: BrowserQrScanner,
+};

@@ -20,7 +20,7 @@ export function BrowserQrScanner({ onScan, onStatusChange }: QrScannerProps) {
     return null;
   }
   return (
-    <View className="absolute inset-0 items-center justify-center gap-2 p-4">
+    <View className="absolute inset-0 items-center justify-center gap-2 bg-card p-4">
       <Icon name="qrcode-scan" size={64} color="muted" />
       <TextField
         label="Simulated QR code"

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 
 import type { Adapters, CameraStatus, PositionResult, QrScannerProps } from '@/platform';
 
@@ -24,8 +24,9 @@ export function createFakeAdapters({
 
   function FakeQrScanner(props: QrScannerProps) {
     const { onStatusChange } = props;
-    useEffect(() => onStatusChange(cameraStatus), [onStatusChange]);
-    useEffect(() => {
+    // Layout effects run with the commit, so a test can scan as soon as it finds the screen.
+    useLayoutEffect(() => onStatusChange(cameraStatus), [onStatusChange]);
+    useLayoutEffect(() => {
       mountedScanners.add(props);
       return () => {
         mountedScanners.delete(props);
@@ -45,6 +46,7 @@ export function createFakeAdapters({
       },
     },
     location: { getCurrentPosition: async () => position },
+    openSystemSettings: jest.fn(),
     QrScanner: FakeQrScanner,
     scanQrCode: (text) => mountedScanners.forEach((scanner) => scanner.onScan(text)),
     isTorchOn: () => [...mountedScanners].some((scanner) => scanner.isTorchOn),

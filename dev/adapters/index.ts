@@ -1,2 +1,1 @@
 export { browserAdapters } from './browser-adapters';
-export { createFakeAdapters } from './fake-adapters';

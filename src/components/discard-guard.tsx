@@ -12,11 +12,18 @@ export function DiscardGuard({ form }: { form: AnyFormApi }) {
 
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
 
+  function discardChanges() {
+    // The sheet accepts taps while it animates out, after the screen has been removed.
+    if (blockedAction && navigation.isFocused()) {
+      navigation.dispatch(blockedAction);
+    }
+  }
+
   return (
     <DiscardSheet
       isOpen={blockedAction !== null}
       onClose={() => setBlockedAction(null)}
-      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      onConfirm={discardChanges}
     />
   );
 }

@@ -29,6 +29,8 @@ export type QrScannerProps = {
 export type Adapters = {
   tokenStorage: TokenStorage;
   location: LocationAdapter;
+  /** Opens the app's page in the system settings, where a refused permission can be granted. */
+  openSystemSettings: () => void;
   /** Requests the camera permission on mount, and fills its parent with the preview. */
   QrScanner: ComponentType<QrScannerProps>;
 };

@@ -2,6 +2,7 @@ import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormErrorBanner } from '@/components/form-error-banner';
+import { OfflineBanner } from '@/components/offline-banner';
 import { Banner, Sheet } from '@/components/ui';
 import { DeviceFields } from '@/features/devices/components/device-fields';
 import {
@@ -39,6 +40,7 @@ export function DeviceFormSheet({ onClose, ...formOptions }: DeviceFormSheetProp
         </form.AppForm>
       }
     >
+      <OfflineBanner />
       {scannedSerial === null && (
         <form.AppField name="serial">
           {(field) => (

@@ -32,7 +32,7 @@ export const DeviceTile = memo(function DeviceTile({ device }: { device: Device 
 
   return (
     <Card role="listitem" variant={isOnline ? 'tile' : 'dashed'} className="min-h-33 grow gap-2">
-      <View className="flex-row flex-wrap items-start justify-between">
+      <View className="-ml-1.5 flex-row items-start justify-between">
         <View className={isOnline ? undefined : 'opacity-50'}>
           <DeviceImage
             type={device.type}

@@ -26,14 +26,21 @@ export function EnrollmentResultSheet({
   const { t } = useTranslation();
   const navigation = useNavigation();
 
+  function closeScreen() {
+    // The sheet accepts taps while it animates out, and a second one would pop another screen.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
   return (
     <Sheet
       isOpen
       title={title}
-      onClose={navigation.goBack}
+      onClose={closeScreen}
       footer={
         <>
-          <Button label={t('devices.result.done')} onPress={navigation.goBack} />
+          <Button label={t('devices.result.done')} onPress={closeScreen} />
           {onAddAnother && (
             <Button
               variant="secondary"
@@ -53,7 +60,7 @@ export function EnrollmentResultSheet({
           {(status === 'pending' || status === 'waiting') && <Spinner color="info" />}
           <StatusBadge status={status} />
         </View>
-        <Text aria-live="polite" color="muted" className="min-h-15 text-center">
+        <Text aria-live="polite" color="muted" className="min-h-10 text-center">
           {message}
         </Text>
       </View>

@@ -7,6 +7,7 @@ import { setServerErrors } from '@/api/errors';
 import type { Gateway } from '@/api/generated';
 import { addGatewayMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { FormErrorBanner } from '@/components/form-error-banner';
+import { OfflineBanner } from '@/components/offline-banner';
 import { Sheet, useAppForm } from '@/components/ui';
 import { createGatewaySchema } from '@/features/devices/schemas';
 import { SERIAL_INPUT_PROPS } from '@/features/devices/serial-input-props';
@@ -65,6 +66,7 @@ export function GatewayFormSheet({
         </form.AppForm>
       }
     >
+      <OfflineBanner />
       {scannedSerial === null && (
         <form.AppField name="serial">
           {(field) => (

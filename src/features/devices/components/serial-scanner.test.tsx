@@ -1,5 +1,4 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 
 import { renderScanner, scanQrCode } from '@/features/devices/test-utils';
 import { pressButton } from '@/lib/input-test-utils';
@@ -14,7 +13,7 @@ const options = {
 test('the torch switches on', async () => {
   const { adapters } = await renderScanner(options);
 
-  await userEvent.press(screen.getByRole('switch', { name: 'Torch', checked: false }));
+  await userEvent.press(await screen.findByRole('switch', { name: 'Torch', checked: false }));
 
   expect(adapters.isTorchOn()).toBe(true);
 });
@@ -70,11 +69,11 @@ test.each([
 });
 
 test('a refused camera offers the system settings', async () => {
-  await renderScanner({ ...options, adapters: { cameraStatus: 'refused' } });
+  const { adapters } = await renderScanner({ ...options, adapters: { cameraStatus: 'refused' } });
 
   await pressButton('Open settings');
 
-  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(adapters.openSystemSettings).toHaveBeenCalled();
 });
 
 test('offline, neither scanning nor typing is possible', async () => {

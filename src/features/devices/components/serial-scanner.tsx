@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Banner, Button, DeviceImage, ListGroup, ListRow, Text } from '@/components/ui';
 import { Viewfinder } from '@/features/devices/components/viewfinder';
 import type { Camera } from '@/features/devices/hooks/use-camera';
 import { type SerialScanOptions, useSerialScan } from '@/features/devices/hooks/use-serial-scan';
 import { useIsOnline } from '@/lib/connection';
+import { useAdapters } from '@/platform';
 
 const HELP_IMAGES = { device: 'pir', gateway: 'gateway' } as const;
 
@@ -14,6 +15,7 @@ type SerialScannerProps = SerialScanOptions & { camera: Camera; onTypeSerial: ()
 export function SerialScanner({ camera, onTypeSerial, ...scanOptions }: SerialScannerProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const { openSystemSettings } = useAdapters();
   const { kind, isPaused } = scanOptions;
   const { error, handleScan } = useSerialScan({ ...scanOptions, isPaused: isPaused || !isOnline });
   const { status } = camera;
@@ -53,7 +55,7 @@ export function SerialScanner({ camera, onTypeSerial, ...scanOptions }: SerialSc
             variant="secondary"
             icon="cog-outline"
             label={t('devices.scanner.openSettings')}
-            onPress={() => void Linking.openSettings()}
+            onPress={openSystemSettings}
           />
         )}
       </View>

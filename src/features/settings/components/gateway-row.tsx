@@ -5,6 +5,7 @@ import type { Gateway } from '@/api/generated';
 import { DeviceImage, ListRow } from '@/components/ui';
 import { StatusBadge } from '@/features/devices/components/status-badge';
 import { getGatewayStatus } from '@/features/devices/gateway-status';
+import { useDevices } from '@/features/devices/hooks/use-devices';
 import { formatElapsedTime, useNow } from '@/lib/time';
 
 function describeGateway(gateway: Gateway, now: number, t: TFunction): string {
@@ -21,12 +22,16 @@ function describeGateway(gateway: Gateway, now: number, t: TFunction): string {
 export function GatewayRow({ gateway }: { gateway: Gateway }) {
   const { t } = useTranslation();
   const now = useNow();
+  // Live events update the device list, but not `gateway.deviceCount`.
+  const { data: devices } = useDevices(gateway.siteId);
+  const deviceCount =
+    devices?.filter(({ gatewayId }) => gatewayId === gateway.id).length ?? gateway.deviceCount;
 
   return (
     <ListRow
       leading={<DeviceImage type="gateway" size={40} />}
       title={gateway.name}
-      subtitle={describeGateway(gateway, now, t)}
+      subtitle={describeGateway({ ...gateway, deviceCount }, now, t)}
       trailing={<StatusBadge status={getGatewayStatus(gateway)} />}
     />
   );

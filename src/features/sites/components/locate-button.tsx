@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { Banner, Button } from '@/components/ui';
 import { useAdapters } from '@/platform';
@@ -9,7 +8,7 @@ type LocateButtonProps = { onLocate: (position: { lat: number; lng: number }) =>
 
 export function LocateButton({ onLocate }: LocateButtonProps) {
   const { t } = useTranslation();
-  const { location } = useAdapters();
+  const { location, openSystemSettings } = useAdapters();
   const positionRequest = useMutation({
     mutationFn: location.getCurrentPosition,
     onSuccess: (result) => {
@@ -26,10 +25,7 @@ export function LocateButton({ onLocate }: LocateButtonProps) {
         <Banner
           icon="map-marker-off-outline"
           message={t('sites.location.refused')}
-          action={{
-            label: t('sites.location.settings'),
-            onPress: () => void Linking.openSettings(),
-          }}
+          action={{ label: t('sites.location.settings'), onPress: openSystemSettings }}
         />
       )}
       {status === 'unavailable' && (
