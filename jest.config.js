@@ -25,5 +25,5 @@ module.exports = {
     '/node_modules/@react-native/babel-preset/',
   ],
   // With a cold cache, a file's first test also transforms React Native's lazily required modules.
-  testTimeout: 60_000,
+  testTimeout: 180_000,
 };

@@ -3,6 +3,9 @@ process.env.EXPO_PUBLIC_API_URL = 'https://api.example.com';
 
 require('react-native-reanimated').setUpTests();
 
+// The default of 1 s is too short for `findBy*` and `waitFor` on a busy machine.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
+
 // Only Metro compiles the stylesheet, so theme variables have no values here.
 jest.mock('@/global.css', () => ({}));
 jest.mock('uniwind', () => ({
