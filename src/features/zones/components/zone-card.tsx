@@ -57,18 +57,16 @@ function Metrics({ zone }: { zone: Zone }) {
 
 type ZoneCardProps = {
   zone: Zone;
-  /** Omitted for a read-only card. */
-  onOpen?: (zone: Zone) => void;
+  onOpen: (zone: Zone) => void;
 };
 
 export const ZoneCard = memo(function ZoneCard({ zone, onOpen }: ZoneCardProps) {
-  const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
 
   return (
     <Card
       variant={isZoneLit(zone) ? 'lit' : 'plain'}
-      onPress={onOpen && (() => onOpen(zone))}
+      onPress={() => onOpen(zone)}
       className={cn('py-1.5 pr-1.5', isCompact && 'pb-3.5')}
     >
       <View className="flex-row items-center gap-1">
