@@ -63,7 +63,8 @@ export function SheetModal({
     onCloseRef.current = onClose;
   });
 
-  useLayoutEffect(() => {
+  // Not a layout effect: the library's inner ref is detached while a commit re-renders the sheet.
+  useEffect(() => {
     // Calling dismiss() on a modal that is not presented blocks its next present().
     if (isOpen === isPresentedRef.current) {
       return;
@@ -89,7 +90,7 @@ export function SheetModal({
   }, [isOpen]);
 
   // A modal that unmounts while open still reports its dismissal, which must not call `onClose`.
-  useLayoutEffect(
+  useEffect(
     () => () => {
       isPresentedRef.current = false;
     },
