@@ -82,6 +82,11 @@ def pir(gateway):
 
 
 @pytest.fixture
+def door(gateway):
+    return gateway.add_device("door", name="Main entrance", last_reading={"locked": True})
+
+
+@pytest.fixture
 def occupant(site, zone):
     return MembershipFactory(site=site, zone=zone, user__display_name="Priya")
 

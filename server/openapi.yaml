@@ -3,6 +3,60 @@ info:
   title: Luxward API
   version: '1'
 paths:
+  /access-groups/{groupId}:
+    patch:
+      operationId: updateAccessGroup
+      parameters:
+      - in: path
+        name: groupId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - access-groups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAccessGroupChanges'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessGroup'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteAccessGroup
+      parameters:
+      - in: path
+        name: groupId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - access-groups
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /auth/signin:
     post:
       operationId: signIn
@@ -120,6 +174,175 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /door-grants/{grantId}:
+    patch:
+      operationId: updateDoorGrant
+      parameters:
+      - in: path
+        name: grantId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - door-grants
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedGrantTerms'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DoorGrant'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteDoorGrant
+      parameters:
+      - in: path
+        name: grantId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - door-grants
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /doors/{doorId}:
+    patch:
+      operationId: updateDoor
+      parameters:
+      - in: path
+        name: doorId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - doors
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDoorInput'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Door'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /doors/{doorId}/open:
+    post:
+      operationId: openDoor
+      description: A denial is a 403 whose code is a `DenialReason`.
+      parameters:
+      - in: path
+        name: doorId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - doors
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OpenDoorInput'
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Command'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /invitations/accept:
+    post:
+      operationId: acceptInvitation
+      tags:
+      - invitations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteCodeInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /invitations/preview:
+    post:
+      operationId: previewInvitation
+      tags:
+      - invitations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteCodeInput'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitationPreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /me:
     get:
       operationId: getCurrentUser
@@ -134,6 +357,138 @@ paths:
               schema:
                 $ref: '#/components/schemas/User'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /memberships/{membershipId}:
+    get:
+      operationId: getMembership
+      parameters:
+      - in: path
+        name: membershipId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - memberships
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MembershipDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updateMembership
+      parameters:
+      - in: path
+        name: membershipId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - memberships
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMembershipRights'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MembershipDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /memberships/{membershipId}/resend:
+    post:
+      operationId: resendInvitation
+      parameters:
+      - in: path
+        name: membershipId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - memberships
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MembershipDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /memberships/{membershipId}/revoke:
+    post:
+      operationId: revokeMembership
+      description: Remove a member or cancel an invitation.
+      parameters:
+      - in: path
+        name: membershipId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - memberships
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /memberships/{membershipId}/transfer-ownership:
+    post:
+      operationId: transferOwnership
+      parameters:
+      - in: path
+        name: membershipId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - memberships
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -180,6 +535,186 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Site'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sites/{siteId}/access-events:
+    get:
+      operationId: listAccessEvents
+      description: Newest first. An occupant gets only their own events.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: A page's `nextCursor`.
+      - in: query
+        name: deviceId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: firstDate
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: lastDate
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: result
+        schema:
+          enum:
+          - granted
+          - denied
+          - forced
+          type: string
+          minLength: 1
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - sites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessEventPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sites/{siteId}/access-events/export:
+    get:
+      operationId: exportAccessEvents
+      parameters:
+      - in: query
+        name: deviceId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: firstDate
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: lastDate
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: result
+        schema:
+          enum:
+          - granted
+          - denied
+          - forced
+          type: string
+          minLength: 1
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - sites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sites/{siteId}/access-groups:
+    get:
+      operationId: listAccessGroups
+      parameters:
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/AccessGroup'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createAccessGroup
+      parameters:
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccessGroupInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessGroup'
           description: ''
         4XX:
           description: The request was refused.
@@ -248,6 +783,142 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /sites/{siteId}/door-grants:
+    get:
+      operationId: listDoorGrants
+      parameters:
+      - in: query
+        name: groupId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: membershipId
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DoorGrant'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createDoorGrant
+      parameters:
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DoorGrantInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DoorGrant'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sites/{siteId}/door-grants/batch:
+    post:
+      operationId: createDoorGrants
+      parameters:
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DoorGrantBatchInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DoorGrant'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sites/{siteId}/doors:
+    get:
+      operationId: listDoors
+      description: An occupant gets the doors that they can open now or later.
+      parameters:
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Door'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /sites/{siteId}/gateways:
     get:
       operationId: listGateways
@@ -302,6 +973,147 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Gateway'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sites/{siteId}/leave:
+    post:
+      operationId: leaveSite
+      parameters:
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sites/{siteId}/memberships:
+    get:
+      operationId: listMemberships
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: A page's `nextCursor`.
+      - in: query
+        name: groupId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: status
+        schema:
+          enum:
+          - invited
+          - active
+          - revoked
+          type: string
+          minLength: 1
+        description: 'Default: invited and active.'
+      tags:
+      - sites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MembershipPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createInvitation
+      parameters:
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvitationInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MembershipDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sites/{siteId}/memberships/batch:
+    post:
+      operationId: createInvitations
+      parameters:
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvitationBatchInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitationBatch'
           description: ''
         4XX:
           description: The request was refused.
@@ -475,6 +1287,138 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
+    AccessDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        segments:
+          type: array
+          items:
+            $ref: '#/components/schemas/DaySegment'
+      required:
+      - date
+      - segments
+    AccessEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        deviceId:
+          type: string
+          format: uuid
+        doorName:
+          type: string
+        userId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        personName:
+          type:
+          - string
+          - 'null'
+        result:
+          $ref: '#/components/schemas/AccessResult'
+        method:
+          $ref: '#/components/schemas/AccessMethod'
+        reason:
+          oneOf:
+          - $ref: '#/components/schemas/DenialReason'
+          - $ref: '#/components/schemas/NullEnum'
+        commandId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        commandStatus:
+          oneOf:
+          - $ref: '#/components/schemas/CommandStatus'
+          - $ref: '#/components/schemas/NullEnum'
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - commandId
+      - commandStatus
+      - deviceId
+      - doorName
+      - id
+      - method
+      - personName
+      - reason
+      - result
+      - siteId
+      - userId
+    AccessEventPage:
+      type: object
+      properties:
+        next:
+          type:
+          - string
+          - 'null'
+          description: URL of the next page.
+        nextCursor:
+          type:
+          - string
+          - 'null'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccessEvent'
+      required:
+      - next
+      - nextCursor
+      - results
+    AccessGroup:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        memberCount:
+          type: integer
+      required:
+      - id
+      - memberCount
+      - name
+    AccessGroupInput:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 60
+      required:
+      - name
+    AccessMethod:
+      enum:
+      - app
+      - card
+      - manual
+      type: string
+    AccessResult:
+      enum:
+      - granted
+      - denied
+      - forced
+      type: string
+    AccessUpdateEvent:
+      type: object
+      description: The site's people, groups, grants or door settings changed.
+      properties:
+        siteId:
+          type: string
+          format: uuid
+      required:
+      - siteId
     AirconMode:
       enum:
       - cool
@@ -482,6 +1426,11 @@ components:
       - dry
       - fan
       - auto
+      type: string
+    AssignableRole:
+      enum:
+      - manager
+      - occupant
       type: string
     Command:
       type: object
@@ -546,6 +1495,7 @@ components:
       - 'off'
       - dim
       - mode
+      - open_door
       type: string
     CommandError:
       enum:
@@ -610,6 +1560,26 @@ components:
           minimum: 0
         mode:
           $ref: '#/components/schemas/ZoneMode'
+        unlockSeconds:
+          type: integer
+    DaySegment:
+      type: object
+      properties:
+        startMinute:
+          type: integer
+        endMinute:
+          type: integer
+      required:
+      - endMinute
+      - startMinute
+    DenialReason:
+      enum:
+      - no_grant
+      - outside_window
+      - grant_not_started
+      - grant_expired
+      - access_revoked
+      type: string
     Device:
       type: object
       properties:
@@ -744,6 +1714,281 @@ components:
       - door
       - camera
       type: string
+    Door:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        name:
+          type: string
+        state:
+          $ref: '#/components/schemas/DeviceState'
+        locked:
+          type:
+          - boolean
+          - 'null'
+        open:
+          type:
+          - boolean
+          - 'null'
+        unlockSeconds:
+          type: integer
+        lat:
+          type:
+          - number
+          - 'null'
+          format: double
+        lng:
+          type:
+          - number
+          - 'null'
+          format: double
+        access:
+          $ref: '#/components/schemas/DoorAccess'
+        lastOpening:
+          oneOf:
+          - $ref: '#/components/schemas/DoorOpening'
+          - type: 'null'
+          description: Null for an occupant.
+      required:
+      - access
+      - id
+      - lastOpening
+      - lat
+      - lng
+      - locked
+      - name
+      - open
+      - revision
+      - siteId
+      - state
+      - unlockSeconds
+    DoorAccess:
+      type: object
+      description: When the caller can open the door.
+      properties:
+        isAllowed:
+          type: boolean
+        until:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: Null beyond a week from now.
+        nextStart:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: Null while allowed.
+        nextEnd:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - isAllowed
+      - nextEnd
+      - nextStart
+      - until
+    DoorGrant:
+      type: object
+      properties:
+        days:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Sunday.
+        to:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        endsNextDay:
+          type: boolean
+        validFrom:
+          type:
+          - string
+          - 'null'
+          format: date
+        validUntil:
+          type:
+          - string
+          - 'null'
+          format: date
+        id:
+          type: string
+          format: uuid
+        deviceId:
+          type: string
+          format: uuid
+        doorName:
+          type: string
+        membershipId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        groupId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        groupName:
+          type:
+          - string
+          - 'null'
+        from:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+      required:
+      - days
+      - deviceId
+      - doorName
+      - endsNextDay
+      - from
+      - groupId
+      - groupName
+      - id
+      - membershipId
+      - to
+      - validFrom
+      - validUntil
+    DoorGrantBatchInput:
+      type: object
+      properties:
+        membershipId:
+          type: string
+          format: uuid
+        groupId:
+          type: string
+          format: uuid
+        days:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Sunday.
+        to:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        endsNextDay:
+          type: boolean
+        validFrom:
+          type:
+          - string
+          - 'null'
+          format: date
+        validUntil:
+          type:
+          - string
+          - 'null'
+          format: date
+        deviceIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        from:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+      required:
+      - days
+      - deviceIds
+      - from
+      - to
+    DoorGrantInput:
+      type: object
+      properties:
+        membershipId:
+          type: string
+          format: uuid
+        groupId:
+          type: string
+          format: uuid
+        days:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Sunday.
+        to:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        endsNextDay:
+          type: boolean
+        validFrom:
+          type:
+          - string
+          - 'null'
+          format: date
+        validUntil:
+          type:
+          - string
+          - 'null'
+          format: date
+        deviceId:
+          type: string
+          format: uuid
+        from:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+      required:
+      - days
+      - deviceId
+      - from
+      - to
+    DoorOpening:
+      type: object
+      properties:
+        result:
+          $ref: '#/components/schemas/AccessResult'
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - result
+    DoorState:
+      type: object
+      description: The part of a door that every member with access to it may see.
+      properties:
+        id:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        name:
+          type: string
+        state:
+          $ref: '#/components/schemas/DeviceState'
+        locked:
+          type:
+          - boolean
+          - 'null'
+        open:
+          type:
+          - boolean
+          - 'null'
+      required:
+      - id
+      - locked
+      - name
+      - open
+      - revision
+      - siteId
+      - state
     ErrorDetail:
       type: object
       properties:
@@ -836,6 +2081,100 @@ components:
       - online
       - offline
       type: string
+    InvitationBatch:
+      type: object
+      properties:
+        invited:
+          type: array
+          items:
+            $ref: '#/components/schemas/Membership'
+        skipped:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedAddress'
+      required:
+      - invited
+      - skipped
+    InvitationBatchInput:
+      type: object
+      properties:
+        role:
+          $ref: '#/components/schemas/AssignableRole'
+        zoneId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        groupIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        emails:
+          type: array
+          items:
+            type: string
+            format: email
+            maxLength: 254
+          maxItems: 500
+      required:
+      - emails
+      - role
+    InvitationInput:
+      type: object
+      properties:
+        role:
+          $ref: '#/components/schemas/AssignableRole'
+        zoneId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        groupIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        email:
+          type: string
+          format: email
+          maxLength: 254
+      required:
+      - email
+      - role
+    InvitationPreview:
+      type: object
+      properties:
+        siteId:
+          type: string
+          format: uuid
+        siteName:
+          type: string
+        inviterName:
+          type: string
+        email:
+          type: string
+          format: email
+        role:
+          $ref: '#/components/schemas/Role'
+        hasAccount:
+          type: boolean
+          readOnly: true
+      required:
+      - email
+      - hasAccount
+      - inviterName
+      - role
+      - siteId
+      - siteName
+    InviteCodeInput:
+      type: object
+      properties:
+        inviteCode:
+          type: string
+          maxLength: 200
+      required:
+      - inviteCode
     LastReading:
       type: object
       properties:
@@ -868,6 +2207,186 @@ components:
         kwh:
           type: number
           format: double
+    Membership:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        userId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        email:
+          type: string
+          format: email
+        displayName:
+          type: string
+          description: The address, until the person joins.
+        role:
+          $ref: '#/components/schemas/Role'
+        status:
+          $ref: '#/components/schemas/MembershipStatus'
+        zoneId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        groupIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        doorCount:
+          type: integer
+          description: Doors with an unexpired grant.
+        inviteCode:
+          type:
+          - string
+          - 'null'
+          description: Shown only to its issuer.
+        inviteLink:
+          type:
+          - string
+          - 'null'
+        expiresAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - displayName
+      - doorCount
+      - email
+      - expiresAt
+      - groupIds
+      - id
+      - inviteCode
+      - inviteLink
+      - role
+      - siteId
+      - status
+      - userId
+      - zoneId
+    MembershipDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        userId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        email:
+          type: string
+          format: email
+        displayName:
+          type: string
+          description: The address, until the person joins.
+        role:
+          $ref: '#/components/schemas/Role'
+        status:
+          $ref: '#/components/schemas/MembershipStatus'
+        zoneId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        groupIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        doorCount:
+          type: integer
+          description: Doors with an unexpired grant.
+        inviteCode:
+          type:
+          - string
+          - 'null'
+          description: Shown only to its issuer.
+        inviteLink:
+          type:
+          - string
+          - 'null'
+        expiresAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+        grants:
+          type: array
+          items:
+            $ref: '#/components/schemas/DoorGrant'
+          description: Own grants and those of the groups.
+        week:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccessDay'
+          description: This week in site time, from Monday.
+      required:
+      - createdAt
+      - displayName
+      - doorCount
+      - email
+      - expiresAt
+      - grants
+      - groupIds
+      - id
+      - inviteCode
+      - inviteLink
+      - role
+      - siteId
+      - status
+      - userId
+      - week
+      - zoneId
+    MembershipPage:
+      type: object
+      properties:
+        next:
+          type:
+          - string
+          - 'null'
+          description: URL of the next page.
+        nextCursor:
+          type:
+          - string
+          - 'null'
+        count:
+          type: integer
+          description: Matches on all pages.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Membership'
+      required:
+      - count
+      - next
+      - nextCursor
+      - results
+    MembershipStatus:
+      enum:
+      - invited
+      - active
+      - revoked
+      type: string
     MembershipUpdateEvent:
       type: object
       description: The recipient's role or rights on the site changed.
@@ -886,6 +2405,96 @@ components:
       - unknown
       - no_sensor
       type: string
+    OpenDoorInput:
+      type: object
+      properties:
+        commandId:
+          type: string
+          format: uuid
+          description: A repeat unlocks only once.
+    PatchedAccessGroupChanges:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 60
+        addMembershipIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        removeMembershipIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+    PatchedDoorInput:
+      type: object
+      properties:
+        lat:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 180
+          minimum: -180
+        name:
+          type: string
+          maxLength: 60
+        unlockSeconds:
+          type: integer
+          maximum: 60
+          minimum: 1
+    PatchedGrantTerms:
+      type: object
+      properties:
+        days:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Sunday.
+        to:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        endsNextDay:
+          type: boolean
+        validFrom:
+          type:
+          - string
+          - 'null'
+          format: date
+        validUntil:
+          type:
+          - string
+          - 'null'
+          format: date
+        from:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+    PatchedMembershipRights:
+      type: object
+      properties:
+        role:
+          $ref: '#/components/schemas/AssignableRole'
+        zoneId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        groupIds:
+          type: array
+          items:
+            type: string
+            format: uuid
     PatchedZoneInput:
       type: object
       properties:
@@ -950,6 +2559,9 @@ components:
         password:
           type: string
           maxLength: 128
+        inviteCode:
+          type: string
+          maxLength: 200
       required:
       - email
       - password
@@ -959,15 +2571,18 @@ components:
         email:
           type: string
           format: email
+          description: Required without `inviteCode`.
           maxLength: 254
         password:
           type: string
           maxLength: 128
+        inviteCode:
+          type: string
+          maxLength: 200
         displayName:
           type: string
           maxLength: 60
       required:
-      - email
       - password
     Site:
       type: object
@@ -1073,6 +2688,22 @@ components:
       - warehouse
       - hotel
       type: string
+    SkipReason:
+      enum:
+      - already_member
+      - already_invited
+      type: string
+    SkippedAddress:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+        reason:
+          $ref: '#/components/schemas/SkipReason'
+      required:
+      - email
+      - reason
     Timezone:
       type: object
       properties:
@@ -1310,10 +2941,16 @@ components:
       type: http
       scheme: bearer
 x-socket-events:
+  access:event:
+    $ref: '#/components/schemas/AccessEvent'
+  access:update:
+    $ref: '#/components/schemas/AccessUpdateEvent'
   command:update:
     $ref: '#/components/schemas/Command'
   device:state:
     $ref: '#/components/schemas/DeviceStateEvent'
+  door:state:
+    $ref: '#/components/schemas/DoorState'
   gateway:status:
     $ref: '#/components/schemas/Gateway'
   membership:update:

@@ -13,10 +13,15 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "luxward.core.schema.ApiSchema",
     "DEFAULT_METADATA_CLASS": None,
+    "DEFAULT_CONTENT_NEGOTIATION_CLASS": "luxward.core.negotiation.FixedContentNegotiation",
     "EXCEPTION_HANDLER": "drf_standardized_errors.handler.exception_handler",
+    "DEFAULT_THROTTLE_CLASSES": ["luxward.core.throttles.WriteRateThrottle"],
     "DEFAULT_THROTTLE_RATES": {
         "sign_up": "60/hour",
         "sign_in": "30/minute",
+        "invite_code": "30/minute",
+        "invitation_mail": "120/hour",
+        "open_door": "60/minute",
     },
     # With 0, X-Forwarded-For is ignored, so a client cannot choose its own throttle key.
     "NUM_PROXIES": env.int("PROXY_COUNT", default=0),
@@ -39,6 +44,12 @@ SPECTACULAR_SETTINGS = {
         "drf_spectacular.hooks.postprocess_schema_enums",
     ],
     "ENUM_NAME_OVERRIDES": {
+        "AccessMethod": "luxward_control.devices.AccessMethod",
+        "AccessResult": "luxward_control.devices.AccessResult",
+        "AssignableRole": "luxward.sites.models.AssignableRole",
+        "DenialReason": "luxward.access.models.DenialReason",
+        "MembershipStatus": "luxward.sites.models.MembershipStatus",
+        "SkipReason": "luxward.workflows.invitations.services.SkipReason",
         "AirconMode": "luxward_control.devices.AirconMode",
         "CommandAction": "luxward.commands.models.CommandAction",
         "CommandError": "luxward.commands.models.CommandError",

@@ -22,9 +22,11 @@ INSTALLED_APPS = [
     "luxward.accounts",
     "luxward.sites",
     "luxward.zones",
+    "luxward.notifications",
     "luxward.devices",
     "luxward.readings",
     "luxward.commands",
+    "luxward.access",
     "luxward.automation",
     "luxward.ingestion",
     "luxward.workflows",
@@ -38,6 +40,15 @@ MIDDLEWARE = [
 ROOT_URLCONF = "config.urls"
 APPEND_SLASH = False
 DATA_UPLOAD_MAX_MEMORY_SIZE = 256 * 1024
+
+TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
+
+EMAIL_HOST = env.str("EMAIL_HOST", default="localhost")
+EMAIL_PORT = env.int("EMAIL_PORT", default=587)
+EMAIL_HOST_USER = env.str("EMAIL_HOST_USER", default="")
+EMAIL_HOST_PASSWORD = env.str("EMAIL_HOST_PASSWORD", default="")
+EMAIL_USE_TLS = env.bool("EMAIL_USE_TLS", default=True)
+EMAIL_TIMEOUT = 10
 
 TIME_ZONE = "UTC"
 LANGUAGE_CODE = "en"
@@ -86,7 +97,12 @@ CELERY_BEAT_SCHEDULE = {
         "task": "luxward.workflows.tasks.sweep_deadlines",
         "schedule": 1.0,
         "options": {"expires": 5},
-    }
+    },
+    "send-due-mail": {
+        "task": "luxward.notifications.tasks.send_due_mail",
+        "schedule": 2.0,
+        "options": {"expires": 5},
+    },
 }
 
 LOGGING = {

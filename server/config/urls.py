@@ -6,6 +6,7 @@ urlpatterns = [
     path("", include("luxward.sites.urls")),
     path("", include("luxward.devices.urls")),
     path("", include("luxward.commands.urls")),
+    path("", include("luxward.access.urls")),
     path("", include("luxward.automation.urls")),
     path("", include("luxward.workflows.urls")),
 ]

@@ -3,10 +3,11 @@
 from pathlib import Path
 
 from config.base_settings import *  # noqa: F403
-from config.base_settings import DATABASES, INSTALLED_APPS, MIDDLEWARE, REST_FRAMEWORK
+from config.base_settings import DATABASES, INSTALLED_APPS, MIDDLEWARE, REST_FRAMEWORK, env
 
 SECRET_KEY = "development-only"
 ALLOWED_HOSTS = ["*"]
+PUBLIC_URL = env.str("PUBLIC_URL", default="http://localhost:8000")
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
 
 # The browser preview is served from another port than the API.
@@ -15,6 +16,12 @@ CORS_ALLOW_ALL_ORIGINS = True
 CORS_EXPOSE_HEADERS = ["Retry-After"]
 
 # Every end-to-end test signs up from the same address.
-REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"] |= {"sign_up": "1000/minute", "sign_in": "1000/minute"}
+REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"] |= dict.fromkeys(
+    ["sign_up", "sign_in", "invite_code"], "1000/minute"
+)
 
 DEV_STATE_DIRECTORY = Path(__file__).resolve().parents[2] / ".local" / DATABASES["default"]["NAME"]
+
+EMAIL_BACKEND = "django.core.mail.backends.filebased.EmailBackend"
+EMAIL_FILE_PATH = DEV_STATE_DIRECTORY / "mail"
+DEFAULT_FROM_EMAIL = "Luxward <luxward@example.com>"

@@ -1,7 +1,10 @@
+from datetime import time
+
 import factory
 from django.utils import timezone
 from factory.django import DjangoModelFactory, Password
 
+from luxward.access.models import AccessEvent, AccessGroup, DoorGrant
 from luxward.accounts.models import User
 from luxward.devices.models import Device, Gateway
 from luxward.sites.models import Membership, Site
@@ -25,6 +28,7 @@ class MembershipFactory(DjangoModelFactory):
         model = Membership
 
     user = factory.SubFactory(UserFactory)
+    email = factory.SelfAttribute("user.email")
     role = "occupant"
     status = "active"
 
@@ -75,3 +79,32 @@ class DeviceFactory(DjangoModelFactory):
     name = factory.Sequence(lambda index: f"Device {index}")
     state = "online"
     is_reported_online = factory.LazyAttribute(lambda device: device.state == "online")
+
+
+class AccessGroupFactory(DjangoModelFactory):
+    class Meta:
+        model = AccessGroup
+
+    name = factory.Sequence(lambda index: f"Group {index}")
+
+
+class DoorGrantFactory(DjangoModelFactory):
+    """Monday, 08:00 to 18:00."""
+
+    class Meta:
+        model = DoorGrant
+
+    site = factory.SelfAttribute("device.site")
+    days = (1,)
+    start = time(8)
+    end = time(18)
+
+
+class AccessEventFactory(DjangoModelFactory):
+    class Meta:
+        model = AccessEvent
+
+    site = factory.SelfAttribute("device.site")
+    result = "granted"
+    method = "card"
+    at = factory.LazyFunction(timezone.now)

@@ -54,6 +54,7 @@ class ApiClient(APIClient):
     def __init__(self, user=None):
         super().__init__()
         self.user = user
+        self.token = ""
         if user:
             self.use_token(create_session_token(user=user))
 
@@ -70,6 +71,27 @@ class ApiClient(APIClient):
         target_field = f"{target._meta.model_name}Id"
         body = {"id": uuid4(), target_field: target.id, "action": action, "value": value}
         return self.post("/commands", body)
+
+    def open_door(self, door, **body):
+        return self.post(f"/doors/{door.id}/open", body)
+
+    def invite_person(self, site, email="kim@example.com", **fields):
+        body = {"email": email, "role": "occupant"} | fields
+        return self.post(f"/sites/{site.id}/memberships", body)
+
+    def list_doors(self, site):
+        return self.get(f"/sites/{site.id}/doors").json()
+
+    def list_access_events(self, site, **filters):
+        return self.get(f"/sites/{site.id}/access-events", filters).json()["results"]
+
+    def list_all_pages(self, path):
+        page = self.get(path).json()
+        results = page["results"]
+        while page["nextCursor"]:
+            page = self.get(path, {"cursor": page["nextCursor"]}).json()
+            results += page["results"]
+        return results
 
     def get_command(self, command):
         return self.get(f"/commands/{command['id']}").json()

@@ -52,6 +52,7 @@ def _seed_member(site: Site, member: DemoMember) -> None:
     Membership.objects.create(
         site=site,
         user=User.objects.get(email=member.email),
+        email=member.email,
         role=member.role,
         status=MembershipStatus.ACTIVE,
         zone=site.zones.get(name=member.zone_name) if member.zone_name else None,

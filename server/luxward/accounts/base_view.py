@@ -11,3 +11,8 @@ class AuthenticatedView(APIView):
     @property
     def user(self) -> User:
         return cast(User, self.request.user)
+
+
+class PublicView(APIView):
+    authentication_classes = []
+    permission_classes = []

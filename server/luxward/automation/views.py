@@ -1,4 +1,3 @@
-from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
@@ -10,7 +9,7 @@ from luxward.commands.selectors import list_commands_with_results
 from luxward.commands.serializers import CommandInputSerializer, CommandSerializer
 from luxward.core.validation import validate_input
 from luxward.devices.selectors import list_installed_devices
-from luxward.sites.permissions import require_manager
+from luxward.sites.permissions import get_managed_object
 from luxward.sites.responses import SiteResponse
 from luxward.zones.models import Zone
 
@@ -25,12 +24,10 @@ class CommandListView(AuthenticatedView):
             id=data["id"], user=self.user, action=data["action"], value=data["value"]
         )
         if "device_id" in data:
-            device = get_object_or_404(list_installed_devices(), id=data["device_id"])
-            require_manager(self.user, device.site_id)
+            device = get_managed_object(self.user, list_installed_devices(), data["device_id"])
             send_device_command(device.id, command_request)
         else:
-            zone = get_object_or_404(Zone, id=data["zone_id"])
-            require_manager(self.user, zone.site_id)
+            zone = get_managed_object(self.user, Zone.objects.all(), data["zone_id"])
             send_zone_command(zone.id, command_request)
 
         command = list_commands_with_results().get(id=command_request.id)

@@ -19,6 +19,7 @@ class CommandAction(StrEnum):
     OFF = "off"
     DIM = "dim"
     MODE = "mode"
+    OPEN_DOOR = "open_door"
 
 
 class CommandStatus(StrEnum):

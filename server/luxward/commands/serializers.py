@@ -18,6 +18,7 @@ VALUE_FIELDS: dict[str, tuple[str, ...]] = {
 class CommandValueSerializer(serializers.Serializer[Any]):
     level = serializers.IntegerField(min_value=0, max_value=100, required=False)
     mode = EnumField(ZoneMode, required=False)
+    unlock_seconds = serializers.IntegerField(required=False)
 
 
 class ActionInputSerializer(serializers.Serializer[Any]):

@@ -1,6 +1,7 @@
 """Serializer fields shared by every app."""
 
 import math
+from datetime import date
 from enum import StrEnum
 from typing import Any
 
@@ -56,3 +57,18 @@ class OptionalTextField(serializers.CharField):
 
     def to_representation(self, value: str) -> Any:
         return value or None
+
+
+class CalendarDateField(serializers.DateField):
+    """A date in the years 2000 to 2099, so that date arithmetic cannot overflow."""
+
+    def to_internal_value(self, value: Any) -> date:
+        day = super().to_internal_value(value)
+        if not 2000 <= day.year <= 2099:
+            self.fail("invalid", format="20YY-MM-DD")
+        return day
+
+
+class IdListField(serializers.ListField):
+    def __init__(self, **options: Any) -> None:
+        super().__init__(child=serializers.UUIDField(), **options)

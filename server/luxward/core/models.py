@@ -1,4 +1,4 @@
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
 from enum import StrEnum
 from typing import TypeVar
 from uuid import uuid4
@@ -32,3 +32,8 @@ def save_locked_rows(model: type[ModelT], rows: Collection[ModelT]) -> None:
     model._default_manager.bulk_create(
         rows, update_conflicts=True, unique_fields=["id"], update_fields=fields
     )
+
+
+def assign_fields(row: models.Model, values: Mapping[str, object]) -> None:
+    for field, value in values.items():
+        setattr(row, field, value)

@@ -1,12 +1,15 @@
 from collections.abc import Collection
 
 from luxward.core.collections import group_by
+from luxward.core.rooms import get_door_room, get_site_room
 from luxward.devices.models import Device, Gateway
 from luxward.devices.selectors import list_gateways_with_device_count
-from luxward.devices.serializers import DeviceSerializer, GatewaySerializer
+from luxward.devices.serializers import DeviceSerializer, DoorStateSerializer, GatewaySerializer
 from luxward.sites.events import SiteEventSerializer, publish_site_event
+from luxward_control.devices import DeviceType
 
 DEVICE_STATE = "device:state"
+DOOR_STATE = "door:state"
 GATEWAY_STATUS = "gateway:status"
 
 
@@ -20,6 +23,11 @@ def publish_devices(devices: Collection[Device]) -> None:
         publish_site_event(
             DEVICE_STATE, DeviceStateEventSerializer, event, site=site_devices[0].site
         )
+
+    for door in devices:
+        if door.type == DeviceType.DOOR:
+            rooms = [get_site_room(door.site_id), get_door_room(door.id)]
+            publish_site_event(DOOR_STATE, DoorStateSerializer, door, site=door.site, rooms=rooms)
 
 
 def publish_gateways(gateways: Collection[Gateway]) -> None:

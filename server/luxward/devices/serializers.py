@@ -94,3 +94,15 @@ class DeviceSerializer(serializers.Serializer[Any]):
     last_seen_at = serializers.DateTimeField(allow_null=True)
     stream_url = serializers.CharField()
     last_reading = LastReadingSerializer()
+
+
+class DoorStateSerializer(serializers.Serializer[Any]):
+    """The part of a door that every member with access to it may see."""
+
+    id = serializers.UUIDField()
+    site_id = serializers.UUIDField()
+    revision = serializers.IntegerField()
+    name = serializers.CharField()
+    state = EnumField(DeviceState)
+    locked = serializers.BooleanField(source="last_reading.locked", allow_null=True)
+    open = serializers.BooleanField(source="last_reading.open", allow_null=True)

@@ -63,5 +63,7 @@ def _infer_state(command: Command) -> dict[str, Any]:
     match command.action:
         case CommandAction.DIM if command.value["level"] > 0:
             return {"on": True, "level": command.value["level"]}
+        case CommandAction.OPEN_DOOR:
+            return {"locked": False}
         case _:
             return {"on": command.action == CommandAction.ON}

@@ -9,6 +9,7 @@ from uuid import UUID
 from django.db.models import Q
 from django.utils import timezone
 
+from luxward.access.models import AccessEvent
 from luxward.commands.models import Command
 from luxward.core.collections import group_by
 from luxward.devices.locks import lock_gateways
@@ -37,6 +38,7 @@ class Batch:
     commands: dict[UUID, Command]
 
     new_readings: list[Reading] = field(default_factory=list)
+    new_access_events: list[AccessEvent] = field(default_factory=list)
     changed_commands: set[Command] = field(default_factory=set)
     devices_with_new_state: set[Device] = field(default_factory=set)
     devices_with_new_reading: set[Device] = field(default_factory=set)

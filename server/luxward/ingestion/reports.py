@@ -1,9 +1,11 @@
 import logging
 
+from luxward.access.models import AccessEvent
 from luxward.devices.registry import DEVICE_PROFILES
 from luxward.ingestion.batch import Batch
 from luxward.ingestion.device_updates import apply_reading, apply_state, is_outdated
 from luxward.ingestion.messages import ReceivedReport
+from luxward_control.devices import DeviceType
 from luxward_control.messages import GatewayEvent
 
 logger = logging.getLogger(__name__)
@@ -35,6 +37,10 @@ def _apply_event(batch: Batch, report: ReceivedReport, event: GatewayEvent) -> N
             apply_state(batch, device, event.state, at)
     elif device and event.reading and event.reading.kind is reading_kind:
         apply_reading(batch, device, event.reading, at)
+    elif device and event.access and event.type is DeviceType.DOOR:
+        batch.new_access_events.append(
+            AccessEvent(site=device.site, device=device, at=at, **event.access.model_dump())
+        )
     else:
         logger.warning(
             "Skipped event %d of gateway %s: no %s device %r accepts it",

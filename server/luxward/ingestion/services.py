@@ -4,6 +4,7 @@ from uuid import UUID
 
 from django.db import transaction
 
+from luxward.access.log.services import record_access_events
 from luxward.automation.evaluation import evaluate_zones
 from luxward.commands.lifecycle import report_progress
 from luxward.commands.models import Command
@@ -45,6 +46,7 @@ def ingest_messages(messages: Sequence[ReceivedMessage]) -> IngestResult:
     # so that a phone never shows a control's old value between the two.
     evaluate_zones(batch.zones_to_evaluate, batch.now)
     publish_devices(batch.devices_with_new_state)
+    record_access_events(batch.new_access_events)
     report_progress(batch.changed_commands)
 
     return IngestResult(

@@ -1,6 +1,6 @@
+from collections.abc import Iterable
 from functools import cache
 from typing import Any
-from uuid import UUID
 
 from django.utils import timezone
 from djangorestframework_camel_case.util import camelize
@@ -8,8 +8,9 @@ from rest_framework import serializers
 
 from luxward.core.events import publish_event
 from luxward.core.rooms import get_site_room, get_user_room
-from luxward.sites.models import Site
+from luxward.sites.models import Membership, Site
 
+ACCESS_UPDATE = "access:update"
 MEMBERSHIP_UPDATE = "membership:update"
 
 
@@ -19,6 +20,10 @@ class SiteEventSerializer(serializers.Serializer[Any]):
 
 class MembershipUpdateEventSerializer(SiteEventSerializer):
     """The recipient's role or rights on the site changed."""
+
+
+class AccessUpdateEventSerializer(SiteEventSerializer):
+    """The site's people, groups, grants or door settings changed."""
 
 
 def publish_site_event(
@@ -38,16 +43,15 @@ def publish_site_event(
     publish_event(name, build_payload, rooms=rooms or [get_site_room(site.id)])
 
 
-def publish_membership_update(*, site: Site, user_id: UUID) -> None:
-    """Tell the user's phones. Each server process reassigns their rooms before delivery."""
+def publish_rights_change(site: Site, memberships: Iterable[Membership] = ()) -> None:
+    """Tell the managers, and the users of `memberships`, whose sockets then change rooms."""
     event = {"site_id": site.id}
-    publish_site_event(
-        MEMBERSHIP_UPDATE,
-        MembershipUpdateEventSerializer,
-        event,
-        site=site,
-        rooms=[get_user_room(user_id)],
-    )
+    user_ids = {membership.user_id for membership in memberships}
+    if rooms := [get_user_room(user_id) for user_id in user_ids if user_id]:
+        publish_site_event(
+            MEMBERSHIP_UPDATE, MembershipUpdateEventSerializer, event, site=site, rooms=rooms
+        )
+    publish_site_event(ACCESS_UPDATE, AccessUpdateEventSerializer, event, site=site)
 
 
 @cache

@@ -2,6 +2,7 @@ from enum import StrEnum
 from zoneinfo import ZoneInfo
 
 from django.db import models
+from django.utils import timezone
 
 from luxward.accounts.models import User
 from luxward.core.models import MAX_NAME_LENGTH, BaseModel, list_choices
@@ -21,6 +22,13 @@ class Role(StrEnum):
     OWNER = "owner"
     MANAGER = "manager"
     OCCUPANT = "occupant"
+
+
+class AssignableRole(StrEnum):
+    """The owner changes only by a transfer of ownership."""
+
+    MANAGER = Role.MANAGER.value
+    OCCUPANT = Role.OCCUPANT.value
 
 
 class MembershipStatus(StrEnum):
@@ -43,17 +51,27 @@ class Site(BaseModel):
 
 
 class Membership(BaseModel):
+    """A revoked row is final. Inviting the person again creates a new one, with no rights."""
+
     site = models.ForeignKey(Site, on_delete=models.CASCADE, related_name="memberships")
-    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="memberships")
+    email = models.EmailField(help_text="Lower case.")
+    user = models.ForeignKey(User, on_delete=models.CASCADE, null=True, related_name="memberships")
     role = models.CharField(choices=list_choices(Role))
     status = models.CharField(choices=list_choices(MembershipStatus))
     zone = models.ForeignKey(
         "zones.Zone", on_delete=models.SET_NULL, null=True, related_name="memberships"
     )
+    invite_code = models.CharField(blank=True, db_index=True)
+    invited_by = models.ForeignKey(User, on_delete=models.SET_NULL, null=True, related_name="+")
+    expires_at = models.DateTimeField(null=True)
 
     class Meta:
         constraints = [
-            models.UniqueConstraint(fields=["site", "user"], name="one_membership_per_user"),
+            models.UniqueConstraint(
+                fields=["site", "email"],
+                condition=~models.Q(status="revoked"),
+                name="one_membership_per_email",
+            ),
             models.UniqueConstraint(
                 fields=["site"], condition=models.Q(role="owner"), name="one_owner_per_site"
             ),
@@ -62,3 +80,11 @@ class Membership(BaseModel):
     @property
     def can_manage(self) -> bool:
         return self.role in (Role.OWNER, Role.MANAGER)
+
+    @property
+    def inviter_name(self) -> str:
+        return self.invited_by.display_name if self.invited_by else ""
+
+    @property
+    def has_expired(self) -> bool:
+        return self.expires_at is not None and self.expires_at <= timezone.now()

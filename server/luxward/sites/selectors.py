@@ -5,3 +5,8 @@ from luxward.sites.models import Membership, MembershipStatus
 
 def list_active_memberships() -> QuerySet[Membership]:
     return Membership.objects.filter(status=MembershipStatus.ACTIVE)
+
+
+def list_current_memberships() -> QuerySet[Membership]:
+    """Return active members and open invitations."""
+    return Membership.objects.exclude(status=MembershipStatus.REVOKED)

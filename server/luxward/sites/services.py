@@ -1,7 +1,7 @@
 from django.db import transaction
 
 from luxward.accounts.models import User
-from luxward.sites.events import publish_membership_update
+from luxward.sites.events import publish_rights_change
 from luxward.sites.models import Membership, MembershipStatus, Role, Site
 
 
@@ -18,8 +18,8 @@ def create_site(
     site = Site.objects.create(
         owner=owner, name=name, type=type, timezone=timezone, lat=lat, lng=lng
     )
-    Membership.objects.create(
-        site=site, user=owner, role=Role.OWNER, status=MembershipStatus.ACTIVE
+    membership = Membership.objects.create(
+        site=site, user=owner, email=owner.email, role=Role.OWNER, status=MembershipStatus.ACTIVE
     )
-    publish_membership_update(site=site, user_id=owner.id)
+    publish_rights_change(site, [membership])
     return site

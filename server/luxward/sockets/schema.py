@@ -6,20 +6,25 @@ from drf_spectacular.generators import SchemaGenerator
 from rest_framework.serializers import Serializer
 from rest_framework.views import APIView
 
+from luxward.access.log.serializers import AccessEventSerializer
+from luxward.access.log.services import ACCESS_EVENT
 from luxward.automation import events as automation_events
 from luxward.commands.events import COMMAND_UPDATE
 from luxward.commands.serializers import CommandSerializer
 from luxward.core.schema import ApiSchema
 from luxward.devices import events as device_events
-from luxward.devices.serializers import GatewaySerializer
+from luxward.devices.serializers import DoorStateSerializer, GatewaySerializer
 from luxward.readings.events import READING, ReadingEventSerializer
-from luxward.sites.events import MEMBERSHIP_UPDATE, MembershipUpdateEventSerializer
+from luxward.sites import events as site_events
 
 APP_EVENTS: dict[str, type[Serializer[Any]]] = {
+    ACCESS_EVENT: AccessEventSerializer,
+    site_events.ACCESS_UPDATE: site_events.AccessUpdateEventSerializer,
     COMMAND_UPDATE: CommandSerializer,
     device_events.DEVICE_STATE: device_events.DeviceStateEventSerializer,
+    device_events.DOOR_STATE: DoorStateSerializer,
     device_events.GATEWAY_STATUS: GatewaySerializer,
-    MEMBERSHIP_UPDATE: MembershipUpdateEventSerializer,
+    site_events.MEMBERSHIP_UPDATE: site_events.MembershipUpdateEventSerializer,
     READING: ReadingEventSerializer,
     automation_events.ZONE_DELETE: automation_events.ZoneDeleteEventSerializer,
     automation_events.ZONE_UPDATE: automation_events.ZoneUpdateEventSerializer,

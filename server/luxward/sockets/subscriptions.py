@@ -1,28 +1,30 @@
 """Which rooms a phone's socket may be in."""
 
 from collections.abc import Collection
+from typing import cast
+from uuid import UUID
 
+from luxward.access.grants.selectors import get_permitted_door_ids
 from luxward.accounts.models import SessionToken
-from luxward.core.collections import group_by
-from luxward.core.rooms import get_site_room, get_user_room, get_zone_room
-from luxward.sites.models import Membership
+from luxward.core import rooms
 from luxward.sites.selectors import list_active_memberships
 
 
 def get_rooms_by_token(token_digests: Collection[str]) -> dict[str, set[str]]:
     """Return the rooms of each digest. A token that is signed out has no entry."""
     tokens = list(SessionToken.objects.filter(key__in=token_digests))
-    memberships = list_active_memberships().filter(user_id__in={token.user_id for token in tokens})
-    memberships_by_user = group_by(memberships, lambda membership: membership.user_id)
-    return {
-        token.key: {get_user_room(token.user_id)}.union(
-            *map(_list_membership_rooms, memberships_by_user[token.user_id])
-        )
-        for token in tokens
-    }
+    rooms_by_user = {token.user_id: {rooms.get_user_room(token.user_id)} for token in tokens}
+    memberships = list(list_active_memberships().filter(user_id__in=rooms_by_user))
+    door_ids = get_permitted_door_ids([row for row in memberships if not row.can_manage])
 
-
-def _list_membership_rooms(membership: Membership) -> list[str]:
-    if membership.can_manage:
-        return [get_site_room(membership.site_id)]
-    return [get_zone_room(membership.zone_id)] if membership.zone_id else []
+    for membership in memberships:
+        user_id = cast(UUID, membership.user_id)
+        user_rooms = rooms_by_user[user_id]
+        user_rooms.add(rooms.get_member_room(membership.site_id, user_id))
+        if membership.can_manage:
+            user_rooms.add(rooms.get_site_room(membership.site_id))
+            continue
+        user_rooms.update(map(rooms.get_door_room, door_ids[membership.id]))
+        if membership.zone_id:
+            user_rooms.add(rooms.get_zone_room(membership.zone_id))
+    return {token.key: rooms_by_user[token.user_id] for token in tokens}

@@ -1,10 +1,27 @@
 from django.urls import path
 
-from luxward.workflows.sites import views as site_views
-from luxward.workflows.zones import views as zone_views
+from luxward.workflows.invitations import views as invitations
+from luxward.workflows.people import views as people
+from luxward.workflows.sessions import views as sessions
+from luxward.workflows.sites import views as sites
+from luxward.workflows.zones import views as zones
+
+MEMBERSHIP = "memberships/<uuid:membership_id>"
 
 urlpatterns = [
-    path("sites", site_views.SiteListView.as_view()),
-    path("sites/<uuid:site_id>/zones", zone_views.ZoneListView.as_view()),
-    path("zones/<uuid:zone_id>", zone_views.ZoneDetailView.as_view()),
+    path("auth/signup", sessions.SignUpView.as_view()),
+    path("auth/signin", sessions.SignInView.as_view()),
+    path("sites", sites.SiteListView.as_view()),
+    path("sites/<uuid:site_id>/zones", zones.ZoneListView.as_view()),
+    path("zones/<uuid:zone_id>", zones.ZoneDetailView.as_view()),
+    path("sites/<uuid:site_id>/leave", people.LeaveSiteView.as_view()),
+    path("sites/<uuid:site_id>/memberships", people.MembershipListView.as_view()),
+    path("sites/<uuid:site_id>/memberships/batch", invitations.InvitationBatchView.as_view()),
+    path(MEMBERSHIP, people.MembershipDetailView.as_view()),
+    path(f"{MEMBERSHIP}/revoke", people.RevokeMembershipView.as_view()),
+    path(f"{MEMBERSHIP}/transfer-ownership", people.TransferOwnershipView.as_view()),
+    path(f"{MEMBERSHIP}/resend", invitations.ResendInvitationView.as_view()),
+    path("invitations/preview", invitations.InvitationPreviewView.as_view()),
+    path("invitations/accept", invitations.AcceptInvitationView.as_view()),
+    path("join", invitations.show_join_page),
 ]

@@ -1,8 +1,10 @@
 import pytest
 
 from luxward.core.events import Event, send_through_redis
-from luxward.core.rooms import get_site_room
+from luxward.core.rooms import get_site_room, get_user_room
 from luxward.sockets.database import run_with_database
+from tests.factories import MembershipFactory
+from tests.helpers import ApiClient
 
 
 @pytest.mark.parametrize("auth", [None, {"token": "unknown"}, {"token": 5}])
@@ -44,3 +46,19 @@ async def test_sign_out_disconnects_the_socket(owner_api, connect_socket):
     await run_with_database(owner_api.post, "/auth/signout")
 
     assert await client.receive_payload("disconnect") == "server disconnect"
+
+
+@pytest.mark.parametrize("change", [{"status": "revoked"}, {"role": "occupant"}])
+async def test_no_event_follows_a_loss_of_rights_in_another_process(site, connect_socket, change):
+    manager = await run_with_database(MembershipFactory, site=site, role="manager")
+    manager_api = await run_with_database(ApiClient, manager.user)
+    client = await connect_socket({"token": manager_api.token})
+    user_rooms = [get_user_room(manager.user_id)]
+
+    await run_with_database(site.memberships.filter(id=manager.id).update, **change)
+    send_through_redis(Event("membership:update", {}, user_rooms, "/"))
+    send_through_redis(Event("device:state", {}, [get_site_room(site.id)], "/"))
+    send_through_redis(Event("sentinel", {}, user_rooms, "/"))
+
+    names = [name for name, _ in await client.receive_until("sentinel")]
+    assert names == ["membership:update", "sentinel"]

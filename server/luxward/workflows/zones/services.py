@@ -10,9 +10,11 @@ from luxward.automation.events import publish_zone_deletion
 from luxward.automation.live_zone import LiveZone
 from luxward.commands.lifecycle import cancel_commands
 from luxward.commands.selectors import list_pending_commands
+from luxward.core.models import assign_fields
 from luxward.devices.locks import lock_gateways
 from luxward.devices.selectors import list_installed_devices
 from luxward.devices.services import remove_devices, request_zone_config_refresh
+from luxward.sites.locks import lock_site
 from luxward.sites.models import Site
 from luxward.zones.locks import lock_zone
 from luxward.zones.services import create_zone
@@ -27,8 +29,7 @@ def add_zone(*, site: Site, settings: dict[str, Any]) -> LiveZone:
 @transaction.atomic
 def update_zone(*, zone_id: UUID, changes: dict[str, Any]) -> LiveZone:
     zone = lock_zone(zone_id)
-    for field, value in changes.items():
-        setattr(zone, field, value)
+    assign_fields(zone, changes)
     request_zone_config_refresh([zone])
     [live_zone] = evaluate_zones([zone], timezone.now())
     return live_zone
@@ -37,6 +38,8 @@ def update_zone(*, zone_id: UUID, changes: dict[str, Any]) -> LiveZone:
 @transaction.atomic
 def delete_zone(*, site: Site, zone_id: UUID) -> None:
     """Delete the zone and remove its devices, which keep their history."""
+    lock_site(site.id)
+    site.memberships.filter(zone_id=zone_id).update(zone=None)
     lock_gateways(Q(site=site))
     zone = lock_zone(zone_id)
     devices = list(list_installed_devices().filter(zone=zone))

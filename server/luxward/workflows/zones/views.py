@@ -10,7 +10,12 @@ from luxward.accounts.base_view import AuthenticatedView
 from luxward.automation.live_zone import load_live_zones
 from luxward.automation.serializers import ZoneSerializer
 from luxward.core.validation import validate_input
-from luxward.sites.permissions import ManagerRequiredError, require_manager, require_member
+from luxward.sites.permissions import (
+    ManagerRequiredError,
+    get_managed_object,
+    require_manager,
+    require_member,
+)
 from luxward.sites.responses import SiteResponse
 from luxward.workflows.zones.services import add_zone, delete_zone, update_zone
 from luxward.zones.models import Zone
@@ -46,12 +51,12 @@ class ZoneDetailView(AuthenticatedView):
 
     @extend_schema("updateZone", request=ZoneInputSerializer, responses=ZoneSerializer)
     def patch(self, request: Request, zone_id: UUID) -> Response:
-        site = require_manager(self.user, get_object_or_404(Zone, id=zone_id).site_id).site
+        site = get_managed_object(self.user, Zone.objects.all(), zone_id).site
         changes = validate_input(ZoneInputSerializer, request.data, partial=True)
         return SiteResponse(ZoneSerializer(update_zone(zone_id=zone_id, changes=changes)), site)
 
     @extend_schema("deleteZone", responses={204: None})
     def delete(self, request: Request, zone_id: UUID) -> Response:
-        site = require_manager(self.user, get_object_or_404(Zone, id=zone_id).site_id).site
+        site = get_managed_object(self.user, Zone.objects.all(), zone_id).site
         delete_zone(site=site, zone_id=zone_id)
         return Response(status=status.HTTP_204_NO_CONTENT)

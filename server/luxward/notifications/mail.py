@@ -1,0 +1,38 @@
+"""Mail is stored with the transaction that causes it, and a Celery task sends it."""
+
+from collections.abc import Collection, Iterable
+from dataclasses import asdict, dataclass
+
+from django.template.loader import render_to_string
+
+from luxward.notifications.models import OutgoingMail
+
+
+@dataclass(frozen=True, kw_only=True)
+class Mail:
+    key: str
+    recipient: str
+    subject: str
+    introduction: str
+    code: str = ""
+    link: str = ""
+    link_label: str = ""
+    footnote: str = ""
+
+
+def queue_mail(messages: Collection[Mail]) -> None:
+    cancel_mail(message.key for message in messages)
+    OutgoingMail.objects.bulk_create(
+        OutgoingMail(
+            key=message.key,
+            recipient=message.recipient,
+            subject=" ".join(message.subject.split()),
+            text_body=render_to_string("notifications/mail.txt", asdict(message)),
+            html_body=render_to_string("notifications/mail.html", asdict(message)),
+        )
+        for message in messages
+    )
+
+
+def cancel_mail(keys: Iterable[str]) -> None:
+    OutgoingMail.objects.filter(key__in=list(keys)).delete()

@@ -1,0 +1,29 @@
+from django.conf import settings
+from django.utils.translation import gettext as _
+
+from luxward.core.codes import format_code
+from luxward.notifications.mail import Mail
+from luxward.sites.models import Membership
+
+
+def get_mail_key(invitation: Membership) -> str:
+    return f"invitation:{invitation.id}"
+
+
+def build_invite_link(invitation: Membership) -> str:
+    """The code is the URL's fragment, which browsers do not send, so no access log holds it."""
+    return f"{settings.PUBLIC_URL}/join#{format_code(invitation.invite_code)}"
+
+
+def build_invitation_mail(invitation: Membership) -> Mail:
+    names = {"inviter": invitation.inviter_name, "site": invitation.site.name}
+    return Mail(
+        key=get_mail_key(invitation),
+        recipient=invitation.email,
+        subject=_("%(inviter)s invited you to %(site)s") % names,
+        introduction=_("To join %(site)s, open the Luxward app and use this invite code.") % names,
+        code=format_code(invitation.invite_code),
+        link=build_invite_link(invitation),
+        link_label=_("Open in Luxward"),
+        footnote=_("The code works once, for 7 days, and only for this e-mail address."),
+    )

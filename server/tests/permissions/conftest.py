@@ -1,0 +1,45 @@
+from types import SimpleNamespace
+
+import pytest
+
+from tests.factories import (
+    AccessGroupFactory,
+    DoorGrantFactory,
+    MembershipFactory,
+    SiteFactory,
+    ZoneFactory,
+)
+from tests.helpers import ApiClient
+
+
+@pytest.fixture
+def rows(site, zone, gateway, light, door, occupant, owner_api):
+    """One object of each kind. The occupant is assigned to `zone` and has a grant for `door`."""
+    return SimpleNamespace(
+        site=site,
+        zone=zone,
+        other_zone=ZoneFactory(site=site),
+        gateway=gateway.row,
+        device=light,
+        door=door,
+        other_door=gateway.add_device("door"),
+        grant=DoorGrantFactory(device=door, membership=occupant),
+        group=AccessGroupFactory(site=site),
+        membership=MembershipFactory(site=site),
+        invitation=SimpleNamespace(**owner_api.invite_person(site).json()),
+        command=SimpleNamespace(**owner_api.send_command(light, "on").json()),
+    )
+
+
+@pytest.fixture
+def callers(site, zone, owner_api, occupant_api, anonymous_api):
+    return {
+        "owner": owner_api,
+        "manager": ApiClient(MembershipFactory(site=site, role="manager").user),
+        "occupant": occupant_api,
+        "revoked": ApiClient(
+            MembershipFactory(site=site, role="manager", status="revoked", zone=zone).user
+        ),
+        "stranger": ApiClient(SiteFactory().owner),
+        "anonymous": anonymous_api,
+    }

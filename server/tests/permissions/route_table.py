@@ -1,0 +1,80 @@
+"""Who may call each route. `{name}` is the id of that attribute of the `rows` fixture."""
+
+from uuid import uuid4
+
+from tests.factories import PASSWORD
+
+OK = "ok"
+# Expected results for: owner, manager, occupant, revoked member, stranger, anonymous.
+PUBLIC = (OK, OK, OK, OK, OK, OK)
+SIGNED_IN = (OK, OK, OK, OK, OK, 401)
+MEMBERS = (OK, OK, OK, 404, 404, 401)
+MANAGERS = (OK, OK, 403, 404, 404, 401)
+OWNER = (OK, 403, 403, 404, 404, 401)
+
+NAME = {"name": "Name"}
+WINDOW = {"days": [1], "from": "08:00", "to": "18:00", "membershipId": "{membership}"}
+DEVICE = NAME | {"serial": "A1B2", "type": "light", "zoneId": "{zone}", "gatewayId": "{gateway}"}
+COMMAND = {"id": str(uuid4()), "action": "on"}
+
+ROUTES = [
+    ("GET /health", PUBLIC, None),
+    ("GET /join", PUBLIC, None),
+    ("POST /auth/signup", PUBLIC, {"email": "new@example.com", "password": PASSWORD}),
+    ("POST /auth/signin", PUBLIC, {"email": "{membership.email}", "password": PASSWORD}),
+    ("POST /auth/signout", SIGNED_IN, None),
+    ("GET /me", SIGNED_IN, None),
+    ("GET /timezones", SIGNED_IN, None),
+    ("GET /sites", SIGNED_IN, None),
+    ("POST /sites", SIGNED_IN, NAME | {"type": "store", "timezone": "UTC"}),
+    # Zones, devices and commands
+    ("GET /sites/{site}/zones", MEMBERS, None),
+    ("POST /sites/{site}/zones", MANAGERS, NAME),
+    ("GET /zones/{zone}", MEMBERS, None),
+    ("GET /zones/{other_zone}", MANAGERS, None),
+    ("PATCH /zones/{zone}", MANAGERS, NAME),
+    ("DELETE /zones/{zone}", MANAGERS, None),
+    ("GET /sites/{site}/gateways", MANAGERS, None),
+    ("POST /sites/{site}/gateways", MANAGERS, {"serial": "GW" + "A" * 20}),
+    ("GET /sites/{site}/devices", MANAGERS, None),
+    ("POST /sites/{site}/devices", MANAGERS, DEVICE),
+    ("POST /commands", MANAGERS, COMMAND | {"deviceId": "{device}"}),
+    ("POST /commands", MANAGERS, COMMAND | {"zoneId": "{zone}"}),
+    ("GET /commands/{command}", MANAGERS, None),
+    # People
+    ("POST /invitations/preview", PUBLIC, {"inviteCode": "{invitation.inviteCode}"}),
+    (
+        "POST /invitations/accept",
+        (400, 400, 400, 400, 400, 401),  # The code is for none of these addresses.
+        {"inviteCode": "{invitation.inviteCode}"},
+    ),
+    ("POST /sites/{site}/leave", (403, OK, OK, 404, 404, 401), None),
+    ("GET /sites/{site}/memberships", MANAGERS, None),
+    ("POST /sites/{site}/memberships", MANAGERS, {"email": "a@example.com", "role": "manager"}),
+    (
+        "POST /sites/{site}/memberships/batch",
+        MANAGERS,
+        {"emails": ["a@example.com"], "role": "manager"},
+    ),
+    ("GET /memberships/{membership}", MANAGERS, None),
+    ("PATCH /memberships/{membership}", MANAGERS, {"role": "manager"}),
+    ("POST /memberships/{membership}/revoke", MANAGERS, None),
+    ("POST /memberships/{membership}/transfer-ownership", OWNER, None),
+    ("POST /memberships/{invitation}/resend", MANAGERS, None),
+    # Doors
+    ("GET /sites/{site}/doors", MEMBERS, None),
+    ("PATCH /doors/{door}", MANAGERS, NAME),
+    ("POST /doors/{door}/open", (OK, OK, OK, 403, 404, 401), None),
+    ("POST /doors/{other_door}/open", (OK, OK, 403, 403, 404, 401), None),
+    ("GET /sites/{site}/door-grants", MANAGERS, None),
+    ("POST /sites/{site}/door-grants", MANAGERS, WINDOW | {"deviceId": "{door}"}),
+    ("POST /sites/{site}/door-grants/batch", MANAGERS, WINDOW | {"deviceIds": ["{door}"]}),
+    ("PATCH /door-grants/{grant}", MANAGERS, {"to": "19:00"}),
+    ("DELETE /door-grants/{grant}", MANAGERS, None),
+    ("GET /sites/{site}/access-groups", MANAGERS, None),
+    ("POST /sites/{site}/access-groups", MANAGERS, NAME),
+    ("PATCH /access-groups/{group}", MANAGERS, NAME),
+    ("DELETE /access-groups/{group}", MANAGERS, None),
+    ("GET /sites/{site}/access-events", MEMBERS, None),
+    ("GET /sites/{site}/access-events/export", MANAGERS, None),
+]
