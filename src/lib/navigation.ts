@@ -4,12 +4,14 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type SiteTabParamList = {
   Zones: { siteId: string };
+  Access: { siteId: string };
   Settings: { siteId: string };
 };
 
 export type RootStackParamList = {
   SignIn: undefined;
   SignUp: undefined;
+  JoinSite: { code?: string } | undefined;
   SiteList: undefined;
   CreateSite: undefined;
   Account: undefined;
@@ -17,6 +19,9 @@ export type RootStackParamList = {
   ZoneDetail: { siteId: string; zoneId: string };
   AddGateway: { siteId: string };
   AddDevice: { siteId: string; zoneId?: string };
+  Person: { siteId: string; membershipId: string };
+  Group: { siteId: string; groupId: string };
+  AccessHistory: { siteId: string; userId?: string; deviceId?: string };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
