@@ -21,13 +21,6 @@ class DemoZone(RoomLayout):
     vacancy_timeout_min: int = 10
 
 
-@dataclass(frozen=True)
-class DemoMember:
-    email: str
-    role: str
-    zone_name: str | None = None
-
-
 @dataclass(frozen=True, kw_only=True)
 class DemoSite:
     name: str
@@ -36,7 +29,6 @@ class DemoSite:
     lat: float
     lng: float
     owner_email: str
-    members: tuple[DemoMember, ...]
     gateway_name: str
     zones: tuple[DemoZone, ...]
 

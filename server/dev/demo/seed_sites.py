@@ -1,11 +1,10 @@
-"""Sites, zones, members and devices. The devices stay pending until the simulator confirms them."""
+"""Sites, zones and devices. The devices stay pending until the simulator confirms them."""
 
-from dev.demo.description import DemoMember, DemoSite, DemoZone
+from dev.demo.description import DemoSite, DemoZone
 from dev.demo.sites import DEMO_SITES
 from luxward.accounts.models import User
 from luxward.devices.models import Gateway
 from luxward.devices.services import add_device, add_gateway
-from luxward.sites.models import Membership, MembershipStatus, Site
 from luxward.sites.services import create_site
 from luxward.zones.services import create_zone
 
@@ -25,8 +24,6 @@ def seed_sites() -> None:
         )
         for demo_zone in demo_site.zones:
             _seed_zone(gateway, demo_site, demo_zone)
-        for member in demo_site.members:
-            _seed_member(site, member)
 
 
 def _seed_zone(gateway: Gateway, demo_site: DemoSite, demo_zone: DemoZone) -> None:
@@ -46,14 +43,3 @@ def _seed_zone(gateway: Gateway, demo_site: DemoSite, demo_zone: DemoZone) -> No
                 type=device.type,
                 name=device.name,
             )
-
-
-def _seed_member(site: Site, member: DemoMember) -> None:
-    Membership.objects.create(
-        site=site,
-        user=User.objects.get(email=member.email),
-        email=member.email,
-        role=member.role,
-        status=MembershipStatus.ACTIVE,
-        zone=site.zones.get(name=member.zone_name) if member.zone_name else None,
-    )

@@ -6,7 +6,6 @@ from dev.demo.description import (
     AIRCON_METER,
     LIGHTING_METER,
     SENSORS,
-    DemoMember,
     DemoSite,
     DemoZone,
     build_aircon,
@@ -19,7 +18,6 @@ from luxward_control.devices import DeviceType
 
 ALEX = "alex@example.com"
 MINH = "minh@example.com"
-PRIYA = "priya@example.com"
 
 # Cleaners, guards and night shifts keep every quiet share above zero.
 DESK_WORK = OccupancyPattern(range(8, 19), busy_share=0.97, quiet_share=0.5, mean_visit_minutes=25)
@@ -35,7 +33,6 @@ HARBOUR_POINT = DemoSite(
     lat=1.2839,
     lng=103.8515,
     owner_email=ALEX,
-    members=(DemoMember(MINH, "manager"), DemoMember(PRIYA, "occupant", "Open office")),
     gateway_name="Level 2 gateway",
     zones=(
         DemoZone(
@@ -123,7 +120,6 @@ GREEN_BASKET = DemoSite(
     lat=10.8032,
     lng=106.7329,
     owner_email=ALEX,
-    members=(DemoMember(MINH, "manager"),),
     gateway_name="Market gateway",
     zones=(
         DemoZone(
@@ -174,7 +170,6 @@ RIVERSIDE = DemoSite(
     lat=51.4584,
     lng=-0.3072,
     owner_email=MINH,
-    members=(DemoMember(ALEX, "manager"),),
     gateway_name="Car park gateway",
     zones=(
         DemoZone(

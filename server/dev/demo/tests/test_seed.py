@@ -35,7 +35,7 @@ def test_alex_owns_two_sites_and_manages_the_third():
 
 
 def test_occupant_is_assigned_to_the_open_office():
-    assert Membership.objects.get(role="occupant").zone.name == "Open office"
+    assert Membership.objects.get(email="priya@example.com").zone.name == "Open office"
 
 
 def test_site_types_and_artwork_are_valid_choices():
