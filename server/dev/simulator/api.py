@@ -103,6 +103,14 @@ async def trigger_motion(request: web.Request) -> web.StreamResponse:
     return await get_device(request)
 
 
+@routes.post("/devices/{serial}/access")
+async def trigger_access(request: web.Request) -> web.StreamResponse:
+    driver, device = _find_device(request)
+    body = schemas.NewAccess.model_validate_json(await request.read())
+    driver.trigger_access(device, body.kind)
+    return await get_device(request)
+
+
 @routes.post("/devices/{serial}/state")
 async def set_state(request: web.Request) -> web.StreamResponse:
     driver, device = _find_device(request)

@@ -8,15 +8,18 @@ from datetime import UTC, datetime, timedelta
 from zoneinfo import ZoneInfo
 
 from dev.simulator.devices import SimulatedDevice
-from dev.simulator.layout import GatewayLayout
+from dev.simulator.doors import SimulatedDoor
+from dev.simulator.layout import DeviceLayout, GatewayLayout
 from dev.simulator.rooms import SimulatedRoom
-from luxward_control.devices import DeviceAction, ReadingKind, StateSource
+from dev.simulator.schemas import AccessKind
+from luxward_control.devices import DeviceAction, DeviceType, ReadingKind, StateSource
 from luxward_control.messages import DeviceAddress, DeviceState, InventoryDevice, Reading
 from luxward_gateway.driver import DeviceError, DeviceEvent, DriverListener
 
 TICK_SECONDS = 2
 MOTION_HOLD_SECONDS = 20
 READING_HOLD_SECONDS = 300
+MEAN_CARD_INTERVAL_SECONDS = 180
 
 # The server's `Device.last_reading` by device serial.
 LastReadings = Mapping[str, Mapping[str, object]]
@@ -36,7 +39,7 @@ class SimulatedDriver:
         self._listener: DriverListener | None = None
         for room in layout.rooms:
             devices = [
-                SimulatedDevice(device, layout.derive_device_serial(room, device))
+                _create_device(device, layout.derive_device_serial(room, device))
                 for device in room.devices
             ]
             for device in devices:
@@ -71,14 +74,16 @@ class SimulatedDriver:
         return door.update_state({"locked": True})
 
     def advance_time(self, now: datetime, elapsed_seconds: float) -> list[DeviceEvent]:
-        """Move every room to `now`, and return the readings that its sensors report."""
-        events = []
+        """Move every room to `now`, and return the events that its devices report."""
+        events: list[DeviceEvent | None] = []
         for room in self.rooms:
             room.advance_time(now.astimezone(self._timezone), elapsed_seconds)
             for device in room.devices:
                 if device.sensor and (device.reading or not room.layout.is_still):
                     value = self._measure_value(room, device, device.sensor.kind, elapsed_seconds)
                     events.append(device.sample_value(value, elapsed_seconds))
+                elif isinstance(device, SimulatedDoor) and device.state.online:
+                    events += self._advance_door(room, device, elapsed_seconds)
         return [event for event in events if event]
 
     def get_room(self, device: SimulatedDevice) -> SimulatedRoom:
@@ -88,6 +93,11 @@ class SimulatedDriver:
         reading = Reading(kind=ReadingKind.OCCUPANCY, value=1)
         device.hold_reading(reading, MOTION_HOLD_SECONDS)
         self._publish_events([DeviceEvent(device.address, reading)])
+
+    def trigger_access(self, device: SimulatedDevice, kind: AccessKind) -> None:
+        if not isinstance(device, SimulatedDoor):
+            raise DeviceError(f"a {device.layout.type} device has no access events")
+        self._publish_events(device.report_access(kind))
 
     def set_reading(self, device: SimulatedDevice, reading: Reading, age: timedelta) -> None:
         is_still = self.get_room(device).layout.is_still
@@ -104,6 +114,16 @@ class SimulatedDriver:
         state = device.update_state(changes).model_copy(update={"source": source})
         _, *readings = device.get_snapshot()
         self._publish_events([DeviceEvent(device.address, state), *readings])
+
+    def _advance_door(
+        self, room: SimulatedRoom, door: SimulatedDoor, elapsed_seconds: float
+    ) -> list[DeviceEvent]:
+        events = door.close_when_due(elapsed_seconds)
+        if not room.layout.is_still:
+            events += door.open_after_unlock()
+        if room.is_occupied and room.sample_event(1 / MEAN_CARD_INTERVAL_SECONDS, elapsed_seconds):
+            events += door.report_access(AccessKind.CARD)
+        return events
 
     def _measure_value(
         self, room: SimulatedRoom, device: SimulatedDevice, kind: ReadingKind, seconds: float
@@ -124,3 +144,8 @@ class SimulatedDriver:
     def _publish_events(self, events: list[DeviceEvent]) -> None:
         if self._listener:
             self._listener.handle_events(events)
+
+
+def _create_device(layout: DeviceLayout, serial: str) -> SimulatedDevice:
+    device_class = SimulatedDoor if layout.type is DeviceType.DOOR else SimulatedDevice
+    return device_class(layout, serial)

@@ -40,7 +40,7 @@ class RoomLayout:
     noon_daylight_lux: float = 0
     full_lamp_lux: float = 400
     ambient_temperature_c: float = 27
-    # The sensors of a still room send only the readings that the control API sets.
+    # The sensors and doors of a still room report only what the control API sets.
     is_still: bool = False
 
 

@@ -60,6 +60,10 @@ class SimulatedRoom:
             if device.layout.type in device_types
         )
 
+    def sample_event(self, rate: float, elapsed_seconds: float) -> bool:
+        """Return whether a Poisson process of `rate` events a second had one in this step."""
+        return self._generator.random() < 1 - math.exp(-rate * elapsed_seconds)
+
     def _update_occupancy(self, elapsed_seconds: float) -> None:
         """Step a two-state Markov process whose long-run share is the pattern's for this hour."""
         pattern = self.layout.occupancy
@@ -68,7 +72,7 @@ class SimulatedRoom:
         share = pattern.get_share(int(self._hour))
         departure_rate = 1 / (pattern.mean_visit_minutes * 60)
         rate = departure_rate if self.is_occupied else departure_rate * share / (1 - share)
-        if self._generator.random() < 1 - math.exp(-rate * elapsed_seconds):
+        if self.sample_event(rate, elapsed_seconds):
             self.is_occupied = not self.is_occupied
 
     def _get_sun_share(self) -> float:

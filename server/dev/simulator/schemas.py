@@ -17,6 +17,13 @@ class Behaviour(StrEnum):
     DISCONNECT = auto()
 
 
+class AccessKind(StrEnum):
+    CARD = "card"
+    KEY = "key"
+    REFUSED_CARD = "refused-card"
+    FORCED = "forced"
+
+
 class RequestBody(Message):
     model_config = ConfigDict(extra="forbid")
 
@@ -35,6 +42,10 @@ class BehaviourChange(RequestBody):
 
 class NewReading(Reading, RequestBody):
     age_seconds: Annotated[float, Field(ge=0, le=365 * 24 * 3600)] = 0
+
+
+class NewAccess(RequestBody):
+    kind: AccessKind
 
 
 class StateChange(RequestBody):

@@ -66,6 +66,33 @@ async def test_door_unlocks_and_locks_again(server, devices):
     assert [state["locked"] for state in states] == [True, False, True]
 
 
+@pytest.mark.parametrize(
+    ("kind", "expected_access", "expected_open"),
+    [
+        ("card", {"result": "granted", "method": "card"}, True),
+        ("key", {"result": "granted", "method": "manual"}, True),
+        ("refused-card", {"result": "denied", "method": "card"}, False),
+        ("forced", {"result": "forced", "method": "manual"}, True),
+    ],
+)
+async def test_door_access_reaches_the_server(
+    send_request, server, devices, kind, expected_access, expected_open
+):
+    door = await send_request("POST", f"/devices/{devices['door'].serial}/access", {"kind": kind})
+    await wait_until(lambda: server.list_contents(devices["door"], "access"))
+
+    assert server.list_contents(devices["door"], "access") == [expected_access]
+    assert door["state"]["open"] is expected_open
+
+
+async def test_access_at_a_light_is_rejected(send_request, devices):
+    path = f"/devices/{devices['light'].serial}/access"
+
+    response = await send_request("POST", path, {"kind": "card"}, expected_status=400)
+
+    assert response == {"error": "a light device has no access events"}
+
+
 async def test_reading_is_backdated_by_its_age(send_request, server, devices):
     body = {"kind": "occupancy", "value": 0, "ageSeconds": 600}
 

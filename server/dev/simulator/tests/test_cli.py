@@ -49,6 +49,12 @@ async def test_switch_sets_every_light_of_the_room(run_cli):
     assert output.out.count("on=true level=20") == 2
 
 
+async def test_door_is_forced_open_while_locked(run_cli):
+    output = await run_cli("door", "store room", "Forced")
+
+    assert "locked=true open=true" in output.out
+
+
 async def test_offline_finds_a_device_by_serial(run_cli, simulator):
     serial = next(iter(simulator.gateways[SPARE_GATEWAY.serial].driver.devices))
 
