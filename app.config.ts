@@ -59,7 +59,8 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Luxward uses your location to set the position of a site.',
+        locationWhenInUsePermission:
+          'Luxward uses your location to set the position of a site or door, and to show the door nearest to you.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,

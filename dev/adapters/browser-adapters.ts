@@ -1,6 +1,13 @@
 import { showToast } from '@/components/ui';
-import type { Adapters, LocationAdapter, TokenStorage } from '@/platform';
+import type {
+  Adapters,
+  LocationAdapter,
+  PositionResult,
+  SharedFile,
+  TokenStorage,
+} from '@/platform';
 
+import { BrowserDateTimePicker } from './browser-date-time-picker';
 import { BrowserQrScanner } from './browser-qr-scanner';
 
 const TOKEN_KEY = 'session-token';
@@ -11,22 +18,45 @@ const tokenStorage: TokenStorage = {
   deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
 };
 
+function convertPosition({ coords }: GeolocationPosition): PositionResult {
+  return {
+    status: 'located',
+    lat: coords.latitude,
+    lng: coords.longitude,
+    accuracyMeters: coords.accuracy,
+  };
+}
+
+function convertPositionError(error: GeolocationPositionError): PositionResult {
+  return { status: error.code === error.PERMISSION_DENIED ? 'refused' : 'unavailable' };
+}
+
 const location: LocationAdapter = {
   getCurrentPosition: () =>
-    new Promise((resolve) => {
-      navigator.geolocation.getCurrentPosition(
-        ({ coords }) =>
-          resolve({
-            status: 'located',
-            lat: coords.latitude,
-            lng: coords.longitude,
-            accuracyMeters: coords.accuracy,
-          }),
-        (error) =>
-          resolve({ status: error.code === error.PERMISSION_DENIED ? 'refused' : 'unavailable' }),
-      );
-    }),
+    new Promise<GeolocationPosition>((resolve, reject) =>
+      navigator.geolocation.getCurrentPosition(resolve, reject),
+    ).then(convertPosition, convertPositionError),
+
+  watchPosition(listener) {
+    const watchId = navigator.geolocation.watchPosition(
+      (position) => listener(convertPosition(position)),
+      (error) => listener(convertPositionError(error)),
+    );
+    return () => navigator.geolocation.clearWatch(watchId);
+  },
 };
+
+async function shareText(text: string): Promise<void> {
+  showToast({ title: 'On a phone, this opens the share sheet', message: text });
+}
+
+async function downloadFile({ fileName, mimeType, content }: SharedFile): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+  link.download = fileName;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
 
 function openSystemSettings(): void {
   showToast({ title: 'On a phone, this opens the system settings' });
@@ -37,4 +67,7 @@ export const browserAdapters: Adapters = {
   location,
   openSystemSettings,
   QrScanner: BrowserQrScanner,
+  DateTimePicker: BrowserDateTimePicker,
+  shareText,
+  shareFile: downloadFile,
 };

@@ -1,6 +1,13 @@
-import { useLayoutEffect } from 'react';
+import { createElement, useLayoutEffect } from 'react';
+import { TextInput } from 'react-native';
 
-import type { Adapters, CameraStatus, PositionResult, QrScannerProps } from '@/platform';
+import type {
+  Adapters,
+  CameraStatus,
+  DateTimePickerProps,
+  PositionResult,
+  QrScannerProps,
+} from '@/platform';
 
 export type FakeAdapterOptions = {
   token?: string | null;
@@ -12,7 +19,25 @@ export type FakeAdapters = Adapters & {
   /** Reports `text` as a scanned QR code to every mounted scanner. */
   scanQrCode: (text: string) => void;
   isTorchOn: () => boolean;
+  /** Reports `result` to every `watchPosition` listener. */
+  emitPosition: (result: PositionResult) => void;
 };
+
+/** While open, renders an input labelled "<label> picker" whose text is the confirmed value. */
+function FakeDateTimePicker({ label, value, onChange, isOpen, onClose }: DateTimePickerProps) {
+  function confirmValue(text: string) {
+    onChange(text);
+    onClose();
+  }
+
+  return isOpen
+    ? createElement(TextInput, {
+        'aria-label': `${label} picker`,
+        value,
+        onChangeText: confirmValue,
+      })
+    : null;
+}
 
 export function createFakeAdapters({
   token = null,
@@ -21,6 +46,7 @@ export function createFakeAdapters({
 }: FakeAdapterOptions = {}): FakeAdapters {
   let storedToken = token;
   const mountedScanners = new Set<QrScannerProps>();
+  const positionListeners = new Set<(result: PositionResult) => void>();
 
   function FakeQrScanner(props: QrScannerProps) {
     const { onStatusChange } = props;
@@ -45,7 +71,18 @@ export function createFakeAdapters({
         storedToken = null;
       },
     },
-    location: { getCurrentPosition: async () => position },
+    location: {
+      getCurrentPosition: async () => position,
+      watchPosition: (listener) => {
+        positionListeners.add(listener);
+        listener(position);
+        return () => void positionListeners.delete(listener);
+      },
+    },
+    emitPosition: (result) => positionListeners.forEach((listener) => listener(result)),
+    DateTimePicker: FakeDateTimePicker,
+    shareText: jest.fn().mockResolvedValue(undefined),
+    shareFile: jest.fn().mockResolvedValue(undefined),
     openSystemSettings: jest.fn(),
     QrScanner: FakeQrScanner,
     scanQrCode: (text) => mountedScanners.forEach((scanner) => scanner.onScan(text)),

@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +6,13 @@ import { EmptyState, ZoneArtwork } from '@/components/ui';
 import { useIsOnline } from '@/lib/connection';
 
 type QueryViewProps<Data> = {
-  query: UseQueryResult<Data, unknown>;
+  /** The result of `useQuery` or `useInfiniteQuery`. */
+  query: {
+    data: Data | undefined;
+    isPending: boolean;
+    error: unknown;
+    refetch: () => Promise<unknown>;
+  };
   skeleton: ReactNode;
   children: (data: Data) => ReactNode;
 };

@@ -12,3 +12,13 @@ export async function selectOption(name: string | RegExp): Promise<void> {
 export async function fillField(label: string, text: string): Promise<void> {
   await userEvent.paste(await screen.findByLabelText(label), text);
 }
+
+export async function toggleCheckbox(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole('checkbox', { name }));
+}
+
+/** Confirms `value` (YYYY-MM-DD or HH:mm) in the picker of the field that has `label`. */
+export async function pickDateTime(label: string, value: string): Promise<void> {
+  await pressButton(label);
+  await fillField(`${label} picker`, value);
+}

@@ -9,11 +9,43 @@ const SECOND_MS = 1000;
 const MINUTE_MS = 60 * SECOND_MS;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
+const DATE_FORMAT = 'YYYY-MM-DD';
+const WEEKDAY_FORMATS = { narrow: 'dd', short: 'ddd', long: 'dddd' };
 const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
 
 /** Formats the wall-clock part of an ISO 8601 `timestamp`, independently of the phone's timezone. */
 export function formatSiteTime(timestamp: string, template = 'HH:mm'): string {
   return dayjs.utc(timestamp.slice(0, WALL_CLOCK_LENGTH)).format(template);
+}
+
+/** Formats an ISO 8601 date or timestamp, with its year if that is not the year of `today`. */
+export function formatDate(date: string, today: string, t: TFunction): string {
+  const isCurrentYear = formatSiteTime(date, 'YYYY') === formatSiteTime(today, 'YYYY');
+  return formatSiteTime(date, t(isCurrentYear ? 'time.dateFormat' : 'time.dateWithYearFormat'));
+}
+
+/** `day` 0 is Sunday. */
+export function formatWeekday(day: number, width: keyof typeof WEEKDAY_FORMATS = 'short'): string {
+  return dayjs.utc(0).day(day).format(WEEKDAY_FORMATS[width]);
+}
+
+/** Returns the day of the week of an ISO 8601 `date`; 0 is Sunday. */
+export function getWeekday(date: string): number {
+  return dayjs.utc(date).day();
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return dayjs.utc(date).add(dayCount, 'day').format(DATE_FORMAT);
+}
+
+/** Returns the site's ISO 8601 date at `now` (epoch milliseconds). */
+export function getSiteDate(utcOffsetMinutes: number, now: number): string {
+  return dayjs.utc(now + utcOffsetMinutes * MINUTE_MS).format(DATE_FORMAT);
+}
+
+/** Returns the minutes since the site's midnight at `now` (epoch milliseconds). */
+export function getSiteMinute(utcOffsetMinutes: number, now: number): number {
+  return Math.floor(((now + utcOffsetMinutes * MINUTE_MS) % DAY_MS) / MINUTE_MS);
 }
 
 function formatDuration(durationMs: number, t: TFunction): string {
@@ -80,4 +112,9 @@ export function useNowSelector<Value extends string | number>(
 /** Returns the current time in epoch milliseconds, and re-renders every second. */
 export function useNow(): number {
   return useNowSelector((now) => now);
+}
+
+/** Returns the site's ISO 8601 date, and re-renders at the site's midnight. */
+export function useSiteToday(utcOffsetMinutes: number): string {
+  return useNowSelector((now) => getSiteDate(utcOffsetMinutes, now));
 }

@@ -14,6 +14,8 @@ export type PositionResult =
 export type LocationAdapter = {
   /** Requests the foreground permission, then reads the position once. */
   getCurrentPosition: () => Promise<PositionResult>;
+  /** Requests the foreground permission, then calls `listener` until the result is called. */
+  watchPosition: (listener: (result: PositionResult) => void) => () => void;
 };
 
 export type CameraStatus = 'starting' | 'ready' | 'refused' | 'unavailable';
@@ -25,6 +27,19 @@ export type QrScannerProps = {
   onStatusChange: (status: CameraStatus) => void;
 };
 
+export type DateTimePickerProps = {
+  mode: 'date' | 'time';
+  label: string;
+  /** A wall-clock value without a timezone: YYYY-MM-DD or HH:mm, depending on `mode`. */
+  value: string;
+  /** Called when the user confirms a value, before `onClose`. */
+  onChange: (value: string) => void;
+  isOpen: boolean;
+  onClose: () => void;
+};
+
+export type SharedFile = { fileName: string; mimeType: string; content: string };
+
 /** The phone capabilities that an entry point injects into the app. */
 export type Adapters = {
   tokenStorage: TokenStorage;
@@ -33,4 +48,9 @@ export type Adapters = {
   openSystemSettings: () => void;
   /** Requests the camera permission on mount, and fills its parent with the preview. */
   QrScanner: ComponentType<QrScannerProps>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Opens the system share sheet. Cancelling it is not an error. */
+  shareText: (text: string) => Promise<void>;
+  /** Like `shareText`, for a UTF-8 file. */
+  shareFile: (file: SharedFile) => Promise<void>;
 };

@@ -9,6 +9,8 @@ const avatarVariants = tv({
   variants: { size: { regular: 'size-11', large: 'size-19' } },
 });
 
+const NAME_TONES = ['secondary', 'warning', 'success', 'info', 'danger'] as const;
+
 type AvatarProps = { name: string; size?: 'regular' | 'large'; tone?: Tone };
 
 function getInitials(name: string): string {
@@ -17,7 +19,13 @@ function getInitials(name: string): string {
   return `${first}${others.at(-1) ?? ''}`.toUpperCase();
 }
 
-export function Avatar({ name, size = 'regular', tone = 'secondary' }: AvatarProps) {
+function getNameTone(name: string): Tone {
+  const hash = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+
+  return NAME_TONES[hash % NAME_TONES.length] ?? 'secondary';
+}
+
+export function Avatar({ name, size = 'regular', tone = getNameTone(name) }: AvatarProps) {
   const { color, surface } = TONES[tone];
 
   return (

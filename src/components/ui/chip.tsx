@@ -1,5 +1,6 @@
 import { Pressable, View } from 'react-native';
 
+import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { tv } from './variants';
 
@@ -31,6 +32,30 @@ export function Chip({ label, isSelected, onPress }: ChipProps) {
           color={isSelected ? 'inverse' : 'foreground'}
           numberOfLines={1}
         >
+          {label}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+type ActionChipProps = { label: string; icon: IconName; onPress: () => void; isDisabled?: boolean };
+
+/** A button in a row of chips. */
+export function ActionChip({ label, icon, onPress, isDisabled }: ActionChipProps) {
+  const color = isDisabled ? 'muted' : 'foreground';
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      className="py-1 active:opacity-70"
+    >
+      <View className={chipVariants({ className: 'flex-row gap-1' })}>
+        <Icon name={icon} size={16} color={color} />
+        <Text variant="captionStrong" color={color} numberOfLines={1}>
           {label}
         </Text>
       </View>

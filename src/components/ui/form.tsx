@@ -11,15 +11,19 @@ const { fieldContext, formContext, useFieldContext, useFormContext } = createFor
 type BoundProps = 'value' | 'onChange' | 'onChangeText' | 'error';
 
 /** A translated message, or a schema issue that holds one. */
-type FieldError = string | { message: string };
+type FieldError = string | { message: string } | undefined;
+
+/** Returns the message of a field's first error. */
+export function getErrorText({ errors }: { errors: readonly FieldError[] }): string | undefined {
+  const [error] = errors;
+  return typeof error === 'string' ? error : error?.message;
+}
 
 function useBoundField() {
   const field = useFieldContext<string>();
   const { value, meta } = useStore(field.store, (state) => state);
-  const errors: readonly FieldError[] = meta.errors;
-  const [error] = errors.map((entry) => (typeof entry === 'string' ? entry : entry.message));
 
-  return { field, value, error };
+  return { field, value, error: getErrorText(meta) };
 }
 
 // `field.handleBlur` is not bound: it would clear a server error that the user has not corrected.
@@ -53,7 +57,7 @@ function SubmitButton(props: Omit<ButtonProps, 'onPress' | 'isLoading'>) {
   return <Button isLoading={isSubmitting} onPress={submitForm} {...props} />;
 }
 
-export const { useAppForm, withForm } = createFormHook({
+export const { useAppForm, withFieldGroup, withForm } = createFormHook({
   fieldContext,
   formContext,
   fieldComponents: {

@@ -4,18 +4,32 @@ import { View } from 'react-native';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Input } from './input';
+import { tv } from './variants';
+
+const searchFieldVariants = tv({
+  base: 'flex-row items-center rounded-full pl-4',
+  variants: { variant: { fill: 'bg-fill', card: 'border border-card-border bg-card' } },
+});
 
 type SearchFieldProps = {
   value: string;
   onChangeText: (text: string) => void;
   placeholder: string;
+  variant?: 'fill' | 'card';
+  maxLength?: number;
 };
 
-export function SearchField({ value, onChangeText, placeholder }: SearchFieldProps) {
+export function SearchField({
+  value,
+  onChangeText,
+  placeholder,
+  variant = 'fill',
+  maxLength,
+}: SearchFieldProps) {
   const { t } = useTranslation();
 
   return (
-    <View className="flex-row items-center rounded-full bg-fill pl-4">
+    <View className={searchFieldVariants({ variant })}>
       <Icon name="magnify" color="muted" />
       <Input
         role="searchbox"
@@ -23,6 +37,7 @@ export function SearchField({ value, onChangeText, placeholder }: SearchFieldPro
         placeholder={placeholder}
         value={value}
         onChangeText={onChangeText}
+        maxLength={maxLength}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

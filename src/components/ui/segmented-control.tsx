@@ -49,7 +49,7 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => selectValue(option.value)}
-            className="flex-1 p-0.75 active:opacity-70"
+            className="shrink grow p-0.75 active:opacity-70"
           >
             <View className={segmentVariants({ isSelected })}>
               <Text

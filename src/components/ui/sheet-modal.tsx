@@ -16,6 +16,7 @@ import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GAP, TRANSITION_DURATION_MS } from './layout';
+import { useSheetStackEntry, useTalkBackProps } from './sheet-stack';
 
 const ANIMATION_CONFIG = { duration: TRANSITION_DURATION_MS };
 
@@ -53,6 +54,7 @@ export function SheetModal({
     () => (isFullHeight ? [maxHeight] : undefined),
     [isFullHeight, maxHeight],
   );
+  const talkBackProps = useTalkBackProps(useSheetStackEntry(isOpen));
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   // Read through a ref, so that a new `onClose` neither remounts the backdrop nor reorders the
@@ -145,7 +147,13 @@ export function SheetModal({
       onChange={handleChange}
       onDismiss={handleDismiss}
     >
-      <View role="dialog" aria-modal onAccessibilityEscape={onClose} className="flex-1">
+      <View
+        role="dialog"
+        aria-modal
+        onAccessibilityEscape={onClose}
+        className="flex-1"
+        {...talkBackProps}
+      >
         {children}
       </View>
     </BottomSheetModal>

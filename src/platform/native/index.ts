@@ -2,8 +2,10 @@ import { Linking } from 'react-native';
 
 import type { Adapters } from '@/platform';
 
+import { DateTimePicker } from './date-time-picker';
 import { location } from './location';
 import { QrScanner } from './qr-scanner';
+import { shareFile, shareText } from './sharing';
 import { tokenStorage } from './token-storage';
 
 export const nativeAdapters: Adapters = {
@@ -11,4 +13,7 @@ export const nativeAdapters: Adapters = {
   location,
   openSystemSettings: () => void Linking.openSettings(),
   QrScanner,
+  DateTimePicker,
+  shareText,
+  shareFile,
 };

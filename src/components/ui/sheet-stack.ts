@@ -1,0 +1,39 @@
+import { useEffect, useId } from 'react';
+import { Platform, type ViewProps } from 'react-native';
+import { create } from 'zustand';
+
+const useSheetStackStore = create<{ sheetIds: string[] }>(() => ({ sheetIds: [] }));
+
+/** Keeps the calling sheet on the stack while `isOpen`, and returns its id. */
+export function useSheetStackEntry(isOpen: boolean): string {
+  const sheetId = useId();
+
+  useEffect(() => {
+    if (!isOpen) {
+      return undefined;
+    }
+    useSheetStackStore.setState(({ sheetIds }) => ({ sheetIds: [...sheetIds, sheetId] }));
+    return () =>
+      useSheetStackStore.setState(({ sheetIds }) => ({
+        sheetIds: sheetIds.filter((id) => id !== sheetId),
+      }));
+  }, [isOpen, sheetId]);
+
+  return sheetId;
+}
+
+/**
+ * Returns props that hide a view from TalkBack, which ignores `aria-modal`, while a sheet covers
+ * it. The view is the sheet with `sheetId`, or the screens if `sheetId` is omitted.
+ */
+export function useTalkBackProps(sheetId?: string): ViewProps {
+  const isHidden = useSheetStackStore(
+    ({ sheetIds }) => Platform.OS === 'android' && sheetIds.at(-1) !== sheetId,
+  );
+
+  // Without `collapsable`, each change would flatten or unflatten the view and move its children.
+  return {
+    collapsable: false,
+    importantForAccessibility: isHidden ? 'no-hide-descendants' : 'auto',
+  };
+}
