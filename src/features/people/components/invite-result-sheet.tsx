@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { InvitationBatch, Membership, SkippedAddress } from '@/api/generated';
+import { Banner, Button, SectionHeader, Sheet } from '@/components/ui';
+import { InvitationCode } from '@/features/people/components/invitation-code';
+
+function SkippedAddresses({ addresses }: { addresses: SkippedAddress[] }) {
+  const { t } = useTranslation();
+  const reasons = [...new Set(addresses.map(({ reason }) => reason))];
+
+  return (
+    <>
+      <SectionHeader title={t('people.invite.skipped', { count: addresses.length })} />
+      {reasons.map((reason) => (
+        <Banner
+          key={reason}
+          title={t(`people.invite.skipReasons.${reason}`)}
+          message={addresses
+            .filter((address) => address.reason === reason)
+            .map(({ email }) => email)
+            .join(', ')}
+        />
+      ))}
+    </>
+  );
+}
+
+type InviteResultSheetProps = { batch: InvitationBatch; isOpen: boolean; onClose: () => void };
+
+export function InviteResultSheet({ batch, isOpen, onClose }: InviteResultSheetProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { invited, skipped } = batch;
+  const singleInvitation = invited.length === 1 ? invited[0] : undefined;
+
+  function openPerson({ siteId, id }: Membership) {
+    onClose();
+    navigation.navigate('Person', { siteId, membershipId: id });
+  }
+
+  const footer = (
+    <>
+      {singleInvitation?.role === 'occupant' && (
+        <Button
+          label={t('people.invite.setUpAccess')}
+          onPress={() => openPerson(singleInvitation)}
+        />
+      )}
+      <Button variant="secondary" label={t('people.invite.done')} onPress={() => onClose()} />
+    </>
+  );
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('people.invite.sent', { count: invited.length })}
+      subtitle={singleInvitation?.email}
+      footer={footer}
+    >
+      {invited.length > 1 && (
+        <Banner
+          tone="success"
+          icon="email-check-outline"
+          message={t('people.invite.sentMessage')}
+        />
+      )}
+      {skipped.length > 0 && <SkippedAddresses addresses={skipped} />}
+      {singleInvitation && <InvitationCode invitation={singleInvitation} />}
+    </Sheet>
+  );
+}

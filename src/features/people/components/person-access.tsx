@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { MembershipDetail, Site } from '@/api/generated';
+import { Button, Card, IconTile, ListGroup, ListRow, Text } from '@/components/ui';
+import { WeekStrip } from '@/components/week-strip';
+import { GrantList } from '@/features/grants/components/grant-list';
+import { GrantSheet } from '@/features/grants/components/grant-sheet';
+import { useIsOnline } from '@/lib/connection';
+
+/** When a person can get in, and the grants that allow it. */
+export function PersonAccess({ person, site }: { person: MembershipDetail; site: Site }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const [isGranting, setIsGranting] = useState(false);
+
+  if (person.role !== 'occupant') {
+    return (
+      <ListGroup>
+        <ListRow
+          title={t('people.person.unrestricted')}
+          subtitle={t('people.person.unrestrictedHint')}
+          leading={<IconTile icon="shield-key-outline" tone="success" />}
+        />
+      </ListGroup>
+    );
+  }
+
+  const [firstName] = person.displayName.split(' ');
+  const holderProps = {
+    siteId: site.id,
+    holder: { membershipId: person.id },
+    holderName: person.displayName,
+  };
+
+  return (
+    <>
+      {person.grants.length > 0 && (
+        <Card className="gap-3">
+          <Text role="heading" variant="heading">
+            {person.status === 'invited'
+              ? t('people.person.weekAfterJoining')
+              : t('people.person.week', { name: firstName })}
+          </Text>
+          <WeekStrip days={person.week} utcOffsetMinutes={site.utcOffsetMinutes} />
+        </Card>
+      )}
+      <GrantList grants={person.grants} {...holderProps} />
+      <Button
+        icon="plus"
+        label={t('grants.give')}
+        onPress={() => setIsGranting(true)}
+        isDisabled={!isOnline}
+      />
+      <GrantSheet isOpen={isGranting} onClose={() => setIsGranting(false)} {...holderProps} />
+    </>
+  );
+}

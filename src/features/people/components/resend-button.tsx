@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { TextButton } from '@/components/ui';
+import { useResendInvitation } from '@/features/people/hooks/use-person-mutations';
+import { useIsOnline } from '@/lib/connection';
+
+export function ResendButton({ membershipId }: { membershipId: string }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { mutate, isPending, variables } = useResendInvitation();
+
+  return (
+    <TextButton
+      variant="label"
+      color="success"
+      label={t('people.invitation.resend')}
+      onPress={() => mutate({ path: { membershipId } })}
+      // FlashList can recycle the button for another invitation while a request is in flight.
+      isLoading={isPending && variables.path.membershipId === membershipId}
+      isDisabled={!isOnline}
+    />
+  );
+}
