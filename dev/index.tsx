@@ -37,7 +37,10 @@ function Preview() {
   return (
     <SafeAreaProvider>
       <SafeAreaInsetsContext value={PHONE_INSETS}>
-        {areFontsLoaded && <App adapters={browserAdapters} apiUrl={apiUrl.origin} />}
+        {/* Linking would rewrite the page's URL and drop the `apiUrl` parameter. */}
+        {areFontsLoaded && (
+          <App adapters={browserAdapters} apiUrl={apiUrl.origin} isLinkingEnabled={false} />
+        )}
       </SafeAreaInsetsContext>
     </SafeAreaProvider>
   );

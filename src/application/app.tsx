@@ -8,14 +8,14 @@ import { RootNavigator } from '@/application/root-navigator';
 import { createServices } from '@/application/services';
 import type { Adapters } from '@/platform';
 
-type AppProps = { adapters: Adapters; apiUrl: string };
+type AppProps = { adapters: Adapters; apiUrl: string; isLinkingEnabled?: boolean };
 
-export function App({ adapters, apiUrl }: AppProps) {
+export function App({ adapters, apiUrl, isLinkingEnabled = true }: AppProps) {
   const [services] = useState(() => createServices(apiUrl));
 
   return (
     <AppProviders adapters={adapters} services={services}>
-      <NavigationRoot>
+      <NavigationRoot isLinkingEnabled={isLinkingEnabled}>
         <RootNavigator />
       </NavigationRoot>
     </AppProviders>

@@ -1,14 +1,35 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  type LinkingOptions,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ComponentProps, useMemo } from 'react';
 import { useUniwind } from 'uniwind';
 
-import { ToastHost, useThemeColor } from '@/components/ui';
-import type { RootStackParamList } from '@/lib/navigation';
+import { SheetHost, ToastHost, useThemeColor } from '@/components/ui';
+import { useIsSignedIn } from '@/features/auth/session-store';
+import { getInitialRouteName, type RootStackParamList } from '@/lib/navigation';
 
-type NavigationRootProps = ComponentProps<typeof NavigationContainer<RootStackParamList>>;
+type NavigationRootProps = ComponentProps<typeof NavigationContainer<RootStackParamList>> & {
+  isLinkingEnabled: boolean;
+};
+
+function useLinkingOptions(enabled: boolean): LinkingOptions<RootStackParamList> {
+  const initialRouteName = getInitialRouteName(useIsSignedIn());
+
+  return useMemo(
+    () => ({
+      enabled,
+      prefixes: ['luxward://'],
+      config: { initialRouteName, screens: { JoinSite: 'join/:code?' } },
+    }),
+    [enabled, initialRouteName],
+  );
+}
 
 function useNavigationTheme(): Theme {
   const baseTheme = useUniwind().theme === 'dark' ? DarkTheme : DefaultTheme;
@@ -21,13 +42,14 @@ function useNavigationTheme(): Theme {
 }
 
 /** The themed navigation container, with the sheets and toasts that cover its screens. */
-export function NavigationRoot({ children, ...props }: NavigationRootProps) {
+export function NavigationRoot({ isLinkingEnabled, children, ...props }: NavigationRootProps) {
   const theme = useNavigationTheme();
+  const linking = useLinkingOptions(isLinkingEnabled);
 
   return (
-    <NavigationContainer theme={theme} onReady={hideSplashScreen} {...props}>
+    <NavigationContainer theme={theme} linking={linking} onReady={hideSplashScreen} {...props}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <SheetHost>{children}</SheetHost>
       <ToastHost />
     </NavigationContainer>
   );

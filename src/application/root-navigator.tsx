@@ -1,12 +1,17 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { SiteTabs } from '@/application/site-tabs';
+import { renderManagerLayout, renderMemberLayout } from '@/application/site-guard';
+import { SiteHome } from '@/application/site-home';
 import { AccountScreen } from '@/features/auth/screens/account-screen';
 import { SignInScreen } from '@/features/auth/screens/sign-in-screen';
 import { SignUpScreen } from '@/features/auth/screens/sign-up-screen';
-import { useSessionStore } from '@/features/auth/session-store';
+import { useIsSignedIn } from '@/features/auth/session-store';
 import { AddDeviceScreen } from '@/features/devices/screens/add-device-screen';
 import { AddGatewayScreen } from '@/features/devices/screens/add-gateway-screen';
+import { JoinSiteScreen } from '@/features/invitations/screens/join-site-screen';
+import { PersonScreen } from '@/features/people/screens/person-screen';
+import { GroupScreen } from '@/features/groups/screens/group-screen';
+import { AccessHistoryScreen } from '@/features/access/screens/access-history-screen';
 import { CreateSiteScreen } from '@/features/sites/screens/create-site-screen';
 import { SiteListScreen } from '@/features/sites/screens/site-list-screen';
 import { ZoneDetailScreen } from '@/features/zones/screens/zone-detail-screen';
@@ -15,7 +20,7 @@ import type { RootStackParamList } from '@/lib/navigation';
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator() {
-  const isSignedIn = useSessionStore((state) => state.token !== null);
+  const isSignedIn = useIsSignedIn();
 
   return (
     // The full-screen back gesture of iOS would take the drags meant for sliders.
@@ -27,12 +32,27 @@ export function RootNavigator() {
           <Stack.Screen name="Account" component={AccountScreen} />
           <Stack.Screen
             name="SiteHome"
-            component={SiteTabs}
+            component={SiteHome}
             getId={({ params }) => params.siteId}
           />
-          <Stack.Screen name="ZoneDetail" component={ZoneDetailScreen} />
-          <Stack.Screen name="AddGateway" component={AddGatewayScreen} />
-          <Stack.Screen name="AddDevice" component={AddDeviceScreen} />
+          <Stack.Screen
+            name="ZoneDetail"
+            component={ZoneDetailScreen}
+            layout={renderManagerLayout}
+          />
+          <Stack.Screen
+            name="AddGateway"
+            component={AddGatewayScreen}
+            layout={renderManagerLayout}
+          />
+          <Stack.Screen name="AddDevice" component={AddDeviceScreen} layout={renderManagerLayout} />
+          <Stack.Screen name="Person" component={PersonScreen} layout={renderManagerLayout} />
+          <Stack.Screen name="Group" component={GroupScreen} layout={renderManagerLayout} />
+          <Stack.Screen
+            name="AccessHistory"
+            component={AccessHistoryScreen}
+            layout={renderMemberLayout}
+          />
         </>
       ) : (
         <>
@@ -40,6 +60,11 @@ export function RootNavigator() {
           <Stack.Screen name="SignUp" component={SignUpScreen} />
         </>
       )}
+      <Stack.Screen
+        name="JoinSite"
+        component={JoinSiteScreen}
+        getId={({ params }) => params?.code}
+      />
     </Stack.Navigator>
   );
 }

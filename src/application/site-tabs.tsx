@@ -2,20 +2,21 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { FloatingTabBar, type IconName } from '@/components/ui';
+import { AccessScreen } from '@/features/access/screens/access-screen';
 import { SettingsScreen } from '@/features/settings/screens/settings-screen';
 import { ZoneListScreen } from '@/features/zones/screens/zone-list-screen';
-import type { RootScreenProps, SiteTabParamList } from '@/lib/navigation';
+import type { SiteTabParamList } from '@/lib/navigation';
 
 const Tabs = createBottomTabNavigator<SiteTabParamList>();
 
 const TAB_ICONS: Record<keyof SiteTabParamList, IconName> = {
   Zones: 'view-grid-outline',
+  Access: 'door-closed-lock',
   Settings: 'cog-outline',
 };
 
-export function SiteTabs({ route }: RootScreenProps<'SiteHome'>) {
+export function SiteTabs({ siteId }: { siteId: string }) {
   const { t } = useTranslation();
-  const { siteId } = route.params;
 
   return (
     <Tabs.Navigator
@@ -27,6 +28,12 @@ export function SiteTabs({ route }: RootScreenProps<'SiteHome'>) {
         component={ZoneListScreen}
         initialParams={{ siteId }}
         options={{ title: t('zones.title') }}
+      />
+      <Tabs.Screen
+        name="Access"
+        component={AccessScreen}
+        initialParams={{ siteId }}
+        options={{ title: t('access.title') }}
       />
       <Tabs.Screen
         name="Settings"

@@ -14,7 +14,7 @@ export type RootStackParamList = {
   JoinSite: { code?: string } | undefined;
   SiteList: undefined;
   CreateSite: undefined;
-  Account: undefined;
+  Account: { siteId: string } | undefined;
   SiteHome: { siteId: string; screen?: keyof SiteTabParamList };
   ZoneDetail: { siteId: string; zoneId: string };
   AddGateway: { siteId: string };
@@ -33,6 +33,10 @@ export type SiteTabProps<Name extends keyof SiteTabParamList> = CompositeScreenP
   BottomTabScreenProps<SiteTabParamList, Name>,
   RootScreenProps<'SiteHome'>
 >;
+
+export function getInitialRouteName(isSignedIn: boolean): 'SiteList' | 'SignIn' {
+  return isSignedIn ? 'SiteList' : 'SignIn';
+}
 
 declare global {
   namespace ReactNavigation {

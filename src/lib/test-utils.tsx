@@ -2,6 +2,7 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 import { notifyManager, type QueryClient } from '@tanstack/react-query';
 import { act, renderAsync } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { client } from '@/api/generated/client.gen';
@@ -26,6 +27,8 @@ export type RenderOptions = {
   /** `token: null` starts the app signed out. */
   adapters?: FakeAdapterOptions;
   hasNetwork?: boolean;
+  /** Enables deep links. The URL that launches the app, or null for a normal launch. */
+  initialUrl?: string | null;
   /** Called before the first request. */
   prepareApi?: (api: FakeApi) => void;
 };
@@ -65,7 +68,7 @@ function buildNavigationState(route: Route) {
  * whole test, so rendering again after `screen.unmount()` is a cold start.
  */
 export async function renderScreen(element: ReactElement, options: RenderOptions = {}) {
-  const { route, data, hasNetwork = true, prepareApi } = options;
+  const { route, data, hasNetwork = true, initialUrl, prepareApi } = options;
   useSessionStore.setState(useSessionStore.getInitialState());
   useConnectionStore.setState(useConnectionStore.getInitialState());
 
@@ -75,12 +78,17 @@ export async function renderScreen(element: ReactElement, options: RenderOptions
   const adapters = createFakeAdapters({ token: SESSION_TOKEN, ...options.adapters });
   const services = createTestServices(api, socket);
   const navigation = createNavigationContainerRef<RootStackParamList>();
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(initialUrl ?? null);
   prepareApi?.(api);
 
   await renderAsync(
     <SafeAreaProvider>
       <AppProviders adapters={adapters} services={services}>
-        <NavigationRoot ref={navigation} initialState={route && buildNavigationState(route)}>
+        <NavigationRoot
+          ref={navigation}
+          isLinkingEnabled={initialUrl !== undefined}
+          initialState={route && buildNavigationState(route)}
+        >
           {element}
         </NavigationRoot>
       </AppProviders>

@@ -1,7 +1,8 @@
-import type { User } from '@/api/generated';
+import type { Session, User } from '@/api/generated';
 
 import { TIMESTAMP } from '../entities';
-import type { Routes } from '../types';
+import type { FakeData, Routes } from '../types';
+import { insertInvitedSite } from './invitations';
 
 export const SESSION_TOKEN = 'session-token';
 
@@ -16,19 +17,26 @@ export function buildUser(overrides: Partial<User> = {}): User {
   };
 }
 
+function startSession(data: FakeData, inviteCode: string | undefined): Session {
+  if (inviteCode) {
+    insertInvitedSite(data);
+  }
+  return { token: SESSION_TOKEN, user: data.user };
+}
+
 export const authRoutes: Routes = {
   signUp: {
     method: 'post',
     url: '/auth/signup',
     handleRequest: ({ body }, data) => {
       data.user = buildUser({ email: body.email, displayName: body.displayName ?? '' });
-      return { token: SESSION_TOKEN, user: data.user };
+      return startSession(data, body.inviteCode);
     },
   },
   signIn: {
     method: 'post',
     url: '/auth/signin',
-    handleRequest: (_request, data) => ({ token: SESSION_TOKEN, user: data.user }),
+    handleRequest: ({ body }, data) => startSession(data, body.inviteCode),
   },
   signOut: { method: 'post', url: '/auth/signout', handleRequest: () => undefined },
   getCurrentUser: { method: 'get', url: '/me', handleRequest: (_request, data) => data.user },

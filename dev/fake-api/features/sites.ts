@@ -38,6 +38,13 @@ export const siteRoutes: Routes = {
     handleRequest: (_request, data) => data.timezones,
   },
   listSites: { method: 'get', url: '/sites', handleRequest: (_request, data) => data.sites },
+  leaveSite: {
+    method: 'post',
+    url: '/sites/{siteId}/leave',
+    handleRequest: ({ path }, data) => {
+      data.sites = data.sites.filter(({ id }) => id !== path.siteId);
+    },
+  },
   createSite: {
     method: 'post',
     url: '/sites',

@@ -14,6 +14,10 @@ export const useSessionStore = create<SessionState>(() => ({
   isExpired: false,
 }));
 
+export function useIsSignedIn(): boolean {
+  return useSessionStore((state) => state.token !== null);
+}
+
 export function getSessionToken(): string | null {
   return useSessionStore.getState().token;
 }

@@ -7,23 +7,26 @@ import { setServerErrors } from '@/api/errors';
 import { signIn } from '@/api/generated';
 import { FormErrorBanner } from '@/components/form-error-banner';
 import { Card, useAppForm } from '@/components/ui';
+import type { AuthFormProps } from '@/features/auth/auth-form-props';
 import { useStartSession } from '@/features/auth/hooks/use-start-session';
 import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from '@/features/auth/input-props';
 import { createSignInSchema } from '@/features/auth/schemas';
 
-export function SignInForm() {
+export function SignInForm({ invitation, onAuthenticated }: AuthFormProps) {
   const { t } = useTranslation();
   const startSession = useStartSession();
   const passwordInput = useRef<TextInput>(null);
   const schema = createSignInSchema(t);
 
   const form = useAppForm({
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: invitation?.email ?? '', password: '' },
     validationLogic: revalidateLogic(),
     validators: { onDynamic: schema },
     onSubmit: async ({ value, formApi }) => {
       try {
-        const response = await signIn({ body: schema.parse(value), throwOnError: true });
+        const body = { ...schema.parse(value), inviteCode: invitation?.inviteCode };
+        const response = await signIn({ body, throwOnError: true });
+        onAuthenticated?.();
         await startSession(response.data);
       } catch (error) {
         setServerErrors(formApi, error);
@@ -38,6 +41,7 @@ export function SignInForm() {
           <field.TextField
             {...EMAIL_INPUT_PROPS}
             label={t('auth.fields.email')}
+            readOnly={Boolean(invitation)}
             onSubmitEditing={() => passwordInput.current?.focus()}
           />
         )}

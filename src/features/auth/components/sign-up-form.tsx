@@ -8,11 +8,12 @@ import { signUp } from '@/api/generated';
 import { DiscardGuard } from '@/components/discard-guard';
 import { FormErrorBanner } from '@/components/form-error-banner';
 import { Card, useAppForm } from '@/components/ui';
+import type { AuthFormProps } from '@/features/auth/auth-form-props';
 import { useStartSession } from '@/features/auth/hooks/use-start-session';
 import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from '@/features/auth/input-props';
 import { createSignUpSchema, MIN_PASSWORD_LENGTH } from '@/features/auth/schemas';
 
-export function SignUpForm() {
+export function SignUpForm({ invitation, onAuthenticated }: AuthFormProps) {
   const { t } = useTranslation();
   const startSession = useStartSession();
   const emailInput = useRef<TextInput>(null);
@@ -20,12 +21,14 @@ export function SignUpForm() {
   const schema = createSignUpSchema(t);
 
   const form = useAppForm({
-    defaultValues: { displayName: '', email: '', password: '' },
+    defaultValues: { displayName: '', email: invitation?.email ?? '', password: '' },
     validationLogic: revalidateLogic(),
     validators: { onDynamic: schema },
     onSubmit: async ({ value, formApi }) => {
       try {
-        const response = await signUp({ body: schema.parse(value), throwOnError: true });
+        const body = { ...schema.parse(value), inviteCode: invitation?.inviteCode };
+        const response = await signUp({ body, throwOnError: true });
+        onAuthenticated?.();
         await startSession(response.data);
       } catch (error) {
         setServerErrors(formApi, error);
@@ -44,7 +47,7 @@ export function SignUpForm() {
             autoComplete="name"
             returnKeyType="next"
             submitBehavior="submit"
-            onSubmitEditing={() => emailInput.current?.focus()}
+            onSubmitEditing={() => (invitation ? passwordInput : emailInput).current?.focus()}
           />
         )}
       </form.AppField>
@@ -54,6 +57,7 @@ export function SignUpForm() {
             {...EMAIL_INPUT_PROPS}
             ref={emailInput}
             label={t('auth.fields.email')}
+            readOnly={Boolean(invitation)}
             onSubmitEditing={() => passwordInput.current?.focus()}
           />
         )}

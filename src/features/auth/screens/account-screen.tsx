@@ -15,9 +15,11 @@ import {
 import { ProfileCard, ProfileCardSkeleton } from '@/features/auth/components/profile-card';
 import { endSession } from '@/features/auth/end-session';
 import { useCurrentUser } from '@/features/auth/hooks/use-current-user';
+import { PositioningRow } from '@/features/positioning/components/positioning-row';
+import { LeaveSiteSection } from '@/features/sites/components/leave-site-section';
 import type { RootScreenProps } from '@/lib/navigation';
 
-export function AccountScreen({ navigation }: RootScreenProps<'Account'>) {
+export function AccountScreen({ navigation, route }: RootScreenProps<'Account'>) {
   const { t } = useTranslation();
   const userQuery = useCurrentUser();
   const [isSignOutSheetOpen, setIsSignOutSheetOpen] = useState(false);
@@ -30,6 +32,10 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>) {
         <QueryView query={userQuery} skeleton={<ProfileCardSkeleton />}>
           {(user) => <ProfileCard user={user} />}
         </QueryView>
+        <ListGroup>
+          <PositioningRow />
+        </ListGroup>
+        {route.params && <LeaveSiteSection siteId={route.params.siteId} />}
         <ListGroup>
           <ListRow
             isDestructive

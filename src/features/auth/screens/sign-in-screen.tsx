@@ -34,12 +34,22 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
         />
         {isSessionExpired && <Banner icon="logout" message={t('auth.signIn.sessionExpired')} />}
         <SignInForm />
-        <Button
-          variant="card"
-          size="small"
-          label={t('auth.signUp.submit')}
-          onPress={() => navigation.navigate('SignUp')}
-        />
+        <View className="flex-row flex-wrap gap-3">
+          <Button
+            variant="card"
+            size="small"
+            className="grow"
+            label={t('auth.signUp.submit')}
+            onPress={() => navigation.navigate('SignUp')}
+          />
+          <Button
+            variant="card"
+            size="small"
+            className="grow"
+            label={t('invitations.useCode')}
+            onPress={() => navigation.navigate('JoinSite')}
+          />
+        </View>
       </FormScrollView>
     </Screen>
   );

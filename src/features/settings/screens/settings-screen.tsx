@@ -4,7 +4,6 @@ import { RefreshControl } from 'react-native';
 import { OfflineBanner } from '@/components/offline-banner';
 import { QueryView } from '@/components/query-view';
 import {
-  Banner,
   IconTile,
   ListGroup,
   ListRow,
@@ -14,10 +13,12 @@ import {
   Skeleton,
 } from '@/components/ui';
 import { useCurrentUser } from '@/features/auth/hooks/use-current-user';
+import { PositioningRow } from '@/features/positioning/components/positioning-row';
 import { GatewaySection } from '@/features/settings/components/gateway-section';
 import { SiteDetailsCard } from '@/features/settings/components/site-details-card';
+import { LeaveSiteSection } from '@/features/sites/components/leave-site-section';
 import { SiteTabHeader } from '@/features/sites/components/site-tab-header';
-import { useCanManageSite, useSite } from '@/features/sites/hooks/use-site';
+import { useSite } from '@/features/sites/hooks/use-site';
 import type { SiteTabProps } from '@/lib/navigation';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 
@@ -25,7 +26,6 @@ export function SettingsScreen({ navigation, route }: SiteTabProps<'Settings'>) 
   const { t } = useTranslation();
   const { siteId } = route.params;
   const siteQuery = useSite(siteId);
-  const canManageSite = useCanManageSite(siteId);
   const { data: user } = useCurrentUser();
   const refreshProps = usePullToRefresh();
 
@@ -35,17 +35,12 @@ export function SettingsScreen({ navigation, route }: SiteTabProps<'Settings'>) 
       <ScreenScrollView refreshControl={<RefreshControl {...refreshProps} />}>
         <OfflineBanner />
         <QueryView query={siteQuery} skeleton={<Skeleton className="h-29 rounded-card" />}>
-          {(site) =>
-            site ? (
-              <SiteDetailsCard site={site} />
-            ) : (
-              <Banner message={t('errors.codes.not_found')} />
-            )
-          }
+          {(site) => site && <SiteDetailsCard site={site} />}
         </QueryView>
-        {canManageSite && <GatewaySection siteId={siteId} />}
+        <GatewaySection siteId={siteId} />
         <SectionHeader title={t('settings.preferences')} />
         <ListGroup>
+          <PositioningRow />
           <ListRow
             leading={<IconTile icon="account-outline" tone="secondary" />}
             title={t('settings.account')}
@@ -53,6 +48,7 @@ export function SettingsScreen({ navigation, route }: SiteTabProps<'Settings'>) 
             onPress={() => navigation.navigate('Account')}
           />
         </ListGroup>
+        <LeaveSiteSection siteId={siteId} />
       </ScreenScrollView>
     </Screen>
   );

@@ -2,11 +2,15 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button } from '@/components/ui';
-import { useAdapters } from '@/platform';
+import { type PositionResult, useAdapters } from '@/platform';
 
-type LocateButtonProps = { onLocate: (position: { lat: number; lng: number }) => void };
+type LocateButtonProps = {
+  onLocate: (position: Extract<PositionResult, { status: 'located' }>) => void;
+  refusedMessage?: string;
+  unavailableMessage?: string;
+};
 
-export function LocateButton({ onLocate }: LocateButtonProps) {
+export function LocateButton({ onLocate, refusedMessage, unavailableMessage }: LocateButtonProps) {
   const { t } = useTranslation();
   const { location, openSystemSettings } = useAdapters();
   const positionRequest = useMutation({
@@ -24,12 +28,15 @@ export function LocateButton({ onLocate }: LocateButtonProps) {
       {status === 'refused' && (
         <Banner
           icon="map-marker-off-outline"
-          message={t('sites.location.refused')}
+          message={refusedMessage ?? t('sites.location.refused')}
           action={{ label: t('sites.location.settings'), onPress: openSystemSettings }}
         />
       )}
       {status === 'unavailable' && (
-        <Banner icon="crosshairs-question" message={t('sites.location.unavailable')} />
+        <Banner
+          icon="crosshairs-question"
+          message={unavailableMessage ?? t('sites.location.unavailable')}
+        />
       )}
       <Button
         variant="secondary"

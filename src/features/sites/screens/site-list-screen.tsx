@@ -1,39 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, RefreshControl } from 'react-native';
+import { RefreshControl } from 'react-native';
 
 import { OfflineBanner } from '@/components/offline-banner';
 import { QueryView } from '@/components/query-view';
 import {
-  Avatar,
+  Button,
   EmptyState,
   IconButton,
+  IconTile,
   LargeTitleHeader,
+  ListGroup,
+  ListRow,
   Screen,
   ScreenScrollView,
 } from '@/components/ui';
-import { useCurrentUser } from '@/features/auth/hooks/use-current-user';
-import { getUserName } from '@/features/auth/user-name';
+import { AccountButton } from '@/features/auth/components/account-button';
 import { SiteCard } from '@/features/sites/components/site-card';
 import { SiteListSkeleton } from '@/features/sites/components/site-skeletons';
 import { useSites } from '@/features/sites/hooks/use-sites';
 import { useIsOnline } from '@/lib/connection';
 import type { RootScreenProps } from '@/lib/navigation';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
-
-function AccountButton({ onPress }: { onPress: () => void }) {
-  const { t } = useTranslation();
-  const { data: user } = useCurrentUser();
-  const label = t('sites.account');
-
-  if (!user) {
-    return <IconButton icon="account-outline" label={label} onPress={onPress} />;
-  }
-  return (
-    <Pressable role="button" aria-label={label} onPress={onPress} className="active:opacity-70">
-      <Avatar name={getUserName(user)} />
-    </Pressable>
-  );
-}
 
 export function SiteListScreen({ navigation }: RootScreenProps<'SiteList'>) {
   const { t } = useTranslation();
@@ -46,6 +33,7 @@ export function SiteListScreen({ navigation }: RootScreenProps<'SiteList'>) {
     isDisabled: !isOnline,
     onPress: () => navigation.navigate('CreateSite'),
   } as const;
+  const openJoinScreen = () => navigation.navigate('JoinSite');
 
   return (
     <Screen>
@@ -67,15 +55,33 @@ export function SiteListScreen({ navigation }: RootScreenProps<'SiteList'>) {
                 title={t('sites.empty.title')}
                 message={t('sites.empty.message')}
                 action={createAction}
-              />
-            ) : (
-              sites.map((site) => (
-                <SiteCard
-                  key={site.id}
-                  site={site}
-                  onPress={() => navigation.navigate('SiteHome', { siteId: site.id })}
+              >
+                <Button
+                  variant="card"
+                  icon="ticket-confirmation-outline"
+                  label={t('invitations.title')}
+                  className="-mt-2 min-w-54"
+                  onPress={openJoinScreen}
                 />
-              ))
+              </EmptyState>
+            ) : (
+              <>
+                {sites.map((site) => (
+                  <SiteCard
+                    key={site.id}
+                    site={site}
+                    onPress={() => navigation.navigate('SiteHome', { siteId: site.id })}
+                  />
+                ))}
+                <ListGroup>
+                  <ListRow
+                    leading={<IconTile icon="ticket-confirmation-outline" tone="info" />}
+                    title={t('invitations.title')}
+                    subtitle={t('invitations.entryHint')}
+                    onPress={openJoinScreen}
+                  />
+                </ListGroup>
+              </>
             )
           }
         </QueryView>

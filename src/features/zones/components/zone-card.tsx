@@ -57,21 +57,24 @@ function Metrics({ zone }: { zone: Zone }) {
 
 type ZoneCardProps = {
   zone: Zone;
-  onOpen: (zone: Zone) => void;
+  /** Replaces the status line. */
+  caption?: string;
+  /** Without it, the card is read-only. */
+  onOpen?: (zone: Zone) => void;
 };
 
-export const ZoneCard = memo(function ZoneCard({ zone, onOpen }: ZoneCardProps) {
+export const ZoneCard = memo(function ZoneCard({ zone, caption, onOpen }: ZoneCardProps) {
   const isCompact = useIsCompactLayout();
 
   return (
     <Card
       variant={isZoneLit(zone) ? 'lit' : 'plain'}
-      onPress={() => onOpen(zone)}
+      onPress={onOpen && (() => onOpen(zone))}
       className={cn('py-1.5 pr-1.5', isCompact && 'pb-3.5')}
     >
       <View className="flex-row items-center gap-1">
         <View className="flex-1 gap-2.5 py-2">
-          <ZoneHeading zone={zone} />
+          <ZoneHeading zone={zone} caption={caption} />
           {!isCompact && <Metrics zone={zone} />}
         </View>
         <ZoneArtwork kind={zone.artwork} width={isCompact ? 88 : 136} level={zone.lights.level} />

@@ -13,7 +13,7 @@ const OCCUPANCY_ICONS = {
 } as const;
 
 /** A zone's name, status line and badges. */
-export function ZoneHeading({ zone }: { zone: Zone }) {
+export function ZoneHeading({ zone, caption }: { zone: Zone; caption?: string }) {
   const { t } = useTranslation();
   const statusText = useZoneStatusText(zone.status);
 
@@ -24,7 +24,7 @@ export function ZoneHeading({ zone }: { zone: Zone }) {
           {zone.name}
         </Text>
         <Text variant="caption" color="muted" numberOfLines={2}>
-          {statusText}
+          {caption ?? statusText}
         </Text>
       </View>
       <View className="flex-row flex-wrap gap-1.5">

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Zone } from '@/api/generated';
-import { IconButton, IconTile, ListRow, Sheet } from '@/components/ui';
+import { ActionSheet, IconButton } from '@/components/ui';
 import { DeleteZoneSheet } from '@/features/zones/components/delete-zone-sheet';
 import { ZoneFormSheet } from '@/features/zones/components/zone-form-sheet';
 import { useUpdateZone } from '@/features/zones/hooks/use-zone-mutations';
@@ -24,23 +23,26 @@ export function ZoneMenu({ zone }: { zone: Zone }) {
         onPress={() => setOpenSheet('menu')}
         isDisabled={!isOnline}
       />
-      <Sheet isOpen={openSheet === 'menu'} onClose={closeSheet} title={zone.name}>
-        <View>
-          <ListRow
-            title={t('zones.menu.rename')}
-            subtitle={t('zones.menu.renameHint')}
-            leading={<IconTile icon="pencil-outline" tone="neutral" />}
-            onPress={() => setOpenSheet('rename')}
-          />
-          <ListRow
-            title={t('zones.menu.delete')}
-            subtitle={t('zones.menu.deleteHint')}
-            leading={<IconTile icon="trash-can-outline" tone="danger" />}
-            onPress={() => setOpenSheet('delete')}
-            isDestructive
-          />
-        </View>
-      </Sheet>
+      <ActionSheet
+        isOpen={openSheet === 'menu'}
+        onClose={closeSheet}
+        title={zone.name}
+        actions={[
+          {
+            label: t('zones.menu.rename'),
+            description: t('zones.menu.renameHint'),
+            icon: 'pencil-outline',
+            onPress: () => setOpenSheet('rename'),
+          },
+          {
+            label: t('zones.menu.delete'),
+            description: t('zones.menu.deleteHint'),
+            icon: 'trash-can-outline',
+            onPress: () => setOpenSheet('delete'),
+            isDestructive: true,
+          },
+        ]}
+      />
       <ZoneFormSheet
         isOpen={openSheet === 'rename'}
         onClose={closeSheet}

@@ -7,7 +7,6 @@ import { OfflineBanner } from '@/components/offline-banner';
 import { QueryView } from '@/components/query-view';
 import { Screen, ScreenHeader, ScreenScrollView, showToast } from '@/components/ui';
 import { DeviceGrid } from '@/features/devices/components/device-grid';
-import { useSite } from '@/features/sites/hooks/use-site';
 import { ZoneControls } from '@/features/zones/components/zone-controls';
 import { ZoneHeader } from '@/features/zones/components/zone-header';
 import { ZoneMenu } from '@/features/zones/components/zone-menu';
@@ -21,19 +20,16 @@ export function ZoneDetailScreen({ navigation, route }: RootScreenProps<'ZoneDet
   const { t } = useTranslation();
   const refreshProps = usePullToRefresh();
   const zoneQuery = useZone(siteId, zoneId);
-  const isOccupant = useSite(siteId).data?.role === 'occupant';
   const zone = zoneQuery.data;
   const isZoneMissing = zone === null;
 
   useFocusEffect(
     useCallback(() => {
-      if (isOccupant) {
-        navigation.goBack();
-      } else if (isZoneMissing) {
+      if (isZoneMissing) {
         showToast({ title: t('zones.deleted') });
         navigation.goBack();
       }
-    }, [isOccupant, isZoneMissing, navigation, t]),
+    }, [isZoneMissing, navigation, t]),
   );
 
   return (

@@ -1,0 +1,35 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Site } from '@/api/generated';
+import { showToast } from '@/components/ui';
+
+/** Shows a toast when the user's role in `site` changes, or when `site` becomes null. */
+export function useMembershipNotice(site: Site | null | undefined): void {
+  const { t } = useTranslation();
+  const previousSiteRef = useRef(site);
+
+  useEffect(() => {
+    const previousSite = previousSiteRef.current;
+    previousSiteRef.current = site;
+    if (!previousSite) {
+      return;
+    }
+    const siteName = previousSite.name;
+    // An owner's role changes only by their own transfer, which has its own confirmation.
+    const wasOwner = previousSite.role === 'owner';
+    if (site === null) {
+      showToast({
+        tone: 'danger',
+        title: t('sites.membership.revoked.title', { siteName }),
+        message: t('sites.membership.revoked.message'),
+      });
+    } else if (site && site.role !== previousSite.role && !wasOwner) {
+      showToast({
+        tone: site.role === 'occupant' ? 'danger' : 'success',
+        title: t(`sites.membership.${site.role}.title`, { siteName }),
+        message: t(`sites.membership.${site.role}.message`),
+      });
+    }
+  }, [site, t]);
+}
