@@ -13,6 +13,8 @@ export interface Stack {
   apiHost: string;
   apiPort: number;
   simulatorPort: number;
+  /** The host name in the links that the server sends by mail. */
+  publicHost: string;
 }
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
@@ -27,6 +29,11 @@ export function getStateDirectory(stack: Stack): string {
   return path.join('.local', stack.databaseUrl.pathname);
 }
 
+/** Returns the server's EMAIL_FILE_PATH, relative to the project root. */
+export function getMailDirectory(stack: Stack): string {
+  return path.join(getStateDirectory(stack), 'mail');
+}
+
 function buildServerCommand(stack: Stack, name: string, command: string): Command {
   return {
     name,
@@ -35,6 +42,7 @@ function buildServerCommand(stack: Stack, name: string, command: string): Comman
     env: {
       DATABASE_URL: stack.databaseUrl.href,
       DJANGO_SETTINGS_MODULE: 'dev.settings',
+      PUBLIC_URL: `http://${stack.publicHost}:${stack.apiPort}`,
       PYTHONUNBUFFERED: '1',
     },
   };
@@ -51,7 +59,8 @@ export function buildApiCommand(stack: Stack): Command {
 
 export function buildCeleryCommands(stack: Stack): Command[] {
   return Object.entries({
-    worker: '--pool threads --concurrency 2 --without-mingle',
+    // Mail delivery can occupy a thread for long, so the deadline sweep needs others.
+    worker: '--pool threads --concurrency 4 --without-mingle',
     beat: `--schedule ../${getStateDirectory(stack)}/beat`,
   }).map(([name, options]) =>
     buildServerCommand(stack, name, `celery --app config --quiet ${name} ${options}`),

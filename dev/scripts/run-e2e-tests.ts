@@ -11,6 +11,7 @@ import {
   buildSimulatorCommand,
   type Command,
   getDatabaseUrl,
+  getMailDirectory,
   getStateDirectory,
   type Stack,
 } from './commands';
@@ -22,7 +23,13 @@ const HOST = '127.0.0.1';
 async function allocateStack(): Promise<Stack> {
   const databaseUrl = getDatabaseUrl();
   databaseUrl.pathname += `_e2e_${process.pid}`;
-  return { databaseUrl, apiHost: HOST, apiPort: await getPort(), simulatorPort: await getPort() };
+  return {
+    databaseUrl,
+    apiHost: HOST,
+    publicHost: HOST,
+    apiPort: await getPort(),
+    simulatorPort: await getPort(),
+  };
 }
 
 function buildFileServerCommand(directory: string, port: number): Command {
@@ -41,6 +48,7 @@ function buildPlaywrightCommand(stack: Stack, previewPort: number): Command {
     command: `wait-on --timeout 120s ${resources} && playwright test {@}`,
     env: {
       E2E_API_URL: `http://${HOST}:${stack.apiPort}`,
+      E2E_MAIL_DIRECTORY: getMailDirectory(stack),
       E2E_PREVIEW_URL: `http://${HOST}:${previewPort}`,
       E2E_SIMULATOR_URL: `http://${HOST}:${stack.simulatorPort}`,
     },

@@ -11,6 +11,7 @@ import {
   buildSimulatorCommand,
   type Command,
   getDatabaseUrl,
+  getMailDirectory,
   type Stack,
 } from './commands';
 import { requireFreePort, requireServerPackages } from './prerequisites';
@@ -33,11 +34,7 @@ async function getLanHost(): Promise<string> {
   return process.env.LAN_HOST ?? (await lanNetwork({ noProbe: true, noDhcp: true })).address;
 }
 
-async function printSummaryWhenReady(
-  stack: Stack,
-  lanHost: string,
-  metroPort: number,
-): Promise<void> {
+async function printSummaryWhenReady(stack: Stack, metroPort: number): Promise<void> {
   const ports = [stack.apiPort, stack.simulatorPort, metroPort];
   await waitOn({ resources: ports.map((port) => `tcp:127.0.0.1:${port}`) });
 
@@ -48,8 +45,9 @@ async function printSummaryWhenReady(
 Luxward is running. Press Ctrl-C to stop it.
 
   Preview   http://localhost:${metroPort}/
-  Phone     http://${lanHost}:${metroPort} (enter it in a development build)
-  API       http://${lanHost}:${stack.apiPort}
+  Phone     http://${stack.publicHost}:${metroPort} (enter it in a development build)
+  API       http://${stack.publicHost}:${stack.apiPort}
+  Mail      ${getMailDirectory(stack)}/ (written as text files, not sent)
 
 ${loginRows.join('\n')}
 `);
@@ -62,9 +60,9 @@ async function startDevelopment(): Promise<boolean> {
     apiHost: '0.0.0.0',
     apiPort: await requireFreePort('API_PORT', 8000),
     simulatorPort: await requireFreePort('SIMULATOR_PORT', 8100),
+    publicHost: await getLanHost(),
   };
   const metroPort = await requireFreePort('METRO_PORT', 8081);
-  const lanHost = await getLanHost();
 
   const resetOption = process.argv.includes('--reset') ? '--reset' : '';
   const isPrepared = await runTasks([
@@ -72,15 +70,15 @@ async function startDevelopment(): Promise<boolean> {
   ]);
   if (!isPrepared) return false;
 
-  void printSummaryWhenReady(stack, lanHost, metroPort);
+  void printSummaryWhenReady(stack, metroPort);
   return runServices([
     addUvicornReload(buildApiCommand(stack)),
     ...buildCeleryCommands(stack).map(addCeleryReload),
     buildSimulatorCommand(stack),
     buildExpoCommand('metro', `start --dev-client --port ${metroPort}`, {
-      EXPO_PUBLIC_API_URL: `http://${lanHost}:${stack.apiPort}`,
+      EXPO_PUBLIC_API_URL: `http://${stack.publicHost}:${stack.apiPort}`,
       EXPO_PUBLIC_FOLDER: 'dev/preview-page',
-      REACT_NATIVE_PACKAGER_HOSTNAME: lanHost,
+      REACT_NATIVE_PACKAGER_HOSTNAME: stack.publicHost,
     }),
   ]);
 }
