@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 export async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('button', { name }));
@@ -20,5 +20,5 @@ export async function toggleCheckbox(name: string | RegExp): Promise<void> {
 /** Confirms `value` (YYYY-MM-DD or HH:mm) in the picker of the field that has `label`. */
 export async function pickDateTime(label: string, value: string): Promise<void> {
   await pressButton(label);
-  await fillField(`${label} picker`, value);
+  fireEvent.changeText(screen.getByLabelText(`${label} picker`), value);
 }

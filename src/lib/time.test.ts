@@ -4,9 +4,11 @@ import { t } from 'i18next';
 import '@/lib/i18n';
 
 import {
+  formatDate,
   formatElapsedTime,
   formatRemainingTime,
   formatSiteTime,
+  getSiteDate,
   useNow,
   useNowSelector,
 } from './time';
@@ -24,6 +26,25 @@ describe('formatSiteTime', () => {
 
   it('keeps the date of the site when it differs from the UTC date', () => {
     expect(formatSiteTime('2027-03-02T00:10:00+08:00', 'D MMM')).toBe('2 Mar');
+  });
+});
+
+describe('formatDate', () => {
+  it.each([
+    ['2027-03-31', '31 Mar'],
+    ['2028-01-01', '1 Jan 2028'],
+    ['2027-12-31T23:30:00-05:00', '31 Dec'],
+  ])('formats %s as %s in 2027', (date, expected) => {
+    expect(formatDate(date, '2027-03-01', t)).toBe(expected);
+  });
+});
+
+describe('getSiteDate', () => {
+  it.each([
+    [480, '2027-03-01'],
+    [-480, '2027-02-28'],
+  ])('at UTC offset %i is %s', (utcOffsetMinutes, expected) => {
+    expect(getSiteDate(utcOffsetMinutes, NOW)).toBe(expected);
   });
 });
 

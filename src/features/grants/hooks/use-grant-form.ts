@@ -1,0 +1,68 @@
+import { revalidateLogic } from '@tanstack/react-form';
+import { useTranslation } from 'react-i18next';
+
+import { setServerErrors } from '@/api/errors';
+import type { Door, DoorGrant } from '@/api/generated';
+import { showToast, useAppForm } from '@/components/ui';
+import { type GrantHolder, pickGrantTerms } from '@/features/grants/grant-terms';
+import { useGrantMutations } from '@/features/grants/hooks/use-grants';
+import { useSiteClock } from '@/features/sites/hooks/use-site-clock';
+import { findPreset, UNLIMITED_TERMS } from '@/features/grants/presets';
+import { createGrantSchema, type GrantFormValues } from '@/features/grants/schema';
+
+type GrantFormOptions = {
+  siteId: string;
+  holder: GrantHolder;
+  grant: DoorGrant | undefined;
+  doors: readonly Door[];
+  onSaved: () => void;
+};
+
+function buildDefaultValues({ grant, doors }: GrantFormOptions, today: string): GrantFormValues {
+  if (grant) {
+    return {
+      ...pickGrantTerms(grant),
+      deviceIds: [grant.deviceId],
+      preset: findPreset(grant, today),
+    };
+  }
+  const deviceIds = doors.length === 1 ? doors.map((door) => door.id) : [];
+  return { ...UNLIMITED_TERMS, deviceIds, preset: 'always' };
+}
+
+export function useGrantForm(options: GrantFormOptions) {
+  const { siteId, holder, grant, onSaved } = options;
+  const { t } = useTranslation();
+  const { today, utcOffsetMinutes } = useSiteClock(siteId);
+  const { createGrants, updateGrant } = useGrantMutations(siteId);
+
+  async function saveGrants({ deviceIds, ...values }: GrantFormValues) {
+    const terms = pickGrantTerms(values);
+    if (grant) {
+      await updateGrant.mutateAsync({ path: { grantId: grant.id }, body: terms });
+      showToast({ title: t('grants.form.updated') });
+    } else {
+      await createGrants.mutateAsync({
+        path: { siteId },
+        body: { ...holder, ...terms, deviceIds },
+      });
+      showToast({ title: t('grants.form.created', { count: deviceIds.length }) });
+    }
+  }
+
+  return useAppForm({
+    defaultValues: buildDefaultValues(options, today),
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: createGrantSchema(utcOffsetMinutes, t) },
+    onSubmit: async ({ value, formApi }) => {
+      try {
+        await saveGrants(value);
+        onSaved();
+      } catch (error) {
+        setServerErrors(formApi, error);
+      }
+    },
+  });
+}
+
+export type GrantForm = ReturnType<typeof useGrantForm>;
