@@ -1,6 +1,11 @@
+import { accessRoutes } from './features/access';
 import { authRoutes, buildUser } from './features/auth';
 import { commandRoutes } from './features/commands';
 import { deviceRoutes } from './features/devices';
+import { grantRoutes } from './features/grants';
+import { groupRoutes } from './features/groups';
+import { invitationRoutes } from './features/invitations';
+import { peopleRoutes } from './features/people';
 import { buildSite, buildTimezone, siteRoutes } from './features/sites';
 import { zoneRoutes } from './features/zones';
 import type { FakeData, OperationId, Routes } from './types';
@@ -8,9 +13,14 @@ import type { FakeData, OperationId, Routes } from './types';
 export const routes: Routes = {
   ...authRoutes,
   ...siteRoutes,
+  ...invitationRoutes,
   ...zoneRoutes,
   ...deviceRoutes,
   ...commandRoutes,
+  ...grantRoutes,
+  ...groupRoutes,
+  ...accessRoutes,
+  ...peopleRoutes,
 };
 
 export function buildDefaultData(): FakeData {
@@ -22,6 +32,11 @@ export function buildDefaultData(): FakeData {
     gateways: [],
     devices: [],
     commands: [],
+    grants: [],
+    groups: [],
+    doors: [],
+    accessEvents: [],
+    memberships: [],
   };
 }
 

@@ -1,4 +1,17 @@
-import type { Command, Device, Gateway, Site, Timezone, User, Zone } from '@/api/generated';
+import type {
+  AccessEvent,
+  AccessGroup,
+  Command,
+  Device,
+  Door,
+  DoorGrant,
+  Gateway,
+  MembershipDetail,
+  Site,
+  Timezone,
+  User,
+  Zone,
+} from '@/api/generated';
 import type * as sdk from '@/api/generated/sdk.gen';
 
 type Sdk = typeof sdk;
@@ -14,6 +27,11 @@ export type FakeData = {
   gateways: Gateway[];
   devices: Device[];
   commands: Command[];
+  grants: DoorGrant[];
+  groups: AccessGroup[];
+  doors: Door[];
+  accessEvents: AccessEvent[];
+  memberships: MembershipDetail[];
 };
 
 export type FakeRequest<Id extends OperationId> = {

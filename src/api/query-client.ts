@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
+import { watchPermissions } from '@/api/cache';
 import { isServerError } from '@/api/errors';
 
 const STALE_TIME_MS = 30_000;
@@ -23,5 +24,6 @@ export function createQueryClient(): QueryClient {
     },
   });
   queryClient.setQueryDefaults([{ _id: 'getCommand' }], { gcTime: COMMAND_GC_TIME_MS });
+  watchPermissions(queryClient);
   return queryClient;
 }

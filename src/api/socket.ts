@@ -1,8 +1,11 @@
 import { io } from 'socket.io-client';
 
 import type {
+  AccessEvent,
+  AccessUpdateEvent,
   Command,
   DeviceStateEvent,
+  DoorState,
   Gateway,
   MembershipUpdateEvent,
   ReadingEvent,
@@ -11,8 +14,11 @@ import type {
 } from '@/api/generated';
 
 export type ServerEvents = {
+  'access:event': AccessEvent;
+  'access:update': AccessUpdateEvent;
   'command:update': Command;
   'device:state': DeviceStateEvent;
+  'door:state': DoorState;
   'gateway:status': Gateway;
   'membership:update': MembershipUpdateEvent;
   reading: ReadingEvent;

@@ -1,14 +1,19 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import {
+  invalidateAccessQueries,
+  invalidateDoors,
+  invalidateSite,
   removeZone,
+  storeAccessEvent,
   storeCommand,
   storeDevices,
+  storeDoor,
   storeGateway,
   storeReadings,
+  storeUnlockOutcome,
   storeZones,
 } from '@/api/cache';
-import { listSitesQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import type { ServerEvents } from '@/api/socket';
 
 type EventHandlers = {
@@ -16,13 +21,21 @@ type EventHandlers = {
 };
 
 const EVENT_HANDLERS: EventHandlers = {
-  'command:update': storeCommand,
+  'access:event': storeAccessEvent,
+  'access:update': (queryClient, { siteId }) => invalidateAccessQueries(queryClient, siteId),
+  'command:update': (queryClient, command) => {
+    storeCommand(queryClient, command);
+    storeUnlockOutcome(queryClient, command);
+  },
   'device:state': (queryClient, { siteId, devices }) => storeDevices(queryClient, siteId, devices),
+  'door:state': storeDoor,
   'gateway:status': storeGateway,
-  'membership:update': (queryClient) =>
-    queryClient.invalidateQueries({ queryKey: listSitesQueryKey() }),
+  'membership:update': (queryClient, { siteId }) => invalidateSite(queryClient, siteId),
   reading: storeReadings,
-  'zone:delete': (queryClient, { siteId, zoneId }) => removeZone(queryClient, siteId, zoneId),
+  'zone:delete': (queryClient, { siteId, zoneId }) => {
+    removeZone(queryClient, siteId, zoneId);
+    void invalidateDoors(queryClient, siteId);
+  },
   'zone:update': (queryClient, { siteId, zones }) => storeZones(queryClient, siteId, zones),
 };
 

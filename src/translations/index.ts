@@ -1,13 +1,37 @@
+import access from './en/access.json';
 import auth from './en/auth.json';
 import commands from './en/commands.json';
 import common from './en/common.json';
 import devices from './en/devices.json';
 import errors from './en/errors.json';
+import grants from './en/grants.json';
+import groups from './en/groups.json';
+import invitations from './en/invitations.json';
+import occupant from './en/occupant.json';
+import people from './en/people.json';
 import settings from './en/settings.json';
 import sites from './en/sites.json';
 import time from './en/time.json';
 import zones from './en/zones.json';
 
 export const resources = {
-  en: { translation: { auth, commands, common, devices, errors, settings, sites, time, zones } },
+  en: {
+    translation: {
+      access,
+      auth,
+      commands,
+      common,
+      devices,
+      errors,
+      grants,
+      groups,
+      invitations,
+      occupant,
+      people,
+      settings,
+      sites,
+      time,
+      zones,
+    },
+  },
 };

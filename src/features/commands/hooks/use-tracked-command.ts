@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { CancelledError, useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
@@ -30,14 +30,15 @@ function reportFailure(failure: { title: string; message?: string }): void {
  */
 export function useTrackedCommand<Request>(
   submitRequest: (request: Request, commandId: string) => Promise<Command>,
+  onSettled?: (command: Command | undefined, error: unknown) => void,
 ): CommandControl<Request> {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
 
   const { mutate, variables, isPending } = useMutation({
-    mutationFn: async (request: Request) =>
-      trackCommand(queryClient, await submitRequest(request, randomUUID())),
+    mutationFn: (request: Request) =>
+      trackCommand(queryClient, () => submitRequest(request, randomUUID())),
     onSuccess: (command) => {
       if (command.status === 'done') {
         playSuccessHaptic();
@@ -45,7 +46,11 @@ export function useTrackedCommand<Request>(
         reportFailure(describeCommandFailure(command, t));
       }
     },
+    onSettled,
     onError: (error) => {
+      if (error instanceof CancelledError) {
+        return;
+      }
       const isOutcomeUnknown = isNetworkError(error) || isServerError(error);
       reportFailure({
         title: t(isOutcomeUnknown ? 'commands.unconfirmed' : 'commands.refused'),

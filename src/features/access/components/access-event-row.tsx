@@ -1,0 +1,74 @@
+import type { TFunction } from 'i18next';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { AccessEvent } from '@/api/generated';
+import { Avatar, Badge, IconTile, Text, type Tone, TONES } from '@/components/ui';
+import { formatSiteTime } from '@/lib/time';
+
+const METHOD_ICONS = {
+  app: 'cellphone',
+  card: 'card-account-details-outline',
+  manual: 'key-outline',
+} as const;
+
+function describeOutcome(
+  { result, reason, commandStatus }: AccessEvent,
+  t: TFunction,
+): { label: string; tone: Tone; note?: string } {
+  const label = t(`access.results.${result}`);
+  if (result !== 'granted') {
+    return { label, tone: 'danger', note: reason ? t(`access.reasons.${reason}`) : undefined };
+  }
+  if (commandStatus === 'expired' || commandStatus === 'failed') {
+    return { label, tone: 'warning', note: t(`access.event.${commandStatus}`) };
+  }
+  if (commandStatus === 'queued' || commandStatus === 'sent') {
+    return { label: t('access.button.opening'), tone: 'neutral' };
+  }
+  return { label, tone: 'success' };
+}
+
+export const AccessEventRow = memo(function AccessEventRow({ event }: { event: AccessEvent }) {
+  const { t } = useTranslation();
+  const { personName, doorName, method } = event;
+  const { label, tone, note } = describeOutcome(event, t);
+  const isForced = event.result === 'forced';
+  const details = [
+    personName && doorName,
+    isForced ? t('access.event.noUnlock') : t(`access.methods.${method}`),
+    formatSiteTime(event.at),
+  ];
+
+  return (
+    <View accessible className="min-h-16 flex-row items-center gap-3 py-3">
+      <View className="w-11 items-center">
+        {personName ? (
+          <Avatar name={personName} />
+        ) : (
+          <IconTile
+            icon={isForced ? 'door-open' : METHOD_ICONS[method]}
+            tone={isForced ? 'danger' : 'neutral'}
+          />
+        )}
+      </View>
+      <View className="flex-1">
+        <View className="flex-row items-start gap-2">
+          <Text variant="label" numberOfLines={2} className="flex-1 pt-0.5">
+            {personName ?? doorName}
+          </Text>
+          <Badge label={label} tone={tone} />
+        </View>
+        <Text variant="caption" color="muted">
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+        {note ? (
+          <Text variant="caption" color={TONES[tone].color}>
+            {note}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+});

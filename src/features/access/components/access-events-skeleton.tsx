@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, Skeleton } from '@/components/ui';
+
+export function AccessEventsSkeleton({ rowCount }: { rowCount: number }) {
+  const { t } = useTranslation();
+
+  return (
+    <Card accessible role="progressbar" aria-label={t('common.loading')} className="gap-6">
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View key={index} className="flex-row items-center gap-3">
+          <Skeleton className="size-11 rounded-full" />
+          <View className="flex-1 gap-2">
+            <Skeleton className="h-4 w-1/2" />
+            <Skeleton className="h-3 w-3/4" />
+          </View>
+        </View>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,49 @@
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+
+import type { AccessLogFilters } from '@/api/cache';
+import type { AccessEvent, AccessEventPage } from '@/api/generated';
+import {
+  listAccessEventsInfiniteOptions,
+  listAccessEventsOptions,
+} from '@/api/generated/@tanstack/react-query.gen';
+
+// By default a refetch requests every loaded page in sequence. `pages` is an option of
+// `fetchInfiniteQuery` that the hook honours but does not declare, hence the separate object.
+const REFETCH_FIRST_PAGE_ONLY = { pages: 1 };
+
+function flattenPages({ pages }: InfiniteData<AccessEventPage>): AccessEvent[] {
+  return pages.flatMap((page) => page.results);
+}
+
+/** Returns the log's first page. Only the whole site's page is persisted, not each person's. */
+export function useRecentAccessEvents(siteId: string, userId?: string) {
+  return useQuery({
+    ...listAccessEventsOptions({ path: { siteId }, query: { userId } }),
+    gcTime: userId ? 0 : Infinity,
+  });
+}
+
+/** Returns the paginated log. Its pages are never persisted, and are dropped on unmount. */
+export function useAccessLog(siteId: string, filters: AccessLogFilters) {
+  const request = { path: { siteId }, query: filters };
+  const recentState = useQueryClient().getQueryState(listAccessEventsOptions(request).queryKey);
+  // Live events displace the recent page's last rows, so its cursor would skip them.
+  const recentPage = recentState?.data && { ...recentState.data, nextCursor: null };
+
+  return useInfiniteQuery({
+    ...listAccessEventsInfiniteOptions(request),
+    ...REFETCH_FIRST_PAGE_ONLY,
+    initialPageParam: request,
+    getNextPageParam: (page) => page.nextCursor,
+    initialData: recentPage && { pages: [recentPage], pageParams: [request] },
+    initialDataUpdatedAt: recentState?.dataUpdatedAt,
+    select: flattenPages,
+    staleTime: 0,
+    gcTime: 0,
+  });
+}
