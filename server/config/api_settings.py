@@ -15,12 +15,11 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_METADATA_CLASS": None,
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "luxward.core.negotiation.FixedContentNegotiation",
     "EXCEPTION_HANDLER": "drf_standardized_errors.handler.exception_handler",
-    "DEFAULT_THROTTLE_CLASSES": ["luxward.core.throttles.WriteRateThrottle"],
+    "DEFAULT_THROTTLE_CLASSES": ["rest_framework.throttling.ScopedRateThrottle"],
     "DEFAULT_THROTTLE_RATES": {
         "sign_up": "60/hour",
         "sign_in": "30/minute",
         "invite_code": "30/minute",
-        "invitation_mail": "120/hour",
         "open_door": "60/minute",
     },
     # With 0, X-Forwarded-For is ignored, so a client cannot choose its own throttle key.

@@ -1,5 +1,6 @@
 import logging
 from datetime import timedelta
+from time import monotonic
 
 from django.core.mail import send_mail
 from django.db import transaction
@@ -11,16 +12,19 @@ logger = logging.getLogger(__name__)
 
 FIRST_RETRY_DELAY = timedelta(minutes=1)
 MAX_ATTEMPT_COUNT = 12
+# A run ends before the task's lock expires.
+MAX_RUN_SECONDS = 30
 
 
 def deliver_due_mail() -> None:
     """Send due messages until one fails. Its delay doubles with each attempt, for 34 hours."""
-    while mail := _claim_next_mail():
+    deadline = monotonic() + MAX_RUN_SECONDS
+    while monotonic() < deadline and (mail := _claim_next_mail()):
         try:
             send_mail(
                 mail.subject, mail.text_body, None, [mail.recipient], html_message=mail.html_body
             )
-        except OSError as error:
+        except (OSError, ValueError) as error:
             logger.warning("Attempt %d for mail %s failed: %r", mail.attempt_count, mail.key, error)
             if mail.attempt_count < MAX_ATTEMPT_COUNT:
                 return

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.db import transaction
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
@@ -16,6 +17,7 @@ from luxward.access.grants.serializers import (
 from luxward.access.grants.services import create_grants, delete_grant, update_grant
 from luxward.accounts.base_view import AuthenticatedView
 from luxward.core.validation import validate_input
+from luxward.sites.locks import lock_site_as_manager
 from luxward.sites.permissions import get_managed_object, require_manager
 
 
@@ -32,8 +34,9 @@ class GrantListView(AuthenticatedView):
     @extend_schema(
         "createDoorGrant", request=DoorGrantInputSerializer, responses={201: DoorGrantSerializer}
     )
+    @transaction.atomic
     def post(self, request: Request, site_id: UUID) -> Response:
-        site = require_manager(self.user, site_id).site
+        site = lock_site_as_manager(self.user, site_id).site
         data = validate_input(DoorGrantInputSerializer, request.data)
         [grant] = create_grants(site=site, device_ids=[data.pop("device_id")], **data)
         return Response(DoorGrantSerializer(grant).data, status.HTTP_201_CREATED)
@@ -45,8 +48,9 @@ class GrantBatchView(AuthenticatedView):
         request=DoorGrantBatchInputSerializer,
         responses={201: DoorGrantSerializer(many=True)},
     )
+    @transaction.atomic
     def post(self, request: Request, site_id: UUID) -> Response:
-        site = require_manager(self.user, site_id).site
+        site = lock_site_as_manager(self.user, site_id).site
         data = validate_input(DoorGrantBatchInputSerializer, request.data)
         grants = create_grants(site=site, **data)
         return Response(DoorGrantSerializer(grants, many=True).data, status.HTTP_201_CREATED)
@@ -54,8 +58,10 @@ class GrantBatchView(AuthenticatedView):
 
 class GrantDetailView(AuthenticatedView):
     @extend_schema("updateDoorGrant", request=GrantTermsSerializer, responses=DoorGrantSerializer)
+    @transaction.atomic
     def patch(self, request: Request, grant_id: UUID) -> Response:
         site = get_managed_object(self.user, list_grants(), grant_id).site
+        lock_site_as_manager(self.user, site.id)
         terms = validate_input(GrantTermsSerializer, request.data, partial=True)
         grant = update_grant(site=site, grant_id=grant_id, terms=terms)
         return Response(DoorGrantSerializer(grant).data)

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.db import transaction
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
@@ -14,6 +15,7 @@ from luxward.access.groups.serializers import (
 from luxward.access.groups.services import create_group, delete_group, update_group
 from luxward.accounts.base_view import AuthenticatedView
 from luxward.core.validation import validate_input
+from luxward.sites.locks import lock_site_as_manager
 from luxward.sites.permissions import get_managed_object, require_manager
 
 
@@ -39,8 +41,10 @@ class GroupDetailView(AuthenticatedView):
     @extend_schema(
         "updateAccessGroup", request=AccessGroupChangesSerializer, responses=AccessGroupSerializer
     )
+    @transaction.atomic
     def patch(self, request: Request, group_id: UUID) -> Response:
         site = get_managed_object(self.user, list_groups(), group_id).site
+        lock_site_as_manager(self.user, site.id)
         changes = validate_input(AccessGroupChangesSerializer, request.data, partial=True)
         update_group(site=site, group_id=group_id, **changes)
         return Response(AccessGroupSerializer(list_groups().get(id=group_id)).data)

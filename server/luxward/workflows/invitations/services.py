@@ -14,12 +14,14 @@ from rest_framework.exceptions import ValidationError
 
 from luxward.core.codes import generate_code
 from luxward.core.errors import FieldError
+from luxward.core.models import save_locked_rows
 from luxward.core.selectors import get_objects_or_404
 from luxward.notifications.mail import queue_mail
 from luxward.sites.events import publish_rights_change
 from luxward.sites.models import Membership, MembershipStatus
 from luxward.sites.selectors import list_current_memberships
 from luxward.workflows.invitations.mail import build_invitation_mail
+from luxward.workflows.invitations.quota import consume_invitation_quota
 
 INVITATION_LIFETIME = timedelta(days=7)
 
@@ -55,11 +57,15 @@ def invite_people(
         for email in dict.fromkeys(emails)
         if email not in existing
     ]
+    expired = [row for row in existing.values() if row.has_expired]
+    for invitation in expired:
+        invitation.role, invitation.zone = role, zone or invitation.zone
+    invitations += expired
     _issue_codes(actor, invitations)
-    Membership.objects.bulk_create(invitations)
+    save_locked_rows(Membership, invitations)
     for group in groups:
         group.members.add(*invitations)
-    return invitations, list(map(_describe_skipped, existing.values()))
+    return invitations, [_describe_skipped(row) for row in existing.values() if row not in expired]
 
 
 def invite_person(*, actor: Membership, email: str, **rights: Any) -> Membership:
@@ -79,6 +85,7 @@ def resend_invitation(*, actor: Membership, invitation: Membership) -> None:
 
 def _issue_codes(actor: Membership, invitations: list[Membership]) -> None:
     """Start each invitation's lifetime and mail it. Only the issuer's unexpired code is kept."""
+    consume_invitation_quota(actor, len(invitations))
     for invitation in invitations:
         if invitation.invited_by_id != actor.user_id or invitation.has_expired:
             invitation.invite_code = generate_code()

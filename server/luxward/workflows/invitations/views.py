@@ -31,8 +31,6 @@ from luxward.workflows.sites.serializers import SiteSerializer
 
 
 class InvitationBatchView(AuthenticatedView):
-    throttle_scope = "invitation_mail"
-
     @extend_schema(
         "createInvitations",
         request=InvitationBatchInputSerializer,
@@ -48,8 +46,6 @@ class InvitationBatchView(AuthenticatedView):
 
 
 class ResendInvitationView(AuthenticatedView):
-    throttle_scope = "invitation_mail"
-
     @extend_schema("resendInvitation", request=None, responses=MembershipDetailSerializer)
     @transaction.atomic
     def post(self, request: Request, membership_id: UUID) -> Response:

@@ -4,7 +4,17 @@ from functools import cached_property
 from uuid import UUID
 
 from django.contrib.postgres.lookups import Unaccent
-from django.db.models import Case, CharField, Q, QuerySet, Value, When, prefetch_related_objects
+from django.db.models import (
+    Case,
+    CharField,
+    Exists,
+    OuterRef,
+    Q,
+    QuerySet,
+    Value,
+    When,
+    prefetch_related_objects,
+)
 from django.db.models.functions import Coalesce, Collate, Concat, Lower
 
 from luxward.access.grants.selectors import get_grants_by_membership, get_permitted_door_ids
@@ -64,6 +74,11 @@ def search_memberships(
     """Return matching memberships with a `sort_key`: invitations, the owner, then by name."""
     memberships = Membership.objects.filter(status=status) if status else list_current_memberships()
     memberships = memberships.filter(site=site).exclude(status=MembershipStatus.REVOKED, user=None)
+    if status == MembershipStatus.REVOKED:
+        later = site.memberships.filter(
+            user=OuterRef("user"), created_at__gt=OuterRef("created_at")
+        )
+        memberships = memberships.exclude(Exists(later))
     if group_id:
         memberships = memberships.filter(groups=group_id)
     for word in search.split():

@@ -32,8 +32,6 @@ from luxward.workflows.people.services import (
 
 
 class MembershipListView(AuthenticatedView):
-    throttle_scope = "invitation_mail"
-
     @extend_schema(
         "listMemberships",
         [MembershipFilterSerializer, PageQuerySerializer],

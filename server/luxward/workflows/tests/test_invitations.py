@@ -105,3 +105,19 @@ def test_cancelled_invitation_is_not_mailed(owner_api, site, mailoutbox):
     deliver_due_mail()
 
     assert mailoutbox == []
+
+
+def test_inviting_again_renews_an_expired_invitation(clock, invite_batch):
+    [expired] = invite_batch(["kim@example.com"]).json()["invited"]
+    clock.advance_by(days=8)
+
+    [renewed] = invite_batch(["kim@example.com"]).json()["invited"]
+
+    assert (renewed["id"], renewed["expiresAt"]) == (expired["id"], "2027-01-19T09:00:00+08:00")
+
+
+def test_daily_limit_counts_addresses(monkeypatch, invite_batch):
+    monkeypatch.setattr("luxward.workflows.invitations.quota.MAX_DAILY_INVITATIONS", 2)
+    invite_batch(["a@example.com", "b@example.com"])
+
+    assert invite_batch(["c@example.com"]).status_code == 429

@@ -77,3 +77,11 @@ def test_zone_of_another_site_cannot_be_assigned(owner_api, occupant):
     response = owner_api.patch(f"/memberships/{occupant.id}", {"zoneId": ZoneFactory().id})
 
     assert response.status_code == 404
+
+
+def test_person_revoked_twice_is_listed_once(clock, site, list_names):
+    user = MembershipFactory(site=site, status="revoked", user__display_name="Kim").user
+    clock.advance_by(days=1)
+    MembershipFactory(site=site, status="revoked", user=user)
+
+    assert list_names(status="revoked") == ["Kim"]

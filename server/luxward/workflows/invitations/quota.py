@@ -1,0 +1,22 @@
+"""Limits the invitation mail that one account can cause."""
+
+from datetime import UTC
+
+from django.core.cache import cache
+from django.utils import timezone
+from rest_framework.exceptions import Throttled
+
+from luxward.sites.models import Membership
+from luxward_control.time_windows import ONE_DAY, get_day_start
+
+MAX_DAILY_INVITATIONS = 2500
+
+
+def consume_invitation_quota(actor: Membership, invitation_count: int) -> None:
+    now = timezone.now()
+    seconds_left = (get_day_start(now.date() + ONE_DAY, UTC) - now).total_seconds()
+    key = f"invitation_count:{actor.user_id}:{now.date()}"
+    cache.add(key, 0, ONE_DAY.total_seconds())
+    if cache.incr(key, invitation_count) > MAX_DAILY_INVITATIONS:
+        cache.decr(key, invitation_count)
+        raise Throttled(seconds_left)
