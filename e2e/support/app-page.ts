@@ -46,6 +46,12 @@ export class AppPage {
     await this.getCard(zone.name).click();
   }
 
+  async openAccess(site: Site, segment: 'Doors' | 'People' | 'Log'): Promise<void> {
+    await this.getCard(site.name).click();
+    await this.page.getByRole('tab', { name: 'Access' }).click();
+    await this.page.getByRole('radio', { name: segment, exact: true }).click();
+  }
+
   async scanQrCode(content: string): Promise<void> {
     const scanner = this.getField('Simulated QR code');
     await scanner.fill(content);

@@ -8,7 +8,7 @@ import { SIMULATOR_URL } from './environment';
 export type SimulatedDevice = {
   serial: string;
   type: Device['type'];
-  state: { on?: boolean; level?: number };
+  state: { on?: boolean; level?: number; locked?: boolean };
 };
 
 type SimulatedGateway = { serial: string; devices: SimulatedDevice[] };
@@ -47,4 +47,11 @@ export async function sendReading(serial: string, reading: Reading): Promise<voi
 
 export async function triggerMotion(serial: string): Promise<void> {
   await httpClient.post(`/devices/${serial}/motion`);
+}
+
+export async function triggerAccess(
+  serial: string,
+  kind: 'card' | 'key' | 'refused-card' | 'forced',
+): Promise<void> {
+  await httpClient.post(`/devices/${serial}/access`, { kind });
 }

@@ -30,16 +30,20 @@ export type Account = {
 
 export type TestGateway = Gateway & { simulatedDevices: SimulatedDevice[] };
 
-export async function createTestAccount(): Promise<Account> {
+export async function createTestAccount(displayName?: string): Promise<Account> {
   const client = createClient({ baseURL: API_URL, proxy: false });
   const credentials = { email: `${randomUUID()}@example.com`, password: randomUUID() };
-  const { data: session } = await signUp({ client, body: credentials, throwOnError: true });
+  const { data: session } = await signUp({
+    client,
+    body: { ...credentials, displayName },
+    throwOnError: true,
+  });
   client.setConfig({ headers: { Authorization: `Bearer ${session.token}` } });
   return { ...credentials, client };
 }
 
-export async function createTestSite(client: Client): Promise<Site> {
-  const body = { name: 'Harbour Office', type: 'office', timezone: 'Asia/Singapore' } as const;
+export async function createTestSite(client: Client, timezone: string): Promise<Site> {
+  const body = { name: 'Harbour Office', type: 'office', timezone } as const;
   return (await createSite({ client, body, throwOnError: true })).data;
 }
 
@@ -49,7 +53,7 @@ export async function createTestZone(client: Client, site: Site): Promise<Zone> 
 }
 
 export async function addOnlineGateway(client: Client, site: Site): Promise<TestGateway> {
-  const { serial, devices } = await createSimulatedGateway(['light', 'pir']);
+  const { serial, devices } = await createSimulatedGateway(['light', 'pir', 'door']);
   const path = { siteId: site.id };
   const { data: gateway } = await addGateway({
     client,
