@@ -17,9 +17,10 @@ const AUTOSCROLL_OFFSET = 80;
 type AccessEventListProps = {
   query: UseInfiniteQueryResult<AccessEvent[], unknown>;
   today: string;
+  isPersonHidden: boolean;
 };
 
-export function AccessEventList({ query, today }: AccessEventListProps) {
+export function AccessEventList({ query, today, isPersonHidden }: AccessEventListProps) {
   const { t } = useTranslation();
   const contentPadding = useContentPadding();
   const refreshProps = usePullToRefresh();
@@ -32,7 +33,7 @@ export function AccessEventList({ query, today }: AccessEventListProps) {
       </View>
     ) : (
       <ListItemFrame isFirst={item.isFirst} isLast={item.isLast}>
-        <AccessEventRow event={item.event} />
+        <AccessEventRow event={item.event} isPersonHidden={isPersonHidden} />
       </ListItemFrame>
     );
   }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import type { AccessEvent } from '@/api/generated';
 import { Avatar, Badge, IconTile, Text, type Tone, TONES } from '@/components/ui';
-import { formatSiteTime } from '@/lib/time';
+import { formatDate, formatSiteTime } from '@/lib/time';
 
 const METHOD_ICONS = {
   app: 'cellphone',
@@ -30,15 +30,29 @@ function describeOutcome(
   return { label, tone: 'success' };
 }
 
-export const AccessEventRow = memo(function AccessEventRow({ event }: { event: AccessEvent }) {
+type AccessEventRowProps = {
+  event: AccessEvent;
+  /** For lists without day headers: an event of another day than `today` shows its date. */
+  today?: string;
+  /** For one person's history: the door becomes the title. */
+  isPersonHidden?: boolean;
+};
+
+export const AccessEventRow = memo(function AccessEventRow({
+  event,
+  today,
+  isPersonHidden,
+}: AccessEventRowProps) {
   const { t } = useTranslation();
-  const { personName, doorName, method } = event;
+  const { at, doorName, method } = event;
+  const personName = isPersonHidden ? null : event.personName;
   const { label, tone, note } = describeOutcome(event, t);
   const isForced = event.result === 'forced';
   const details = [
     personName && doorName,
     isForced ? t('access.event.noUnlock') : t(`access.methods.${method}`),
-    formatSiteTime(event.at),
+    today && !at.startsWith(today) && formatDate(at, today, t),
+    formatSiteTime(at),
   ];
 
   return (

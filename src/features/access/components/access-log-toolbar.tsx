@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { AccessLogFilters } from '@/api/cache';
 import type { AccessEvent, Membership } from '@/api/generated';
@@ -10,9 +10,9 @@ import { ExportLogButton } from '@/features/access/components/export-log-button'
 import { FilterChip } from '@/features/access/components/filter-chip';
 import { formatDateRange } from '@/features/access/date-range';
 import { useDoors } from '@/features/access/hooks/use-doors';
-import { useSiteClock } from '@/features/sites/hooks/use-site-clock';
 import { PersonPickerSheet } from '@/features/people/components/person-picker-sheet';
 import { useCanManageSite } from '@/features/sites/hooks/use-site';
+import { useSiteClock } from '@/features/sites/hooks/use-site-clock';
 
 // A forced opening has no person, so it is never part of an occupant's history.
 const OCCUPANT_RESULTS = ['granted', 'denied'] as const;
@@ -62,33 +62,31 @@ export function AccessLogToolbar({
   }
 
   return (
-    <View className="flex-row items-center pb-1">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <View className="flex-row gap-1.5 pr-2 pl-4">
+    <View className="flex-row items-start pb-2">
+      <View className="flex-1 flex-row flex-wrap gap-x-1.5 pr-1 pl-4">
+        <FilterChip
+          {...getChipProps('door')}
+          value={filters.deviceId && (doorName ?? t('access.filters.removedDoor'))}
+          onClear={() => onChange({ deviceId: undefined })}
+        />
+        {canManageSite && (
           <FilterChip
-            {...getChipProps('door')}
-            value={filters.deviceId && (doorName ?? t('access.filters.removedDoor'))}
-            onClear={() => onChange({ deviceId: undefined })}
+            {...getChipProps('person')}
+            value={filters.userId && (personName ?? t('access.filters.onePerson'))}
+            onClear={() => selectPerson(null)}
           />
-          {canManageSite && (
-            <FilterChip
-              {...getChipProps('person')}
-              value={filters.userId && (personName ?? t('access.filters.onePerson'))}
-              onClear={() => selectPerson(null)}
-            />
-          )}
-          <FilterChip
-            {...getChipProps('result')}
-            value={filters.result && t(`access.results.${filters.result}`)}
-            onClear={() => onChange({ result: undefined })}
-          />
-          <FilterChip
-            {...getChipProps('dates')}
-            value={formatDateRange(filters, today, t)}
-            onClear={() => onChange({ firstDate: undefined, lastDate: undefined })}
-          />
-        </View>
-      </ScrollView>
+        )}
+        <FilterChip
+          {...getChipProps('result')}
+          value={filters.result && t(`access.results.${filters.result}`)}
+          onClear={() => onChange({ result: undefined })}
+        />
+        <FilterChip
+          {...getChipProps('dates')}
+          value={formatDateRange(filters, today, t)}
+          onClear={() => onChange({ firstDate: undefined, lastDate: undefined })}
+        />
+      </View>
       {canManageSite && (
         <View className="pr-4">
           <ExportLogButton siteId={siteId} filters={filters} />

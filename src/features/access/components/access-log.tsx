@@ -9,6 +9,7 @@ import { AccessEventList } from '@/features/access/components/access-event-list'
 import { AccessEventsSkeleton } from '@/features/access/components/access-events-skeleton';
 import { AccessLogToolbar } from '@/features/access/components/access-log-toolbar';
 import { useAccessLog } from '@/features/access/hooks/use-access-events';
+import { useCanManageSite } from '@/features/sites/hooks/use-site';
 import { useSiteClock } from '@/features/sites/hooks/use-site-clock';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 
@@ -18,6 +19,7 @@ export function AccessLog({ siteId, initialFilters = {} }: AccessLogProps) {
   const { t } = useTranslation();
   const refreshProps = usePullToRefresh();
   const { today } = useSiteClock(siteId);
+  const canManageSite = useCanManageSite(siteId);
   const [filters, setFilters] = useState(initialFilters);
   const logQuery = useAccessLog(siteId, filters);
   const latestEvent = logQuery.data?.[0];
@@ -38,7 +40,13 @@ export function AccessLog({ siteId, initialFilters = {} }: AccessLogProps) {
         onChange={(changes) => setFilters({ ...filters, ...changes })}
       />
       {latestEvent ? (
-        <AccessEventList query={logQuery} today={today} />
+        // The key resets the scroll position when the filters change.
+        <AccessEventList
+          key={JSON.stringify(filters)}
+          query={logQuery}
+          today={today}
+          isPersonHidden={!canManageSite}
+        />
       ) : (
         <ScreenScrollView refreshControl={<RefreshControl {...refreshProps} />}>
           <QueryView query={logQuery} skeleton={<AccessEventsSkeleton rowCount={7} />}>

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { cn } from 'tailwind-variants';
 
 import { Icon, Text } from '@/components/ui';
-import { cn } from 'tailwind-variants';
 
 type FilterChipProps = {
   label: string;

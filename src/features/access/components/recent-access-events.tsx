@@ -6,6 +6,7 @@ import { Banner, IconTile, ListGroup, ListRow, SectionHeader } from '@/component
 import { AccessEventRow } from '@/features/access/components/access-event-row';
 import { AccessEventsSkeleton } from '@/features/access/components/access-events-skeleton';
 import { useRecentAccessEvents } from '@/features/access/hooks/use-access-events';
+import { useSiteClock } from '@/features/sites/hooks/use-site-clock';
 
 const ROW_COUNT = 5;
 
@@ -20,6 +21,7 @@ type RecentAccessEventsProps = {
 export function RecentAccessEvents({ siteId, userId, title, onSeeAll }: RecentAccessEventsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { today } = useSiteClock(siteId);
   const { data, error, isPending, isLoadingError, refetch } = useRecentAccessEvents(siteId, userId);
   const events = data?.results.slice(0, ROW_COUNT);
   const seeAllAction = {
@@ -43,7 +45,12 @@ export function RecentAccessEvents({ siteId, userId, title, onSeeAll }: RecentAc
       {events && (
         <ListGroup>
           {events.map((event) => (
-            <AccessEventRow key={event.id} event={event} />
+            <AccessEventRow
+              key={event.id}
+              event={event}
+              today={today}
+              isPersonHidden={Boolean(userId)}
+            />
           ))}
           {events.length === 0 && (
             <ListRow

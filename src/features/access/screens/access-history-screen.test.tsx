@@ -12,6 +12,8 @@ function renderHistory(role, params) {
   });
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 it('names the person whose history a manager opens', async () => {
   await renderHistory('manager', { userId: event.userId });
 

@@ -12,6 +12,8 @@ async function renderAccessTab(data) {
   return app;
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 it('leads from the empty state to Add device', async () => {
   const { navigation } = await renderAccessTab({});
 
