@@ -2,16 +2,16 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { renderManagerLayout, renderMemberLayout } from '@/application/site-guard';
 import { SiteHome } from '@/application/site-home';
+import { AccessHistoryScreen } from '@/features/access/screens/access-history-screen';
 import { AccountScreen } from '@/features/auth/screens/account-screen';
 import { SignInScreen } from '@/features/auth/screens/sign-in-screen';
 import { SignUpScreen } from '@/features/auth/screens/sign-up-screen';
 import { useIsSignedIn } from '@/features/auth/session-store';
 import { AddDeviceScreen } from '@/features/devices/screens/add-device-screen';
 import { AddGatewayScreen } from '@/features/devices/screens/add-gateway-screen';
+import { GroupScreen } from '@/features/groups/screens/group-screen';
 import { JoinSiteScreen } from '@/features/invitations/screens/join-site-screen';
 import { PersonScreen } from '@/features/people/screens/person-screen';
-import { GroupScreen } from '@/features/groups/screens/group-screen';
-import { AccessHistoryScreen } from '@/features/access/screens/access-history-screen';
 import { CreateSiteScreen } from '@/features/sites/screens/create-site-screen';
 import { SiteListScreen } from '@/features/sites/screens/site-list-screen';
 import { ZoneDetailScreen } from '@/features/zones/screens/zone-detail-screen';

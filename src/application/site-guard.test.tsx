@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { renderZoneDetail } from '@/features/zones/test-utils';
 import { renderApp } from '@/lib/test-utils';
@@ -72,4 +72,27 @@ it('detects a revocation that happened while the socket was disconnected', async
 
   await expectRouteNames(app, ['SiteList']);
   expect(screen.queryByText('Entrance')).toBeNull();
+});
+
+it('sends no manager-only request on reconnecting after a demotion', async () => {
+  const app = await renderAsManager();
+  await app.socket.disconnect();
+  const requestCount = app.api.getRequests('listDevices').length;
+  app.api.data.sites[0].role = 'occupant';
+
+  await app.socket.connect();
+
+  await screen.findByText('Your doors');
+  expect(app.api.getRequests('listDevices')).toHaveLength(requestCount);
+});
+
+it("closes another person's history on demotion", async () => {
+  const app = await renderAsManager();
+  await act(async () =>
+    app.navigation.navigate('AccessHistory', { siteId: SITE_ID, userId: 'user-9' }),
+  );
+
+  await changeRole(app, 'occupant');
+
+  await expectRouteNames(app, ['SiteList', 'SiteHome']);
 });

@@ -1,7 +1,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 
-import { useSite } from '@/features/sites/hooks/use-site';
+import { useCanManageSite, useSite } from '@/features/sites/hooks/use-site';
 
 type SiteLayoutProps = PropsWithChildren<{ route: { key: string; params: { siteId: string } } }>;
 
@@ -25,14 +25,16 @@ function SiteGuard({
   children,
 }: SiteLayoutProps & { isManagerOnly: boolean }) {
   const { data: site } = useSite(route.params.siteId);
-  const isForbidden = site === null || (isManagerOnly && site?.role === 'occupant');
+  const [wasOpenedByManager] = useState(useCanManageSite(route.params.siteId));
+  const requiresManager = isManagerOnly || wasOpenedByManager;
+  const isForbidden = site === null || (requiresManager && site?.role === 'occupant');
   useRouteRemoval(route.key, isForbidden);
 
   // Unmounting stops the screen's queries, and keeps an edited form from blocking the removal.
   return isForbidden ? null : children;
 }
 
-/** A screen `layout` that closes the screen when the user is no longer a member of its site. */
+/** A screen `layout` that closes the screen when the user is revoked or demoted. */
 export function renderMemberLayout(props: SiteLayoutProps): ReactElement {
   return <SiteGuard {...props} isManagerOnly={false} />;
 }

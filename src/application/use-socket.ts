@@ -1,6 +1,7 @@
-import { type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { matchQuery, type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
+import { listSitesQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import type { OpenSocket } from '@/api/socket';
 import { applyLiveEvent } from '@/application/live-events';
 import { expireSession } from '@/features/auth/session-store';
@@ -9,7 +10,14 @@ import { useConnectionStore } from '@/lib/connection';
 /** Invalidation alone would reuse a first fetch that started before the socket connected. */
 async function refetchAllQueries(queryClient: QueryClient): Promise<void> {
   await queryClient.cancelQueries({ type: 'active' });
-  await queryClient.invalidateQueries();
+  await queryClient.invalidateQueries({ refetchType: 'none' });
+  // The site list goes first, because a changed role removes the queries that it forbids.
+  const siteListFilters = { queryKey: listSitesQueryKey(), type: 'active' } as const;
+  await queryClient.refetchQueries(siteListFilters);
+  await queryClient.refetchQueries({
+    type: 'active',
+    predicate: (query) => !matchQuery(siteListFilters, query),
+  });
 }
 
 /**

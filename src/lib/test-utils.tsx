@@ -1,8 +1,8 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
-import { notifyManager, type QueryClient } from '@tanstack/react-query';
+import { noop, notifyManager, type QueryClient } from '@tanstack/react-query';
 import { act, renderAsync } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
+import { Animated, Linking } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { client } from '@/api/generated/client.gen';
@@ -98,5 +98,7 @@ export async function renderScreen(element: ReactElement, options: RenderOptions
 }
 
 export function renderApp(options?: RenderOptions) {
+  // A finished tab transition starts a timer that updates BottomTabView outside `act`.
+  jest.spyOn(Animated, 'parallel').mockReturnValue({ start: noop, stop: noop, reset: noop });
   return renderScreen(<RootNavigator />, options);
 }

@@ -41,6 +41,7 @@ export function SignInForm({ invitation, onAuthenticated }: AuthFormProps) {
           <field.TextField
             {...EMAIL_INPUT_PROPS}
             label={t('auth.fields.email')}
+            hint={invitation && t('auth.fields.invitedEmailHint')}
             readOnly={Boolean(invitation)}
             onSubmitEditing={() => passwordInput.current?.focus()}
           />

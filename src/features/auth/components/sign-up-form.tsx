@@ -57,6 +57,7 @@ export function SignUpForm({ invitation, onAuthenticated }: AuthFormProps) {
             {...EMAIL_INPUT_PROPS}
             ref={emailInput}
             label={t('auth.fields.email')}
+            hint={invitation && t('auth.fields.invitedEmailHint')}
             readOnly={Boolean(invitation)}
             onSubmitEditing={() => passwordInput.current?.focus()}
           />

@@ -25,7 +25,7 @@ export function JoinSiteScreen({ navigation, route }: RootScreenProps<'JoinSite'
       const { siteId, siteName } = acceptedInvitation;
       playSuccessHaptic();
       showToast({ title: t('invitations.joined', { siteName }) });
-      if (navigation.canGoBack()) {
+      if (navigation.getState().routes[0]?.name === 'SiteList') {
         navigation.replace('SiteHome', { siteId });
       } else {
         navigation.reset({
