@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import type { MembershipDetail } from '@/api/generated';
 import { renderApp } from '@/lib/test-utils';
@@ -15,5 +15,5 @@ export async function renderPerson(person: MembershipDetail, data: Partial<FakeD
 
 /** Faster than a query by role when the whole app is rendered. */
 export async function pressText(text: string): Promise<void> {
-  fireEvent.press(await screen.findByText(text));
+  await fireEventAsync.press(await screen.findByText(text));
 }

@@ -16,8 +16,8 @@ import { createInviteSchema, type InviteFormValues } from '@/features/people/inv
 import { useIsOnline } from '@/lib/connection';
 
 const DEFAULT_VALUES: InviteFormValues = { emails: '', role: 'occupant', groupIds: [], zoneId: '' };
-// A long list scrolls inside the input, so that its error stays in view.
-const EMAILS_INPUT_STYLE = { minHeight: 96, maxHeight: 160 };
+// A long list scrolls inside the input, below the label, so that its error stays in view.
+const EMAILS_INPUT_STYLE = { minHeight: 84, maxHeight: 148, marginTop: 0, paddingTop: 0 };
 
 type InviteSheetProps = { siteId: string; isOpen: boolean; onClose: () => void };
 

@@ -92,7 +92,7 @@ it("opens the selected group's page", async () => {
   await pressText('People');
   await pressText('Cleaners 1');
 
-  await pressText("Manage this group's doors and members");
+  await pressText('Manage doors and members');
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'Group',

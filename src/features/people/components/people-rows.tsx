@@ -7,11 +7,13 @@ import { ListRow } from '@/components/ui';
 import { PersonAvatar } from '@/features/people/components/person-avatar';
 import { ResendButton } from '@/features/people/components/resend-button';
 import { useInvitationExpiry } from '@/features/people/hooks/use-invitation-expiry';
+import { useIsCompactLayout } from '@/features/zones/hooks/use-is-compact-layout';
 
 type RowProps = { person: Membership; onOpen: (membershipId: string) => void };
 
 export const InvitedRow = memo(function InvitedRow({ person, onOpen }: RowProps) {
   const { expiryText } = useInvitationExpiry(person);
+  const isCompact = useIsCompactLayout();
 
   // Resend is a sibling of the row, because a screen reader cannot reach a nested button.
   return (
@@ -20,7 +22,7 @@ export const InvitedRow = memo(function InvitedRow({ person, onOpen }: RowProps)
         <ListRow
           title={person.email}
           subtitle={expiryText}
-          leading={<PersonAvatar person={person} />}
+          leading={!isCompact && <PersonAvatar person={person} />}
           trailing={null}
           onPress={() => onOpen(person.id)}
         />

@@ -4,17 +4,16 @@ import { useTranslation } from 'react-i18next';
 import type { Membership } from '@/api/generated';
 import { MutationConfirmSheet } from '@/components/mutation-confirm-sheet';
 import { Button } from '@/components/ui';
-import { useRevokePerson } from '@/features/people/hooks/use-person-mutations';
+import type { useRevokePerson } from '@/features/people/hooks/use-person-mutations';
 import { getRevocationKey } from '@/features/people/revocation';
 import { useIsOnline } from '@/lib/connection';
 
-type RevokeButtonProps = { person: Membership; onRevoked: () => void };
+type RevokeButtonProps = { person: Membership; mutation: ReturnType<typeof useRevokePerson> };
 
 /** Revokes a member or cancels an invitation, after confirmation. */
-export function RevokeButton({ person, onRevoked }: RevokeButtonProps) {
+export function RevokeButton({ person, mutation }: RevokeButtonProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const revokePerson = useRevokePerson(person.siteId);
   const [isConfirming, setIsConfirming] = useState(false);
   const key = getRevocationKey(person);
   const message = t(`${key}.message`);
@@ -35,10 +34,8 @@ export function RevokeButton({ person, onRevoked }: RevokeButtonProps) {
         message={isActiveManager ? t('people.revoke.managerMessage', { message }) : message}
         confirmLabel={t(`${key}.confirm`)}
         cancelLabel={t(`${key}.cancel`)}
-        onConfirm={() =>
-          revokePerson.mutate({ path: { membershipId: person.id } }, { onSuccess: onRevoked })
-        }
-        mutation={revokePerson}
+        onConfirm={() => mutation.mutate({ path: { membershipId: person.id } })}
+        mutation={mutation}
       />
     </>
   );

@@ -13,7 +13,8 @@ export function useDebouncedSearch() {
     if (nextSearch === search) {
       return undefined;
     }
-    const timeout = setTimeout(() => setSearch(nextSearch), DEBOUNCE_DELAY_MS);
+    const delayMs = nextSearch === '' ? 0 : DEBOUNCE_DELAY_MS;
+    const timeout = setTimeout(() => setSearch(nextSearch), delayMs);
     return () => clearTimeout(timeout);
   }, [nextSearch, search]);
 

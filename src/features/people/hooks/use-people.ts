@@ -39,6 +39,6 @@ export function usePeople(siteId: string, { search, ...filters }: PeopleFilters 
   });
 }
 
-export function usePerson(membershipId: string) {
-  return useQuery(getMembershipOptions({ path: { membershipId } }));
+export function usePerson(membershipId: string, { isEnabled }: { isEnabled: boolean }) {
+  return useQuery({ ...getMembershipOptions({ path: { membershipId } }), enabled: isEnabled });
 }

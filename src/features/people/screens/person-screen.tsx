@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { HttpStatusCode } from 'axios';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
@@ -18,6 +18,7 @@ import { PersonHeading } from '@/features/people/components/person-heading';
 import { PersonMenu } from '@/features/people/components/person-menu';
 import { RevokeButton } from '@/features/people/components/revoke-button';
 import { usePerson } from '@/features/people/hooks/use-people';
+import { useRevokePerson } from '@/features/people/hooks/use-person-mutations';
 import { getPersonPermissions } from '@/features/people/permissions';
 import { getRevocationKey } from '@/features/people/revocation';
 import { useSite } from '@/features/sites/hooks/use-site';
@@ -30,13 +31,16 @@ export function PersonScreen({ navigation, route }: RootScreenProps<'Person'>) {
   const refreshProps = usePullToRefresh();
   const site = useSite(siteId).data;
   const userId = useCurrentUser().data?.id;
-  const personQuery = usePerson(membershipId);
+  const revokePerson = useRevokePerson(siteId);
+  // A revocation invalidates this query, and the refetch could only return 404.
+  const personQuery = usePerson(membershipId, {
+    isEnabled: revokePerson.isIdle || revokePerson.isError,
+  });
   const person = personQuery.data;
   const permissions = person && getPersonPermissions(person, { userId, role: site?.role });
 
-  const [isRevokedLocally, setIsRevokedLocally] = useState(false);
   const isRevoked =
-    isRevokedLocally || getErrorStatus(personQuery.error) === HttpStatusCode.NotFound;
+    revokePerson.isSuccess || getErrorStatus(personQuery.error) === HttpStatusCode.NotFound;
   const revokedMessage = person
     ? t(`${getRevocationKey(person)}.done`, { name: person.displayName })
     : t('people.revoke.unknownPerson');
@@ -78,7 +82,7 @@ export function PersonScreen({ navigation, route }: RootScreenProps<'Person'>) {
                 />
               )}
               {permissions?.canRevoke && (
-                <RevokeButton person={loadedPerson} onRevoked={() => setIsRevokedLocally(true)} />
+                <RevokeButton person={loadedPerson} mutation={revokePerson} />
               )}
             </>
           )}
