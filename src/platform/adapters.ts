@@ -14,7 +14,7 @@ export type PositionResult =
 export type LocationAdapter = {
   /** Requests the foreground permission, then reads the position once. */
   getCurrentPosition: () => Promise<PositionResult>;
-  /** Requests the foreground permission, then calls `listener` until the result is called. */
+  /** Requests the foreground permission, then reports updates. Returns an unsubscribe function. */
   watchPosition: (listener: (result: PositionResult) => void) => () => void;
 };
 

@@ -7,7 +7,7 @@ import { Text } from './text';
 import { tv } from './variants';
 
 const segmentVariants = tv({
-  base: 'min-h-9.5 items-center justify-center rounded-full px-2',
+  base: 'min-h-9.5 items-center justify-center rounded-full px-0.5',
   variants: { isSelected: { true: 'bg-card shadow-sm dark:bg-fill-strong' } },
 });
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Door } from '@/api/generated';
-import { ChipGroup, getErrorText, SectionHeader } from '@/components/ui';
+import { ChipGroup, getErrorText, Text, TextButton } from '@/components/ui';
 import type { GrantForm } from '@/features/grants/hooks/use-grant-form';
 
 export function GrantDoorsField({ form, doors }: { form: GrantForm; doors: readonly Door[] }) {
@@ -18,11 +18,11 @@ export function GrantDoorsField({ form, doors }: { form: GrantForm; doors: reado
           : { label: t('grants.form.selectAll'), onPress: () => handleChange(doorIds) };
 
         return (
-          <View className="gap-1">
-            <SectionHeader
-              title={t('grants.form.doors')}
-              action={doors.length > 1 ? action : undefined}
-            />
+          <View>
+            <View className="flex-row items-center justify-between">
+              <Text variant="label">{t('grants.form.doors')}</Text>
+              {doors.length > 1 && <TextButton variant="label" color="success" {...action} />}
+            </View>
             <ChipGroup
               label={t('grants.form.doors')}
               options={options}

@@ -13,7 +13,7 @@ beforeEach(() => jest.setSystemTime(Date.parse('2027-03-02T06:10:00+07:00')));
 
 const ENTRANCE = buildDoor({ name: 'Main entrance' });
 const DOORS = [ENTRANCE, buildDoor({ name: 'Store room' }), buildDoor({ name: 'Loading bay' })];
-const SUBMIT_LABEL = /^Give access/;
+const SUBMIT_LABEL = /give access/i;
 
 async function renderSheet(doors = [ENTRANCE]) {
   const onClose = jest.fn();

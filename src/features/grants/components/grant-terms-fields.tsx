@@ -6,8 +6,8 @@ import { DateField } from '@/components/date-field';
 import { TIME_WINDOW_FIELD_NAMES, TimeWindowFields } from '@/components/time-window-fields';
 import { Banner, getErrorText, SegmentedControl } from '@/components/ui';
 import type { GrantForm } from '@/features/grants/hooks/use-grant-form';
-import { useSiteClock } from '@/features/sites/hooks/use-site-clock';
 import { applyPreset, isMondayToFriday, type Preset, PRESETS } from '@/features/grants/presets';
+import { useSiteClock } from '@/features/sites/hooks/use-site-clock';
 import { formatDate, formatWeekday, getWeekday } from '@/lib/time';
 
 const DATE_FIELD_NAMES = ['validFrom', 'validUntil'] as const;
@@ -82,7 +82,7 @@ export function GrantTermsFields({ form, siteId }: { form: GrantForm; siteId: st
         />
       )}
       {preset === 'always' ? (
-        <Banner tone="success" icon="hours-24" message={t('grants.form.alwaysHint')} />
+        <Banner tone="success" icon="clock-check-outline" message={t('grants.form.alwaysHint')} />
       ) : (
         <TimeWindowFields
           form={form}

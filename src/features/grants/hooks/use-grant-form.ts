@@ -6,9 +6,9 @@ import type { Door, DoorGrant } from '@/api/generated';
 import { showToast, useAppForm } from '@/components/ui';
 import { type GrantHolder, pickGrantTerms } from '@/features/grants/grant-terms';
 import { useGrantMutations } from '@/features/grants/hooks/use-grants';
-import { useSiteClock } from '@/features/sites/hooks/use-site-clock';
 import { findPreset, UNLIMITED_TERMS } from '@/features/grants/presets';
 import { createGrantSchema, type GrantFormValues } from '@/features/grants/schema';
+import { useSiteClock } from '@/features/sites/hooks/use-site-clock';
 
 type GrantFormOptions = {
   siteId: string;
