@@ -2,7 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { buildLitZone, emitZoneUpdate, renderZoneList } from '@/features/zones/test-utils';
-import { buildApiError, buildDevice, buildZone } from '@dev/fake-api';
+import { buildApiError, buildDevice, buildSite, buildZone } from '@dev/fake-api';
 
 const office = buildLitZone({ name: 'Open office' });
 const meetingRoom = buildLitZone({ name: 'Meeting room', occupancy: 'empty' });
