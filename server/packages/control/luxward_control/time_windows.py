@@ -4,9 +4,13 @@ from bisect import bisect_left
 from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta, tzinfo
+from itertools import product
 
 ONE_DAY = timedelta(days=1)
 MINUTES_PER_DAY = 24 * 60
+MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY
+# Yesterday, for a window that passed midnight, then today and the week after it.
+LOOKAHEAD_DAY_COUNT = 9
 
 
 @dataclass(frozen=True, order=True)
@@ -86,3 +90,15 @@ def merge_intervals(intervals: Iterable[Interval]) -> list[Interval]:
         else:
             merged.append(interval)
     return merged
+
+
+def find_overlap_day(window: TimeWindow, other: TimeWindow) -> int | None:
+    """Return a day of `other` whose occurrence overlaps `window`, or None if none does."""
+    for other_day, day in product(sorted(other.days), window.days):
+        start = day * MINUTES_PER_DAY + get_minute_of_day(window.start)
+        other_start = other_day * MINUTES_PER_DAY + get_minute_of_day(other.start)
+        other_starts_inside = (other_start - start) % MINUTES_PER_WEEK < window.duration_minutes
+        starts_inside_other = (start - other_start) % MINUTES_PER_WEEK < other.duration_minutes
+        if other_starts_inside or starts_inside_other:
+            return other_day
+    return None

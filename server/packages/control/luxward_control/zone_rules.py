@@ -1,68 +1,70 @@
-"""The rules that decide a zone's lights."""
+"""The rules that decide a zone's lights and air-con."""
 
 from dataclasses import replace
-from datetime import datetime, timedelta
+from datetime import datetime
 
+from luxward_control.aircon import AirconDemand, AirconTarget
+from luxward_control.light_rules import LightDecision, decide_lights
+from luxward_control.modes import ZoneMode
 from luxward_control.occupancy import OccupancyStatus, update_occupancy
-from luxward_control.zone_state import StatusCode, StatusReason, ZoneDecision, ZoneMode, ZoneState
-
-FULL_LEVEL = 100
-MAX_OVERRIDE_DURATION = timedelta(hours=2)
+from luxward_control.overrides import find_override_end
+from luxward_control.zone_calendar import Boundary, advance_calendar
+from luxward_control.zone_state import StatusCode, StatusReason, ZoneDecision, ZoneMemory, ZoneState
 
 
 def evaluate_zone(state: ZoneState, now: datetime) -> ZoneDecision:
     """Return the target for the zone in `state` at `now`. The function has no side effects."""
-    occupancy = update_occupancy(state.occupancy, state.motion_sensors, state.vacancy_timeout, now)
-    state = replace(state, occupancy=occupancy)
-    override_end = _find_override_end(state, now)
+    memory, boundary = _advance_memory(state, now)
+    state = replace(state, memory=memory)
+    override_end = find_override_end(state, now)
 
-    light_level: int | None = None
-    if not state.has_lights:
-        status = StatusReason(StatusCode.NO_LIGHTS)
-    elif state.mode is ZoneMode.MANUAL:
-        status = StatusReason(StatusCode.MANUAL)
+    if state.light_level is None:
+        lights = LightDecision(None, StatusCode.NO_LIGHTS)
     elif override_end:
-        status = StatusReason(StatusCode.OVERRIDE, until=override_end)
+        lights = LightDecision(None, StatusCode.OVERRIDE, override_end)
     else:
-        light_level, status = _decide_auto_lights(state, now)
+        lights = decide_lights(state, now)
 
+    deadlines = (
+        lights.until,
+        lights.next_adjustment_at,
+        override_end,
+        state.vacancy_deadline if state.is_in_use(now) else None,
+        memory.calendar_position.next_boundary_at,
+    )
     return ZoneDecision(
-        light_level=light_level,
-        status=status,
-        next_evaluation_at=status.until,
-        occupancy=occupancy,
-        override_started_at=state.override_started_at if override_end else None,
+        light_level=lights.level,
+        aircon=_decide_aircon(state, now, is_overridden=override_end is not None),
+        status=StatusReason(lights.code, lights.until),
+        boundary=boundary,
+        next_evaluation_at=min(filter(None, deadlines), default=None),
+        memory=replace(
+            memory,
+            override_started_at=memory.override_started_at if override_end else None,
+            lux_loop=lights.running_lux_loop or replace(memory.lux_loop, is_running=False),
+        ),
     )
 
 
-def _find_override_end(state: ZoneState, now: datetime) -> datetime | None:
-    """Return when the manual override ends, or None if none holds at `now`."""
-    started_at = state.override_started_at
-    if started_at is None or state.mode is ZoneMode.MANUAL:
+def _advance_memory(state: ZoneState, now: datetime) -> tuple[ZoneMemory, Boundary | None]:
+    memory, timeout = state.memory, state.settings.vacancy_timeout
+    occupancy = update_occupancy(memory.occupancy, state.motion_sensors, timeout, now)
+    memory = replace(memory, occupancy=occupancy)
+    if state.calendar is None:
+        return memory, None
+
+    position, boundary = advance_calendar(state.calendar, memory.calendar_position, now)
+    if boundary:
+        memory = memory.select_mode(boundary.mode, now)
+    return replace(memory, calendar_position=position), boundary
+
+
+def _decide_aircon(state: ZoneState, now: datetime, *, is_overridden: bool) -> AirconTarget | None:
+    settings, mode = state.settings.aircon, state.memory.mode
+    if settings is None or mode is ZoneMode.MANUAL:
         return None
-    presence_started_at = state.occupancy.presence_started_at
-    if presence_started_at and presence_started_at > started_at:
-        return None
-
-    end = started_at + MAX_OVERRIDE_DURATION
-    vacancy_deadline = state.occupancy.get_vacancy_deadline(state.vacancy_timeout)
-    if vacancy_deadline and vacancy_deadline > started_at:
-        end = min(end, vacancy_deadline)
-    return end if now < end else None
-
-
-def _decide_auto_lights(state: ZoneState, now: datetime) -> tuple[int | None, StatusReason]:
-    match state.occupancy.status:
-        case OccupancyStatus.NO_SENSOR:
-            return None, StatusReason(StatusCode.NO_MOTION_SENSOR)
-        case OccupancyStatus.UNKNOWN if any(sensor.is_online for sensor in state.motion_sensors):
-            return None, StatusReason(StatusCode.AWAITING_MOTION_SENSOR)
-        case OccupancyStatus.UNKNOWN:
-            return FULL_LEVEL, StatusReason(StatusCode.SENSORS_OFFLINE)
-        case OccupancyStatus.OCCUPIED:
-            return FULL_LEVEL, StatusReason(StatusCode.OCCUPIED)
-        case OccupancyStatus.EMPTY if state.occupancy.is_in_use(state.vacancy_timeout, now):
-            deadline = state.occupancy.get_vacancy_deadline(state.vacancy_timeout)
-            return FULL_LEVEL, StatusReason(StatusCode.VACANCY_COUNTDOWN, until=deadline)
-        case OccupancyStatus.EMPTY:
-            return 0, StatusReason(StatusCode.VACANT)
+    if mode.stops_aircon:
+        return None if is_overridden else AirconTarget(AirconDemand.OFF, settings)
+    if state.memory.occupancy.status is OccupancyStatus.EMPTY and not state.is_in_use(now):
+        return AirconTarget(AirconDemand.ECO, replace(settings, setpoint_c=settings.eco_setpoint_c))
+    return AirconTarget(AirconDemand.COMFORT, settings)

@@ -2,9 +2,12 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
+from luxward_control.aircon import AirconSettings
+from luxward_control.devices import AirconMode, FanMode
+from luxward_control.modes import ZoneMode
 from luxward_control.occupancy import MotionSensor, Occupancy, OccupancyStatus
 from luxward_control.zone_rules import evaluate_zone
-from luxward_control.zone_state import StatusCode, ZoneMode, ZoneState
+from luxward_control.zone_state import StatusCode, ZoneMemory, ZoneSettings, ZoneState
 
 NOW = datetime(2027, 1, 4, 10, 0, tzinfo=UTC)
 MINUTE = timedelta(minutes=1)
@@ -12,15 +15,37 @@ MOTION = MotionSensor(is_online=True, has_motion=True)
 NO_MOTION = MotionSensor(is_online=True, has_motion=False)
 
 
-def evaluate_state(*sensors, **fields):
-    defaults = {
-        "mode": ZoneMode.AUTO,
-        "vacancy_timeout": 10 * MINUTE,
-        "has_lights": True,
-        "occupancy": Occupancy(),
-        "override_started_at": None,
-    }
-    return evaluate_zone(ZoneState(motion_sensors=sensors, **defaults | fields), NOW)
+def evaluate_state(*sensors, light_level=0, **memory):
+    settings = ZoneSettings(aircon=AirconSettings(24, AirconMode.COOL, FanMode.AUTO))
+    state = ZoneState(
+        settings=settings,
+        memory=ZoneMemory(**memory),
+        light_level=light_level,
+        motion_sensors=sensors,
+    )
+    return evaluate_zone(state, NOW)
+
+
+@pytest.mark.parametrize(
+    ("mode", "sensors", "expected_level", "expected_demand"),
+    [
+        (ZoneMode.AUTO, [MOTION], 100, "comfort"),
+        (ZoneMode.AUTO, [NO_MOTION], 0, "eco"),
+        (ZoneMode.STEALTH, [MOTION], 100, "comfort"),
+        (ZoneMode.STEALTH, [NO_MOTION], 30, "eco"),
+        (ZoneMode.STEALTH, [], 30, "comfort"),
+        (ZoneMode.STEALTH, [MotionSensor(is_online=False)], 100, "comfort"),
+        (ZoneMode.MANUAL, [MOTION], None, None),
+        (ZoneMode.MANUAL, [NO_MOTION], None, None),
+        (ZoneMode.OFF, [MOTION], 0, "off"),
+        (ZoneMode.OFF, [NO_MOTION], 0, "off"),
+    ],
+)
+def test_mode_decides_lights_and_aircon(mode, sensors, expected_level, expected_demand):
+    decision = evaluate_state(*sensors, mode=mode)
+
+    demand = decision.aircon and decision.aircon.demand
+    assert (decision.light_level, demand) == (expected_level, expected_demand)
 
 
 @pytest.mark.parametrize(
@@ -40,13 +65,13 @@ def test_auto_follows_the_online_sensors(sensors, expected_level, expected_code)
 
 
 def test_zone_without_lights_says_so():
-    assert evaluate_state(MOTION, has_lights=False).status.code is StatusCode.NO_LIGHTS
+    assert evaluate_state(MOTION, light_level=None).status.code is StatusCode.NO_LIGHTS
 
 
 def test_manual_mode_has_no_override():
     decision = evaluate_state(MOTION, mode=ZoneMode.MANUAL, override_started_at=NOW)
 
-    assert decision.override_started_at is None
+    assert decision.memory.override_started_at is None
 
 
 def test_next_evaluation_is_the_vacancy_deadline():
