@@ -121,6 +121,61 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /closed-days/{closedDayId}:
+    put:
+      operationId: updateClosedDay
+      parameters:
+      - in: path
+        name: closedDayId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - closed-days
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClosedDayInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClosedDay'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteClosedDay
+      parameters:
+      - in: path
+        name: closedDayId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - closed-days
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /commands:
     post:
       operationId: createCommand
@@ -495,6 +550,152 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /scenes/{sceneId}:
+    put:
+      operationId: updateScene
+      parameters:
+      - in: path
+        name: sceneId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - scenes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SceneInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Scene'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteScene
+      description: Also deletes the schedules that run the scene.
+      parameters:
+      - in: path
+        name: sceneId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - scenes
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /schedules/{scheduleId}:
+    patch:
+      operationId: updateSchedule
+      parameters:
+      - in: path
+        name: scheduleId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - schedules
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedScheduleInput'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Schedule'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteSchedule
+      parameters:
+      - in: path
+        name: scheduleId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - schedules
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /schedules/{scheduleId}/copy:
+    post:
+      operationId: copySchedule
+      description: A conflict in one zone prevents every copy.
+      parameters:
+      - in: path
+        name: scheduleId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - schedules
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ScheduleCopyInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Schedule'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /sites:
     get:
       operationId: listSites
@@ -531,6 +732,38 @@ paths:
       - tokenAuth: []
       responses:
         '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sites/{siteId}:
+    patch:
+      operationId: updateSite
+      parameters:
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSiteInput'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
           content:
             application/json:
               schema:
@@ -715,6 +948,68 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/AccessGroup'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sites/{siteId}/closed-days:
+    get:
+      operationId: listClosedDays
+      description: Those that have not ended, earliest first.
+      parameters:
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ClosedDay'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createClosedDay
+      parameters:
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClosedDayInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClosedDay'
           description: ''
         4XX:
           description: The request was refused.
@@ -1121,6 +1416,126 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /sites/{siteId}/scene-runs:
+    get:
+      operationId: listSceneRuns
+      description: The latest ten runs, newest first.
+      parameters:
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Command'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sites/{siteId}/scenes:
+    get:
+      operationId: listScenes
+      parameters:
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Scene'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createScene
+      parameters:
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SceneInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Scene'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sites/{siteId}/schedules:
+    get:
+      operationId: listSchedules
+      parameters:
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Schedule'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /sites/{siteId}/zones:
     get:
       operationId: listZones
@@ -1285,6 +1700,100 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /zones/{zoneId}/activity:
+    get:
+      operationId: listZoneActivity
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: A page's `nextCursor`.
+      - in: path
+        name: zoneId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - zones
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ZoneActivityPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /zones/{zoneId}/schedules:
+    get:
+      operationId: listZoneSchedules
+      parameters:
+      - in: path
+        name: zoneId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - zones
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Schedule'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createSchedule
+      parameters:
+      - in: path
+        name: zoneId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - zones
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ScheduleInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Schedule'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
     AccessDay:
@@ -1419,6 +1928,12 @@ components:
           format: uuid
       required:
       - siteId
+    ActivityKind:
+      enum:
+      - mode_changed
+      - mode_resumed
+      - lights_changed
+      type: string
     AirconMode:
       enum:
       - cool
@@ -1431,6 +1946,77 @@ components:
       enum:
       - manager
       - occupant
+      type: string
+    Cause:
+      enum:
+      - user
+      - wall_switch
+      - scene
+      - schedule
+      - schedule_end
+      - closed_day
+      - motion
+      - vacancy
+      - constant_lux
+      - automation
+      type: string
+    ClosedDay:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 60
+        firstDate:
+          type: string
+          format: date
+        lastDate:
+          type: string
+          format: date
+        mode:
+          $ref: '#/components/schemas/ClosedMode'
+        zoneIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        id:
+          type: string
+          format: uuid
+      required:
+      - firstDate
+      - id
+      - lastDate
+      - mode
+      - name
+      - zoneIds
+    ClosedDayInput:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 60
+        firstDate:
+          type: string
+          format: date
+        lastDate:
+          type: string
+          format: date
+        mode:
+          $ref: '#/components/schemas/ClosedMode'
+        zoneIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - firstDate
+      - lastDate
+      - mode
+      - name
+      - zoneIds
+    ClosedMode:
+      enum:
+      - 'off'
       type: string
     Command:
       type: object
@@ -1451,6 +2037,11 @@ components:
           - string
           - 'null'
           format: uuid
+        actorName:
+          type:
+          - string
+          - 'null'
+          description: The user's or the scene's name.
         action:
           $ref: '#/components/schemas/CommandAction'
         value:
@@ -1479,6 +2070,7 @@ components:
       required:
       - ackAt
       - action
+      - actorName
       - createdAt
       - deviceId
       - error
@@ -1494,7 +2086,9 @@ components:
       - 'on'
       - 'off'
       - dim
+      - setpoint
       - mode
+      - scene
       - open_door
       type: string
     CommandError:
@@ -1558,8 +2152,24 @@ components:
           type: integer
           maximum: 100
           minimum: 0
+        setpointC:
+          type: number
+          format: double
+          maximum: 30
+          minimum: 16
+        airconMode:
+          $ref: '#/components/schemas/AirconMode'
+        fanMode:
+          $ref: '#/components/schemas/FanMode'
+        deviceType:
+          allOf:
+          - $ref: '#/components/schemas/DeviceType'
+          description: 'What a zone''s `on` or `off` switches. Default: light.'
         mode:
           $ref: '#/components/schemas/ZoneMode'
+        sceneId:
+          type: string
+          format: uuid
         unlockSeconds:
           type: integer
     DaySegment:
@@ -1578,6 +2188,7 @@ components:
       - outside_window
       - grant_not_started
       - grant_expired
+      - closed_day
       - access_revoked
       type: string
     Device:
@@ -1822,6 +2433,8 @@ components:
           - string
           - 'null'
           format: date
+        validOnClosedDays:
+          type: boolean
         id:
           type: string
           format: uuid
@@ -1859,6 +2472,7 @@ components:
       - membershipId
       - to
       - validFrom
+      - validOnClosedDays
       - validUntil
     DoorGrantBatchInput:
       type: object
@@ -1891,6 +2505,8 @@ components:
           - string
           - 'null'
           format: date
+        validOnClosedDays:
+          type: boolean
         deviceIds:
           type: array
           items:
@@ -1935,6 +2551,8 @@ components:
           - string
           - 'null'
           format: date
+        validOnClosedDays:
+          type: boolean
         deviceId:
           type: string
           format: uuid
@@ -2015,6 +2633,11 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ErrorDetail'
+        params:
+          type: object
+          additionalProperties:
+            type: string
+          description: The values named in `detail`.
       required:
       - errors
       - type
@@ -2477,6 +3100,8 @@ components:
           - string
           - 'null'
           format: date
+        validOnClosedDays:
+          type: boolean
         from:
           type: string
           pattern: ^([01]\d|2[0-3]):[0-5]\d$
@@ -2495,6 +3120,61 @@ components:
           items:
             type: string
             format: uuid
+    PatchedScheduleInput:
+      type: object
+      properties:
+        days:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Sunday.
+        start:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        end:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        endsNextDay:
+          type: boolean
+        targetMode:
+          oneOf:
+          - $ref: '#/components/schemas/ZoneMode'
+          - $ref: '#/components/schemas/NullEnum'
+        sceneId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        enabled:
+          type: boolean
+    PatchedSiteInput:
+      type: object
+      properties:
+        lat:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 180
+          minimum: -180
+        name:
+          type: string
+          maxLength: 60
+        type:
+          $ref: '#/components/schemas/SiteType'
+        timezone:
+          type: string
+          description: IANA name.
+          maxLength: 64
     PatchedZoneInput:
       type: object
       properties:
@@ -2507,6 +3187,14 @@ components:
           type: integer
           maximum: 120
           minimum: 1
+        luxTarget:
+          type:
+          - integer
+          - 'null'
+          maximum: 1000
+          minimum: 100
+        daylightHarvest:
+          type: boolean
     ReadingEvent:
       type: object
       properties:
@@ -2539,6 +3227,179 @@ components:
       - manager
       - occupant
       type: string
+    Scene:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        icon:
+          $ref: '#/components/schemas/SceneIcon'
+        actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/SceneAction'
+          description: Without removed devices.
+      required:
+      - actions
+      - icon
+      - id
+      - name
+      - siteId
+    SceneAction:
+      type: object
+      properties:
+        action:
+          $ref: '#/components/schemas/CommandAction'
+        value:
+          $ref: '#/components/schemas/CommandValue'
+        deviceId:
+          type: string
+          format: uuid
+      required:
+      - action
+      - deviceId
+    SceneIcon:
+      enum:
+      - lightbulb
+      - sunrise
+      - sun
+      - moon
+      - presentation
+      - meeting
+      - cleaning
+      - coffee
+      - shopping
+      - delivery
+      - party
+      - leaf
+      type: string
+    SceneInput:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 60
+        icon:
+          $ref: '#/components/schemas/SceneIcon'
+        actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/SceneAction'
+      required:
+      - actions
+      - name
+    SceneUpdateEvent:
+      type: object
+      description: The site's scenes changed.
+      properties:
+        siteId:
+          type: string
+          format: uuid
+      required:
+      - siteId
+    Schedule:
+      type: object
+      properties:
+        days:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Sunday.
+        start:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        end:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        endsNextDay:
+          type: boolean
+        targetMode:
+          oneOf:
+          - $ref: '#/components/schemas/ZoneMode'
+          - $ref: '#/components/schemas/NullEnum'
+        sceneId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        enabled:
+          type: boolean
+        id:
+          type: string
+          format: uuid
+        zoneId:
+          type: string
+          format: uuid
+      required:
+      - days
+      - enabled
+      - end
+      - endsNextDay
+      - id
+      - sceneId
+      - start
+      - targetMode
+      - zoneId
+    ScheduleCopyInput:
+      type: object
+      properties:
+        zoneIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - zoneIds
+    ScheduleInput:
+      type: object
+      properties:
+        days:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Sunday.
+        start:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        end:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        endsNextDay:
+          type: boolean
+        targetMode:
+          oneOf:
+          - $ref: '#/components/schemas/ZoneMode'
+          - $ref: '#/components/schemas/NullEnum'
+        sceneId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        enabled:
+          type: boolean
+      required:
+      - days
+      - end
+      - start
+    ScheduleUpdateEvent:
+      type: object
+      description: The site's schedules or closed days changed.
+      properties:
+        siteId:
+          type: string
+          format: uuid
+      required:
+      - siteId
     Session:
       type: object
       properties:
@@ -2765,6 +3626,19 @@ components:
           $ref: '#/components/schemas/ZoneArtworkKind'
         mode:
           $ref: '#/components/schemas/ZoneMode'
+        luxTarget:
+          type:
+          - integer
+          - 'null'
+        daylightHarvest:
+          type: boolean
+        setpointC:
+          type: number
+          format: double
+        airconMode:
+          $ref: '#/components/schemas/AirconMode'
+        fanMode:
+          $ref: '#/components/schemas/FanMode'
         vacancyTimeoutMin:
           type: integer
         occupancy:
@@ -2786,6 +3660,10 @@ components:
           format: double
         lights:
           $ref: '#/components/schemas/ZoneLights'
+        aircon:
+          $ref: '#/components/schemas/ZoneAircon'
+        calendar:
+          $ref: '#/components/schemas/ZoneCalendar'
         deviceCount:
           type: integer
         offlineDeviceCount:
@@ -2796,22 +3674,101 @@ components:
           type: string
           format: date-time
       required:
+      - aircon
+      - airconMode
       - artwork
+      - calendar
+      - daylightHarvest
       - deviceCount
+      - fanMode
       - id
       - lights
       - lux
+      - luxTarget
       - mode
       - name
       - occupancy
       - occupancySince
       - offlineDeviceCount
       - revision
+      - setpointC
       - siteId
       - status
       - temperatureC
       - updatedAt
       - vacancyTimeoutMin
+    ZoneActivity:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        at:
+          type: string
+          format: date-time
+        kind:
+          $ref: '#/components/schemas/ActivityKind'
+        cause:
+          $ref: '#/components/schemas/Cause'
+        actorName:
+          type:
+          - string
+          - 'null'
+          description: The user's or the scene's name.
+        mode:
+          allOf:
+          - $ref: '#/components/schemas/ZoneMode'
+          description: The mode after the change.
+        level:
+          type:
+          - integer
+          - 'null'
+          description: For `lights_changed`. 0 is off.
+      required:
+      - actorName
+      - at
+      - cause
+      - id
+      - kind
+      - level
+      - mode
+    ZoneActivityPage:
+      type: object
+      properties:
+        next:
+          type:
+          - string
+          - 'null'
+          description: URL of the next page.
+        nextCursor:
+          type:
+          - string
+          - 'null'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ZoneActivity'
+      required:
+      - next
+      - nextCursor
+      - results
+    ZoneAircon:
+      type: object
+      properties:
+        count:
+          type: integer
+        onCount:
+          type: integer
+        isEco:
+          type: boolean
+        ecoSetpointC:
+          type: number
+          format: double
+      required:
+      - count
+      - ecoSetpointC
+      - isEco
+      - onCount
     ZoneArtworkKind:
       enum:
       - corridor
@@ -2825,6 +3782,29 @@ components:
       - supermarket
       - warehouse
       type: string
+    ZoneCalendar:
+      type: object
+      properties:
+        scheduleId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+          description: The running schedule.
+        closedDayId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        nextBoundaryAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - closedDayId
+      - nextBoundaryAt
+      - scheduleId
     ZoneDeleteEvent:
       type: object
       properties:
@@ -2849,6 +3829,14 @@ components:
           type: integer
           maximum: 120
           minimum: 1
+        luxTarget:
+          type:
+          - integer
+          - 'null'
+          maximum: 1000
+          minimum: 100
+        daylightHarvest:
+          type: boolean
       required:
       - name
     ZoneLights:
@@ -2870,6 +3858,8 @@ components:
       enum:
       - auto
       - manual
+      - stealth
+      - 'off'
       type: string
     ZoneReading:
       type: object
@@ -2902,13 +3892,19 @@ components:
           - string
           - 'null'
           format: date-time
+        cause:
+          description: Of an override.
+          oneOf:
+          - $ref: '#/components/schemas/Cause'
+          - $ref: '#/components/schemas/NullEnum'
         actorName:
           type:
           - string
           - 'null'
-          description: Who holds the override. Null for a wall switch.
+          description: The user or scene that holds the override.
       required:
       - actorName
+      - cause
       - code
       - until
     ZoneStatusCode:
@@ -2917,10 +3913,14 @@ components:
       - no_motion_sensor
       - awaiting_motion_sensor
       - occupied
+      - holding_lux
       - vacancy_countdown
       - vacant
+      - standby_countdown
+      - standby
       - sensors_offline
       - manual
+      - 'off'
       - override
       type: string
     ZoneUpdateEvent:
@@ -2957,6 +3957,10 @@ x-socket-events:
     $ref: '#/components/schemas/MembershipUpdateEvent'
   reading:
     $ref: '#/components/schemas/ReadingEvent'
+  scene:update:
+    $ref: '#/components/schemas/SceneUpdateEvent'
+  schedule:update:
+    $ref: '#/components/schemas/ScheduleUpdateEvent'
   zone:delete:
     $ref: '#/components/schemas/ZoneDeleteEvent'
   zone:update:

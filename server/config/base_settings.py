@@ -27,6 +27,8 @@ INSTALLED_APPS = [
     "luxward.readings",
     "luxward.commands",
     "luxward.access",
+    "luxward.scenes",
+    "luxward.schedules",
     "luxward.automation",
     "luxward.ingestion",
     "luxward.workflows",

@@ -7,6 +7,7 @@ urlpatterns = [
     path("", include("luxward.devices.urls")),
     path("", include("luxward.commands.urls")),
     path("", include("luxward.access.urls")),
+    path("", include("luxward.schedules.urls")),
     path("", include("luxward.automation.urls")),
     path("", include("luxward.workflows.urls")),
 ]

@@ -7,6 +7,7 @@ from factory.django import DjangoModelFactory, Password
 from luxward.access.models import AccessEvent, AccessGroup, DoorGrant
 from luxward.accounts.models import User
 from luxward.devices.models import Device, Gateway
+from luxward.scenes.models import Scene, SceneAction
 from luxward.sites.models import Membership, Site
 from luxward.zones.models import Zone
 from luxward_control.serials import derive_gateway_serial
@@ -108,3 +109,19 @@ class AccessEventFactory(DjangoModelFactory):
     result = "granted"
     method = "card"
     at = factory.LazyFunction(timezone.now)
+
+
+class SceneFactory(DjangoModelFactory):
+    class Meta:
+        model = Scene
+
+    name = "Presentation"
+
+
+class SceneActionFactory(DjangoModelFactory):
+    class Meta:
+        model = SceneAction
+
+    scene = factory.SubFactory(SceneFactory, site=factory.SelfAttribute("..device.site"))
+    action = "dim"
+    value = factory.Dict({"level": 20})

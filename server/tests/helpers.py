@@ -72,6 +72,21 @@ class ApiClient(APIClient):
         body = {"id": uuid4(), target_field: target.id, "action": action, "value": value}
         return self.post("/commands", body)
 
+    def run_scene(self, scene):
+        body = {"id": uuid4(), "action": "scene", "value": {"sceneId": scene.id}}
+        return self.post("/commands", body)
+
+    def create_schedule(self, zone, start, end, **fields):
+        """Create a schedule, by default for Stealth on Monday."""
+        target = {} if "sceneId" in fields else {"targetMode": "stealth"}
+        body = {"days": [1], "start": start, "end": end} | target | fields
+        return self.post(f"/zones/{zone.id}/schedules", body)
+
+    def create_closed_day(self, zone, first_date, last_date, **fields):
+        dates = {"firstDate": first_date, "lastDate": last_date}
+        body = {"name": "Holiday", "mode": "off", "zoneIds": [zone.id]} | dates | fields
+        return self.post(f"/sites/{zone.site_id}/closed-days", body)
+
     def open_door(self, door, **body):
         return self.post(f"/doors/{door.id}/open", body)
 

@@ -12,6 +12,7 @@ DENIAL_LABELS: dict[str, StrPromise] = {
     DenialReason.OUTSIDE_WINDOW: _("Outside the permitted hours"),
     DenialReason.GRANT_NOT_STARTED: _("Access has not started yet"),
     DenialReason.GRANT_EXPIRED: _("Access has ended"),
+    DenialReason.CLOSED_DAY: _("The site is closed today"),
     DenialReason.ACCESS_REVOKED: _("No longer a member of this site"),
 }
 RESULT_LABELS: dict[str, StrPromise] = {

@@ -17,6 +17,7 @@ class DenialReason(StrEnum):
     OUTSIDE_WINDOW = "outside_window"
     GRANT_NOT_STARTED = "grant_not_started"
     GRANT_EXPIRED = "grant_expired"
+    CLOSED_DAY = "closed_day"
     ACCESS_REVOKED = "access_revoked"
 
 
@@ -49,6 +50,7 @@ class DoorGrant(TimeWindowModel):
     )
     valid_from = models.DateField(null=True)
     valid_until = models.DateField(null=True, help_text="Last day on which the window starts.")
+    valid_on_closed_days = models.BooleanField(default=True)
 
     class Meta(TimeWindowModel.Meta):
         constraints = [

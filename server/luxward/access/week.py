@@ -7,7 +7,7 @@ from datetime import date, datetime, tzinfo
 from django.utils.timezone import localdate
 
 from luxward.access.models import DoorGrant
-from luxward.access.rules import list_intervals
+from luxward.access.rules import SiteCalendar, list_intervals
 from luxward.sites.models import Membership
 from luxward_control.time_windows import (
     MINUTES_PER_DAY,
@@ -16,7 +16,6 @@ from luxward_control.time_windows import (
     get_day_start,
     get_minute_of_day,
     list_days,
-    merge_intervals,
 )
 
 
@@ -39,10 +38,8 @@ def build_access_week(membership: Membership, grants: Collection[DoorGrant]) -> 
     if membership.can_manage:
         return [AccessDay(day, [DaySegment(0, MINUTES_PER_DAY)]) for day in days]
 
-    start_days = [days[0] - ONE_DAY, *days]
-    intervals = merge_intervals(
-        interval for grant in grants for interval in list_intervals(grant, start_days, timezone)
-    )
+    calendar = SiteCalendar.from_site(membership.site)
+    intervals = list_intervals(grants, calendar, after=get_day_start(days[0], timezone))
     return [AccessDay(day, _clip_to_day(intervals, day, timezone)) for day in days]
 
 

@@ -7,17 +7,22 @@ from django.db import transaction
 from django.db.models import Q
 from django.utils import timezone
 
+from luxward.automation.causes import find_command_cause, list_automatic_activity
 from luxward.automation.events import publish_zone
 from luxward.automation.live_zone import LiveZone, load_live_zones
-from luxward.automation.reconciliation import Correction, plan_corrections
+from luxward.automation.reconciliation import plan_corrections
 from luxward.automation.rule_inputs import build_zone_state
 from luxward.commands.dispatch import dispatch_commands
 from luxward.commands.models import Command
+from luxward.commands.origin import CommandOrigin
 from luxward.commands.selectors import list_pending_commands
 from luxward.core.models import save_locked_rows
-from luxward.devices.models import Gateway
+from luxward.devices.models import Device
+from luxward.schedules.selectors import load_calendars
+from luxward.zones.activity import record_activity
 from luxward.zones.locks import lock_zones
 from luxward.zones.models import Zone
+from luxward_control.aircon import AirconDemand
 from luxward_control.zone_rules import evaluate_zone
 from luxward_control.zone_state import ZoneDecision
 
@@ -27,28 +32,38 @@ def evaluate_zones(
 ) -> list[LiveZone]:
     """Evaluate, save and publish the locked `zones`, with a constant number of queries.
 
-    The resulting commands become children of `parent`.
+    The resulting commands become children of `parent`, and then ignore any retry delay.
     """
     if not zones:
         return []
     live_zones = load_live_zones(zones)
+    due_zones = [zone for zone in zones if _needs_calendar(zone, now)]
+    calendars = load_calendars(due_zones) if due_zones else {}
     zone_commands = list_pending_commands().filter(zone_id__in=[zone.id for zone in zones])
     pending_commands = {command.device_id: command for command in zone_commands}
 
-    due_corrections = []
+    commands, activity = [], []
     for live_zone in live_zones:
-        decision = evaluate_zone(build_zone_state(live_zone), now)
-        _store_decision(live_zone.zone, decision, now)
-        for correction in plan_corrections(live_zone, decision, pending_commands):
-            retry_at = correction.device.retry_at
-            if retry_at and retry_at > now and parent is None:
-                _advance_evaluation(live_zone.zone, retry_at)
-            else:
-                due_corrections.append(correction)
+        zone = live_zone.zone
+        state = build_zone_state(live_zone, calendars.get(zone.id))
+        decision = evaluate_zone(state, now)
+        origin = CommandOrigin(find_command_cause(zone, decision), at=now)
+        _store_decision(zone, decision, now)
+        activity += list_automatic_activity(zone, state.memory, now)
 
-    if due_corrections:
-        _dispatch_corrections(due_corrections, parent)
+        for target in plan_corrections(live_zone, decision, pending_commands):
+            device = target.device
+            if device.retry_at and device.retry_at > now and parent is None:
+                _advance_evaluation(zone, device.retry_at)
+            else:
+                commands.append(
+                    origin.build_device_command(device, target.action, target.value, parent=parent)
+                )
+
+    if commands:
+        dispatch_commands(_exclude_backlogged_gateways(commands))
     save_locked_rows(Zone, zones)
+    record_activity(activity)
     for live_zone in live_zones:
         publish_zone(live_zone)
     return live_zones
@@ -56,15 +71,22 @@ def evaluate_zones(
 
 @transaction.atomic
 def evaluate_due_zones() -> None:
-    now = timezone.now()
-    evaluate_zones(lock_zones(Q(next_evaluation_at__lte=now), skip_locked=True), now)
+    zones = lock_zones(Q(next_evaluation_at__lte=timezone.now()), skip_locked=True)
+    evaluate_zones(zones, timezone.now())
+
+
+def _needs_calendar(zone: Zone, now: datetime) -> bool:
+    return zone.is_calendar_changed or zone.memory.calendar_position.is_boundary_due(now)
 
 
 def _store_decision(zone: Zone, decision: ZoneDecision, now: datetime) -> None:
-    zone.occupancy = decision.occupancy
-    zone.override_started_at = decision.override_started_at
-    if zone.override_started_at is None:
-        zone.override_actor_name = ""
+    zone.memory = decision.memory
+    if zone.memory.override_started_at is None:
+        zone.override_cause = zone.override_actor_name = ""
+    if decision.boundary:
+        zone.due_scene_id = decision.boundary.scene_id
+    zone.is_calendar_changed = False
+    zone.is_eco = decision.aircon is not None and decision.aircon.demand is AirconDemand.ECO
     zone.status_code = decision.status.code
     zone.status_until = decision.status.until
     zone.next_evaluation_at = decision.next_evaluation_at
@@ -76,12 +98,8 @@ def _advance_evaluation(zone: Zone, at: datetime) -> None:
     zone.next_evaluation_at = min(at, zone.next_evaluation_at or at)
 
 
-def _dispatch_corrections(corrections: list[Correction], parent: Command | None) -> None:
-    """Dispatch `corrections`, except to gateways that are still sending a backlog."""
-    gateway_ids = {correction.device.gateway_id for correction in corrections}
-    gateways = Gateway.objects.filter(id__in=gateway_ids, has_backlog=False)
-    ready_gateway_ids = set(gateways.values_list("id", flat=True))
-    commands = [item.command for item in corrections if item.device.gateway_id in ready_gateway_ids]
-    for command in commands:
-        command.parent = parent
-    dispatch_commands(commands)
+def _exclude_backlogged_gateways(commands: list[Command]) -> list[Command]:
+    is_addressed = Q(id__in=[command.device_id for command in commands])
+    devices = Device.objects.filter(is_addressed, gateway__has_backlog=True)
+    excluded_device_ids = set(devices.values_list("id", flat=True))
+    return [command for command in commands if command.device_id not in excluded_device_ids]

@@ -12,7 +12,7 @@ from luxward.readings.averages import average_last_readings
 from luxward.zones.models import Zone
 from luxward_control.devices import DeviceType, ReadingKind
 from luxward_control.occupancy import OccupancyStatus
-from luxward_control.zone_rules import FULL_LEVEL
+from luxward_control.zone_state import FULL_LEVEL
 
 
 @dataclass(frozen=True)
@@ -20,6 +20,14 @@ class LightSummary:
     count: int
     on_count: int
     level: int
+
+
+@dataclass(frozen=True)
+class AirconSummary:
+    count: int
+    on_count: int
+    is_eco: bool
+    eco_setpoint_c: float
 
 
 @dataclass(frozen=True)
@@ -41,6 +49,13 @@ class LiveZone:
         return LightSummary(len(lights), len(levels), round(fmean(levels)) if levels else 0)
 
     @property
+    def aircon(self) -> AirconSummary:
+        units = self.list_confirmed_devices(DeviceType.AIRCON)
+        on_count = sum(unit.is_online and unit.last_reading.get("on", False) for unit in units)
+        is_eco = self.zone.is_eco and on_count > 0
+        return AirconSummary(len(units), on_count, is_eco, self.zone.aircon_settings.eco_setpoint_c)
+
+    @property
     def temperature_c(self) -> float | None:
         return average_last_readings(self.devices, ReadingKind.TEMP)
 
@@ -50,10 +65,11 @@ class LiveZone:
 
     @property
     def occupancy_since(self) -> datetime | None:
+        occupancy = self.zone.memory.occupancy
         return {
-            OccupancyStatus.OCCUPIED: self.zone.presence_started_at,
-            OccupancyStatus.EMPTY: self.zone.motion_ended_at,
-        }.get(self.zone.occupancy.status)
+            OccupancyStatus.OCCUPIED: occupancy.presence_started_at,
+            OccupancyStatus.EMPTY: occupancy.motion_ended_at,
+        }.get(occupancy.status)
 
     @property
     def device_count(self) -> int:

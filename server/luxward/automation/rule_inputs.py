@@ -1,23 +1,35 @@
 """Conversion of database rows to the inputs of the zone rules."""
 
+from dataclasses import replace
 from datetime import datetime
 
 from luxward.automation.live_zone import LiveZone
 from luxward.devices.models import Device
+from luxward.zones.models import Zone
+from luxward_control.constant_lux import LuxReading
 from luxward_control.devices import DeviceType, ReadingKind
 from luxward_control.occupancy import MotionSensor, update_occupancy
-from luxward_control.zone_state import ZoneMode, ZoneState
+from luxward_control.zone_calendar import Calendar
+from luxward_control.zone_state import ZoneSettings, ZoneState
 
 
-def build_zone_state(live_zone: LiveZone) -> ZoneState:
-    zone = live_zone.zone
+def build_zone_state(live_zone: LiveZone, calendar: Calendar | None) -> ZoneState:
+    lights = live_zone.lights
     return ZoneState(
-        mode=ZoneMode(zone.mode),
-        vacancy_timeout=zone.vacancy_timeout,
-        has_lights=bool(live_zone.list_confirmed_devices(DeviceType.LIGHT)),
+        settings=build_zone_settings(live_zone.zone),
+        memory=live_zone.zone.memory,
+        light_level=lights.level if lights.count else None,
         motion_sensors=_build_motion_sensors(live_zone),
-        occupancy=zone.occupancy,
-        override_started_at=zone.override_started_at,
+        lux_reading=_build_lux_reading(live_zone),
+        calendar=calendar,
+    )
+
+
+def build_zone_settings(zone: Zone) -> ZoneSettings:
+    return ZoneSettings(
+        vacancy_timeout=zone.vacancy_timeout,
+        lux=zone.lux_settings,
+        aircon=zone.aircon_settings if zone.is_aircon_enabled else None,
     )
 
 
@@ -25,7 +37,16 @@ def track_occupancy(live_zone: LiveZone, at: datetime) -> None:
     """Update the zone's occupancy for a change of one of its motion sensors at `at`."""
     zone = live_zone.zone
     sensors = _build_motion_sensors(live_zone)
-    zone.occupancy = update_occupancy(zone.occupancy, sensors, zone.vacancy_timeout, at)
+    occupancy = update_occupancy(zone.memory.occupancy, sensors, zone.vacancy_timeout, at)
+    zone.memory = replace(zone.memory, occupancy=occupancy)
+
+
+def _build_lux_reading(live_zone: LiveZone) -> LuxReading | None:
+    lux = live_zone.lux
+    sensors = live_zone.list_confirmed_devices(DeviceType.LUX)
+    if lux is None:
+        return None
+    return LuxReading(lux, max(sensor.reading_at or sensor.created_at for sensor in sensors))
 
 
 def _build_motion_sensors(live_zone: LiveZone) -> tuple[MotionSensor, ...]:

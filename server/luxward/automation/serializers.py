@@ -4,8 +4,11 @@ from rest_framework import serializers
 
 from luxward.core.fields import EnumField, OptionalTextField
 from luxward.zones.artwork import ZoneArtwork
+from luxward.zones.models import Cause
+from luxward_control.devices import AirconMode, FanMode
+from luxward_control.modes import ZoneMode
 from luxward_control.occupancy import OccupancyStatus
-from luxward_control.zone_state import StatusCode, ZoneMode
+from luxward_control.zone_state import StatusCode
 
 
 class ZoneLightsSerializer(serializers.Serializer[Any]):
@@ -19,9 +22,23 @@ class ZoneStatusSerializer(serializers.Serializer[Any]):
 
     code = EnumField(StatusCode, source="status_code")
     until = serializers.DateTimeField(source="status_until", allow_null=True)
+    cause = EnumField(Cause, source="override_cause", allow_null=True, help_text="Of an override.")
     actor_name = OptionalTextField(
-        source="override_actor_name", help_text="Who holds the override. Null for a wall switch."
+        source="override_actor_name", help_text="The user or scene that holds the override."
     )
+
+
+class ZoneAirconSerializer(serializers.Serializer[Any]):
+    count = serializers.IntegerField()
+    on_count = serializers.IntegerField()
+    is_eco = serializers.BooleanField()
+    eco_setpoint_c = serializers.FloatField()
+
+
+class ZoneCalendarSerializer(serializers.Serializer[Any]):
+    schedule_id = serializers.UUIDField(allow_null=True, help_text="The running schedule.")
+    closed_day_id = serializers.UUIDField(allow_null=True)
+    next_boundary_at = serializers.DateTimeField(allow_null=True)
 
 
 class ZoneSerializer(serializers.Serializer[Any]):
@@ -31,12 +48,19 @@ class ZoneSerializer(serializers.Serializer[Any]):
     name = serializers.CharField(source="zone.name")
     artwork = EnumField(ZoneArtwork, source="zone.artwork")
     mode = EnumField(ZoneMode, source="zone.mode")
+    lux_target = serializers.IntegerField(source="zone.lux_target", allow_null=True)
+    daylight_harvest = serializers.BooleanField(source="zone.daylight_harvest")
+    setpoint_c = serializers.FloatField(source="zone.aircon_settings.setpoint_c")
+    aircon_mode = EnumField(AirconMode, source="zone.aircon_mode")
+    fan_mode = EnumField(FanMode, source="zone.fan_mode")
     vacancy_timeout_min = serializers.IntegerField(source="zone.vacancy_timeout_min")
-    occupancy = EnumField(OccupancyStatus, source="zone.occupancy_status")
+    occupancy = EnumField(OccupancyStatus, source="zone.memory.occupancy.status")
     occupancy_since = serializers.DateTimeField(allow_null=True)
     temperature_c = serializers.FloatField(allow_null=True)
     lux = serializers.FloatField(allow_null=True)
     lights = ZoneLightsSerializer()
+    aircon = ZoneAirconSerializer()
+    calendar = ZoneCalendarSerializer(source="zone.memory.calendar_position")
     device_count = serializers.IntegerField()
     offline_device_count = serializers.IntegerField()
     status = ZoneStatusSerializer(source="zone")

@@ -20,11 +20,11 @@ def cancel_commands(commands: Collection[Command]) -> None:
 
 
 def report_progress(commands: Collection[Command]) -> None:
-    """Update the parents of the saved `commands`, and publish the commands that users issued."""
+    """Update the parents of the saved `commands`, and publish those that users or scenes issued."""
     root_ids = {
         command.parent_id or command.id
         for command in commands
-        if command.parent_id or command.issued_by_id
+        if command.parent_id or command.is_manual
     }
     if not root_ids:
         return

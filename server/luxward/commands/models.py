@@ -1,15 +1,14 @@
-from datetime import datetime, timedelta
+from datetime import timedelta
 from enum import StrEnum
 from typing import Any
 
 from django.db import models
-from django.utils import timezone
 
 from luxward.accounts.models import User
 from luxward.core.models import BaseModel, list_choices
 from luxward.devices.models import Device
 from luxward.sites.models import Site
-from luxward.zones.models import Zone
+from luxward.zones.models import MANUAL_CAUSES, Cause, Zone
 
 COMMAND_TIMEOUT = timedelta(seconds=15)
 
@@ -18,7 +17,9 @@ class CommandAction(StrEnum):
     ON = "on"
     OFF = "off"
     DIM = "dim"
+    SETPOINT = "setpoint"
     MODE = "mode"
+    SCENE = "scene"
     OPEN_DOOR = "open_door"
 
 
@@ -40,24 +41,16 @@ class CommandError(StrEnum):
     CANCELLED = "cancelled"
 
 
-class CommandOrigin(StrEnum):
-    USER = "user"
-    AUTOMATION = "automation"
-
-
-def compute_expiry() -> datetime:
-    return timezone.now() + COMMAND_TIMEOUT
-
-
 class Command(BaseModel):
-    """An action for one device, or the parent of one such command for each device of a zone."""
+    """An action for one device, or the parent of one such command for each of several devices."""
 
     site = models.ForeignKey(Site, on_delete=models.CASCADE, related_name="commands")
     zone = models.ForeignKey(Zone, on_delete=models.SET_NULL, null=True, related_name="commands")
     device = models.ForeignKey(Device, on_delete=models.CASCADE, null=True, related_name="commands")
     parent = models.ForeignKey("self", on_delete=models.CASCADE, null=True, related_name="children")
     issued_by = models.ForeignKey(User, on_delete=models.SET_NULL, null=True, related_name="+")
-    origin = models.CharField(choices=list_choices(CommandOrigin))
+    cause = models.CharField(choices=list_choices(Cause))
+    actor_name = models.CharField(blank=True, help_text="The user's or the scene's name.")
 
     action = models.CharField(choices=list_choices(CommandAction))
     value = models.JSONField(default=dict)
@@ -66,7 +59,7 @@ class Command(BaseModel):
         choices=list_choices(CommandStatus), default=CommandStatus.QUEUED.value
     )
     error = models.CharField(choices=list_choices(CommandError), blank=True)
-    expires_at = models.DateTimeField(default=compute_expiry)
+    expires_at = models.DateTimeField()
     ack_at = models.DateTimeField(null=True)
 
     class Meta:
@@ -75,8 +68,15 @@ class Command(BaseModel):
                 name="pending_command_expiry",
                 fields=["expires_at"],
                 condition=models.Q(status__in=PENDING_STATUSES),
-            )
+            ),
+            models.Index(
+                name="scene_run", fields=["site", "-created_at"], condition=models.Q(action="scene")
+            ),
         ]
+
+    @property
+    def is_manual(self) -> bool:
+        return self.cause in MANUAL_CAUSES
 
     @property
     def is_pending(self) -> bool:

@@ -12,7 +12,7 @@ from rest_framework import serializers
 from rest_framework.exceptions import ParseError
 from rest_framework.settings import api_settings
 
-from luxward.core.errors import RequestTooLargeError
+from luxward.core.errors import FieldError, RequestTooLargeError
 from luxward.core.fields import EnumField
 
 
@@ -43,6 +43,12 @@ class ErrorFormatter(ExceptionFormatter):
                 error.attr = ".".join(map(to_camel, error.attr.split(".")))
         return errors
 
+    def run(self) -> Any:
+        response = super().run()
+        if isinstance(self.exc, FieldError) and self.exc.params:
+            response["params"] = self.exc.params
+        return response
+
 
 class ErrorDetailSerializer(serializers.Serializer[Any]):
     code = serializers.CharField(help_text="Stable. Clients translate it.")
@@ -53,3 +59,6 @@ class ErrorDetailSerializer(serializers.Serializer[Any]):
 class ErrorResponseSerializer(serializers.Serializer[Any]):
     type = EnumField(ErrorType)
     errors = ErrorDetailSerializer(many=True)  # type: ignore[assignment]
+    params = serializers.DictField(
+        child=serializers.CharField(), required=False, help_text="The values named in `detail`."
+    )

@@ -3,10 +3,16 @@ from rest_framework import exceptions, status
 
 
 class FieldError(exceptions.ValidationError):
-    """A 400 response whose message belongs beside the input `field`."""
+    """A 400 response whose message belongs beside the input `field`.
 
-    def __init__(self, field: str, code: str, message: str) -> None:
+    `params` holds the values in `message`, for a client that writes its own text.
+    """
+
+    def __init__(
+        self, field: str, code: str, message: str, params: dict[str, str] | None = None
+    ) -> None:
         super().__init__({field: [message]}, code=code)
+        self.params = params
 
 
 class ConflictError(exceptions.APIException):

@@ -1,5 +1,6 @@
 """Storage and validation of a `TimeWindow`."""
 
+from datetime import date
 from typing import Any
 
 from django.contrib.postgres.fields import ArrayField
@@ -56,3 +57,9 @@ def validate_window(window: TimeWindow, *, end_field: str) -> None:
     if window.duration_minutes > MINUTES_PER_DAY:
         message = _('This lasts more than 24 hours. Turn off "Ends next day".')
         raise FieldError(end_field, "window_too_long", message)
+
+
+def validate_date_order(first_date: date, last_date: date, *, last_field: str) -> None:
+    if last_date < first_date:
+        message = _("The last day must not be before the first day.")
+        raise FieldError(last_field, "last_day_before_first", message)

@@ -1,14 +1,14 @@
 import logging
 from typing import Any
 
-from luxward.automation.overrides import start_override
 from luxward.automation.retries import record_failure, reset_backoff
 from luxward.commands.models import Command, CommandAction, CommandError, CommandStatus
 from luxward.devices.models import Device
 from luxward.ingestion.batch import Batch
 from luxward.ingestion.device_updates import apply_state, is_outdated
 from luxward.ingestion.messages import ReceivedAck
-from luxward_control.devices import DeviceType, StateSource
+from luxward.ingestion.zone_effects import DeviceChange, apply_change_to_zone
+from luxward_control.devices import StateSource
 from luxward_control.messages import CommandAck, DeviceState
 
 logger = logging.getLogger(__name__)
@@ -43,8 +43,15 @@ def _advance_command(batch: Batch, device: Device, command: Command, ack: Comman
         command.error = CommandError.DEVICE_OFFLINE if is_offline else CommandError.DEVICE_ERROR
         record_failure(device, command, batch.now)
         batch.devices_with_new_state.add(device)
-    elif command.issued_by and device.type == DeviceType.LIGHT:
-        start_override(zone, at=command.created_at, actor_name=command.issued_by.display_name)
+    else:
+        change = DeviceChange(
+            device=device,
+            values=_infer_state(command),
+            at=command.created_at,
+            cause=command.cause,
+            actor_name=command.actor_name,
+        )
+        apply_change_to_zone(batch, change)
 
 
 def _apply_confirmed_state(batch: Batch, device: Device, command: Command, ack: CommandAck) -> None:
@@ -59,11 +66,15 @@ def _apply_confirmed_state(batch: Batch, device: Device, command: Command, ack: 
 
 
 def _infer_state(command: Command) -> dict[str, Any]:
-    """Return the state that `command` produces, for an acknowledgement that carries none."""
+    """Return the state that `command` asks for."""
     match command.action:
         case CommandAction.DIM if command.value["level"] > 0:
             return {"on": True, "level": command.value["level"]}
         case CommandAction.OPEN_DOOR:
             return {"locked": False}
+        case CommandAction.SETPOINT:
+            return dict(command.value)
+        case CommandAction.ON:
+            return {"on": True, **command.value}
         case _:
-            return {"on": command.action == CommandAction.ON}
+            return {"on": False}

@@ -18,7 +18,7 @@ from luxward.devices.selectors import list_gateway_devices
 from luxward.ingestion.messages import ReceivedAck, ReceivedMessage, ReceivedReport
 from luxward.readings.models import Reading
 from luxward.zones.locks import lock_zones
-from luxward.zones.models import Zone
+from luxward.zones.models import Zone, ZoneActivity
 from luxward_control.devices import DeviceType
 from luxward_control.messages import GatewayEvent
 
@@ -39,6 +39,7 @@ class Batch:
 
     new_readings: list[Reading] = field(default_factory=list)
     new_access_events: list[AccessEvent] = field(default_factory=list)
+    new_activity: list[ZoneActivity] = field(default_factory=list)
     changed_commands: set[Command] = field(default_factory=set)
     devices_with_new_state: set[Device] = field(default_factory=set)
     devices_with_new_reading: set[Device] = field(default_factory=set)
@@ -75,7 +76,7 @@ def load_batch(messages: Sequence[ReceivedMessage]) -> Batch:
             for device in devices
         },
         devices_by_zone=group_by(devices, lambda device: device.zone_id),
-        commands=Command.objects.select_related("issued_by").in_bulk(command_ids),
+        commands=Command.objects.in_bulk(command_ids),
     )
 
 

@@ -3,14 +3,16 @@
 from datetime import datetime
 
 from luxward.automation.live_zone import LiveZone
-from luxward.automation.overrides import start_override
+from luxward.automation.manual_changes import adopt_aircon_state
 from luxward.automation.retries import reset_backoff
 from luxward.automation.rule_inputs import track_occupancy
 from luxward.devices.availability import update_availability
 from luxward.devices.models import Device
 from luxward.devices.registry import DEVICE_PROFILES
 from luxward.ingestion.batch import Batch
+from luxward.ingestion.zone_effects import DeviceChange, apply_change_to_zone
 from luxward.readings.models import Reading
+from luxward.zones.models import Cause
 from luxward_control import messages
 from luxward_control.devices import DeviceType, ReadingKind, StateSource
 
@@ -35,23 +37,28 @@ def apply_reading(batch: Batch, device: Device, reading: messages.Reading, at: d
         apply_state(batch, device, messages.DeviceState(online=True), at)
     elif has_changed and device.type == DeviceType.PIR:
         _apply_motion_change(batch, device, at)
+    elif device.type == DeviceType.LUX:
+        _apply_lux_reading(batch, device, reading.value)
 
 
 def apply_state(batch: Batch, device: Device, state: messages.DeviceState, at: datetime) -> None:
     zone = batch.zones[device.zone_id]
     state_fields = set(DEVICE_PROFILES[device.type].state_fields)
     values = state.model_dump(mode="json", include=state_fields, exclude_none=True)
-    has_changed = device.last_reading != device.last_reading | values
+    changes = dict(values.items() - device.last_reading.items())
     device.last_reading |= values
     if state.battery_percent is not None:
         device.last_reading["battery_percent"] = state.battery_percent
     device.state_reported_at = max(at, device.state_reported_at or at)
     _apply_availability(batch, device, state, at)
 
-    if has_changed and state.source is not StateSource.COMMAND:
+    if changes and state.source is not StateSource.COMMAND:
         device.confirmed_target = None
-    if has_changed and state.source is StateSource.MANUAL and device.type == DeviceType.LIGHT:
-        start_override(zone, at=at)
+    if device.type == DeviceType.AIRCON and zone.setpoint_c is None and values:
+        adopt_aircon_state(zone, values)
+    if changes and state.source is StateSource.MANUAL:
+        change = DeviceChange(device=device, values=changes, at=at, cause=Cause.WALL_SWITCH)
+        apply_change_to_zone(batch, change)
     if device.type == DeviceType.PIR:
         _apply_motion_change(batch, device, at)
 
@@ -85,3 +92,13 @@ def _apply_motion_change(batch: Batch, sensor: Device, at: datetime) -> None:
     zone = batch.zones[sensor.zone_id]
     track_occupancy(LiveZone(zone, batch.devices_by_zone[zone.id]), at)
     batch.zones_to_evaluate.add(zone)
+
+
+def _apply_lux_reading(batch: Batch, sensor: Device, lux: float) -> None:
+    zone = batch.zones[sensor.zone_id]
+    if (
+        zone.memory.lux_loop.is_running
+        and zone.lux_settings
+        and not zone.lux_settings.is_met_by(lux)
+    ):
+        batch.zones_to_evaluate.add(zone)

@@ -17,6 +17,7 @@ from luxward.ingestion.batch import load_batch
 from luxward.ingestion.messages import ReceivedMessage, ReceivedReport
 from luxward.ingestion.reports import apply_report
 from luxward.readings.models import Reading
+from luxward.zones.activity import record_activity
 
 
 @dataclass(frozen=True)
@@ -40,6 +41,7 @@ def ingest_messages(messages: Sequence[ReceivedMessage]) -> IngestResult:
     Reading.objects.bulk_create(batch.new_readings)
     save_devices(batch.devices_with_new_state | batch.devices_with_new_reading)
     save_locked_rows(Command, batch.changed_commands)
+    record_activity(batch.new_activity)
     save_locked_rows(Gateway, batch.gateways.values())
 
     # Events leave in this order: commands to gateways, new state, and last the settled commands,

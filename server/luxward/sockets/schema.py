@@ -15,6 +15,8 @@ from luxward.core.schema import ApiSchema
 from luxward.devices import events as device_events
 from luxward.devices.serializers import DoorStateSerializer, GatewaySerializer
 from luxward.readings.events import READING, ReadingEventSerializer
+from luxward.scenes.events import SCENE_UPDATE, SceneUpdateEventSerializer
+from luxward.schedules.calendar_changes import SCHEDULE_UPDATE, ScheduleUpdateEventSerializer
 from luxward.sites import events as site_events
 
 APP_EVENTS: dict[str, type[Serializer[Any]]] = {
@@ -26,6 +28,8 @@ APP_EVENTS: dict[str, type[Serializer[Any]]] = {
     device_events.GATEWAY_STATUS: GatewaySerializer,
     site_events.MEMBERSHIP_UPDATE: site_events.MembershipUpdateEventSerializer,
     READING: ReadingEventSerializer,
+    SCENE_UPDATE: SceneUpdateEventSerializer,
+    SCHEDULE_UPDATE: ScheduleUpdateEventSerializer,
     automation_events.ZONE_DELETE: automation_events.ZoneDeleteEventSerializer,
     automation_events.ZONE_UPDATE: automation_events.ZoneUpdateEventSerializer,
 }

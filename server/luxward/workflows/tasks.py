@@ -4,6 +4,7 @@ from celery import shared_task
 
 from luxward.automation.evaluation import evaluate_due_zones
 from luxward.automation.expiry import expire_overdue_commands
+from luxward.automation.scheduled_scenes import run_due_scenes
 from luxward.ingestion.config import send_requested_configs
 from luxward.ingestion.heartbeats import mark_silent_gateways_offline
 
@@ -13,6 +14,7 @@ SWEEP_STEPS = [
     expire_overdue_commands,
     mark_silent_gateways_offline,
     evaluate_due_zones,
+    run_due_scenes,
     send_requested_configs,
 ]
 

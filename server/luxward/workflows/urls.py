@@ -2,6 +2,7 @@ from django.urls import path
 
 from luxward.workflows.invitations import views as invitations
 from luxward.workflows.people import views as people
+from luxward.workflows.scenes import views as scenes
 from luxward.workflows.sessions import views as sessions
 from luxward.workflows.sites import views as sites
 from luxward.workflows.zones import views as zones
@@ -12,8 +13,10 @@ urlpatterns = [
     path("auth/signup", sessions.SignUpView.as_view()),
     path("auth/signin", sessions.SignInView.as_view()),
     path("sites", sites.SiteListView.as_view()),
+    path("sites/<uuid:site_id>", sites.SiteDetailView.as_view()),
     path("sites/<uuid:site_id>/zones", zones.ZoneListView.as_view()),
     path("zones/<uuid:zone_id>", zones.ZoneDetailView.as_view()),
+    path("zones/<uuid:zone_id>/activity", zones.ZoneActivityView.as_view()),
     path("sites/<uuid:site_id>/leave", people.LeaveSiteView.as_view()),
     path("sites/<uuid:site_id>/memberships", people.MembershipListView.as_view()),
     path("sites/<uuid:site_id>/memberships/batch", invitations.InvitationBatchView.as_view()),
@@ -24,4 +27,7 @@ urlpatterns = [
     path("invitations/preview", invitations.InvitationPreviewView.as_view()),
     path("invitations/accept", invitations.AcceptInvitationView.as_view()),
     path("join", invitations.show_join_page),
+    path("sites/<uuid:site_id>/scenes", scenes.SceneListView.as_view()),
+    path("sites/<uuid:site_id>/scene-runs", scenes.SceneRunListView.as_view()),
+    path("scenes/<uuid:scene_id>", scenes.SceneDetailView.as_view()),
 ]

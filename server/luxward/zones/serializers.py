@@ -2,11 +2,32 @@ from typing import Any
 
 from rest_framework import serializers
 
-from luxward.core.fields import EnumField, NameField
+from luxward.core.fields import EnumField, NameField, OptionalTextField
+from luxward.core.pagination import PageSerializer
 from luxward.zones.artwork import ZoneArtwork
+from luxward.zones.models import ActivityKind, Cause
+from luxward_control.modes import ZoneMode
 
 
 class ZoneInputSerializer(serializers.Serializer[Any]):
     name = NameField()
     artwork = EnumField(ZoneArtwork, required=False)
     vacancy_timeout_min = serializers.IntegerField(min_value=1, max_value=120, required=False)
+    lux_target = serializers.IntegerField(
+        min_value=100, max_value=1000, required=False, allow_null=True
+    )
+    daylight_harvest = serializers.BooleanField(required=False)
+
+
+class ZoneActivitySerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField()
+    at = serializers.DateTimeField()
+    kind = EnumField(ActivityKind)
+    cause = EnumField(Cause)
+    actor_name = OptionalTextField(help_text="The user's or the scene's name.")
+    mode = EnumField(ZoneMode, help_text="The mode after the change.")
+    level = serializers.IntegerField(allow_null=True, help_text="For `lights_changed`. 0 is off.")
+
+
+class ZoneActivityPageSerializer(PageSerializer):
+    results = ZoneActivitySerializer(many=True)

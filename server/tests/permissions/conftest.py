@@ -6,6 +6,7 @@ from tests.factories import (
     AccessGroupFactory,
     DoorGrantFactory,
     MembershipFactory,
+    SceneActionFactory,
     SiteFactory,
     ZoneFactory,
 )
@@ -25,6 +26,11 @@ def rows(site, zone, gateway, light, door, occupant, owner_api):
         other_door=gateway.add_device("door"),
         grant=DoorGrantFactory(device=door, membership=occupant),
         group=AccessGroupFactory(site=site),
+        scene=SceneActionFactory(device=light).scene,
+        schedule=SimpleNamespace(**owner_api.create_schedule(zone, "01:00", "02:00").json()),
+        closed_day=SimpleNamespace(
+            **owner_api.create_closed_day(zone, "2027-02-06", "2027-02-08").json()
+        ),
         membership=MembershipFactory(site=site),
         invitation=SimpleNamespace(**owner_api.invite_person(site).json()),
         command=SimpleNamespace(**owner_api.send_command(light, "on").json()),

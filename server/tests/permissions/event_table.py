@@ -85,4 +85,9 @@ EVENTS = {
         {"occupant"},
         lambda context: context.owner.delete(f"/door-grants/{context.grant.id}"),
     ),
+    "scene:update": (MANAGERS, lambda context: context.owner.delete(f"/scenes/{context.scene.id}")),
+    "schedule:update": (
+        MANAGERS,
+        lambda context: context.owner.delete(f"/schedules/{context.schedule.id}"),
+    ),
 }

@@ -16,6 +16,10 @@ NAME = {"name": "Name"}
 WINDOW = {"days": [1], "from": "08:00", "to": "18:00", "membershipId": "{membership}"}
 DEVICE = NAME | {"serial": "A1B2", "type": "light", "zoneId": "{zone}", "gatewayId": "{gateway}"}
 COMMAND = {"id": str(uuid4()), "action": "on"}
+SCHEDULE = {"days": [1], "start": "08:00", "end": "18:00", "targetMode": "off"}
+DATES = {"firstDate": "2027-03-01", "lastDate": "2027-03-01"}
+CLOSED_DAY = NAME | DATES | {"mode": "off", "zoneIds": ["{zone}"]}
+SCENE = NAME | {"actions": [{"deviceId": "{device}", "action": "on"}]}
 
 ROUTES = [
     ("GET /health", PUBLIC, None),
@@ -77,4 +81,23 @@ ROUTES = [
     ("DELETE /access-groups/{group}", MANAGERS, None),
     ("GET /sites/{site}/access-events", MEMBERS, None),
     ("GET /sites/{site}/access-events/export", MANAGERS, None),
+    # Schedules and scenes
+    ("PATCH /sites/{site}", OWNER, NAME),
+    ("GET /zones/{zone}/activity", MANAGERS, None),
+    ("GET /sites/{site}/schedules", MANAGERS, None),
+    ("GET /zones/{zone}/schedules", MANAGERS, None),
+    ("POST /zones/{zone}/schedules", MANAGERS, SCHEDULE),
+    ("PATCH /schedules/{schedule}", MANAGERS, SCHEDULE),
+    ("DELETE /schedules/{schedule}", MANAGERS, None),
+    ("POST /schedules/{schedule}/copy", MANAGERS, {"zoneIds": ["{other_zone}"]}),
+    ("GET /sites/{site}/closed-days", MANAGERS, None),
+    ("POST /sites/{site}/closed-days", MANAGERS, CLOSED_DAY),
+    ("PUT /closed-days/{closed_day}", MANAGERS, CLOSED_DAY),
+    ("DELETE /closed-days/{closed_day}", MANAGERS, None),
+    ("GET /sites/{site}/scenes", MANAGERS, None),
+    ("POST /sites/{site}/scenes", MANAGERS, SCENE),
+    ("GET /sites/{site}/scene-runs", MANAGERS, None),
+    ("PUT /scenes/{scene}", MANAGERS, SCENE),
+    ("DELETE /scenes/{scene}", MANAGERS, None),
+    ("POST /commands", MANAGERS, COMMAND | {"action": "scene", "value": {"sceneId": "{scene}"}}),
 ]

@@ -5,7 +5,7 @@ from django.utils import timezone
 
 from luxward.access.grants.selectors import get_grants_by_membership
 from luxward.access.models import AccessEvent, DoorSettings
-from luxward.access.rules import DoorAccess, evaluate_access
+from luxward.access.rules import DoorAccess, SiteCalendar, evaluate_access
 from luxward.commands.models import CommandStatus
 from luxward.core.collections import group_by
 from luxward.devices.models import Device
@@ -42,10 +42,10 @@ def list_permitted_doors(membership: Membership) -> list[DoorOverview]:
     if membership.can_manage:
         return list_managed_doors(doors)
 
-    now = timezone.now()
+    now, calendar = timezone.now(), SiteCalendar.from_site(membership.site)
     grants = get_grants_by_membership([membership])[membership.id]
     access_by_door = {
-        door_id: evaluate_access(door_grants, membership.site.tzinfo, now)
+        door_id: evaluate_access(door_grants, calendar, now)
         for door_id, door_grants in group_by(grants, lambda grant: grant.device_id).items()
     }
     return [

@@ -9,11 +9,12 @@ from luxward.access.doors.selectors import get_door_settings
 from luxward.access.grants.selectors import get_grants_by_membership, list_grant_holders
 from luxward.access.log.services import record_access_events
 from luxward.access.models import AccessEvent, DenialReason
-from luxward.access.rules import find_denial_reason
+from luxward.access.rules import SiteCalendar, find_denial_reason
 from luxward.accounts.models import User
-from luxward.commands.dispatch import build_device_command, dispatch_commands
+from luxward.commands.dispatch import dispatch_commands
 from luxward.commands.idempotency import is_repeated_command
 from luxward.commands.models import CommandAction
+from luxward.commands.origin import CommandOrigin
 from luxward.core.models import assign_fields
 from luxward.devices.events import publish_devices
 from luxward.devices.locks import lock_device
@@ -33,8 +34,8 @@ def open_door(*, user: User, door: Device, command_id: UUID) -> AccessEvent:
     membership = _lock_latest_membership(user, door.site_id)
     door = lock_device(door.id)
     value = {"unlock_seconds": get_door_settings(door).unlock_seconds}
-    command = build_device_command(door, CommandAction.OPEN_DOOR, value, issued_by=user)
-    command.id = command_id
+    origin = CommandOrigin.from_user(user)
+    command = origin.build_device_command(door, CommandAction.OPEN_DOOR, value, id=command_id)
     if is_repeated_command(command):
         return AccessEvent.objects.get(command_id=command_id)
 
@@ -86,4 +87,4 @@ def _find_member_denial_reason(membership: Membership, door: Device) -> DenialRe
         return None
     grants = get_grants_by_membership([membership])[membership.id]
     door_grants = [grant for grant in grants if grant.device_id == door.id]
-    return find_denial_reason(door_grants, membership.site.tzinfo, timezone.now())
+    return find_denial_reason(door_grants, SiteCalendar.from_site(membership.site), timezone.now())

@@ -7,7 +7,7 @@ from django.db.models.functions import Lower
 from django.utils import timezone
 
 from luxward.access.models import AccessGroup, DoorGrant
-from luxward.access.rules import list_remaining_intervals
+from luxward.access.rules import SiteCalendar, list_intervals
 from luxward.core.collections import group_by
 from luxward.devices.models import DeviceState
 from luxward.sites.models import Membership
@@ -49,7 +49,7 @@ def get_permitted_door_ids(memberships: Collection[Membership]) -> dict[UUID, se
     unexpired_grants = {
         grant
         for grant in set(chain(*grants_by_membership.values()))
-        if list_remaining_intervals(grant, grant.site.tzinfo, now)
+        if list_intervals([grant], SiteCalendar(grant.site.tzinfo), now)
     }
     return {
         membership_id: {grant.device_id for grant in grants if grant in unexpired_grants}

@@ -12,6 +12,7 @@ class GrantTermsSerializer(serializers.Serializer[Any]):
     ends_next_day = serializers.BooleanField(required=False)
     valid_from = CalendarDateField(required=False, allow_null=True)
     valid_until = CalendarDateField(required=False, allow_null=True)
+    valid_on_closed_days = serializers.BooleanField(required=False)
 
     def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
         # `from` is a Python keyword, so it cannot be a class attribute.
@@ -48,3 +49,4 @@ class DoorGrantSerializer(GrantTermsSerializer):
     ends_next_day = serializers.BooleanField()
     valid_from = CalendarDateField(allow_null=True)
     valid_until = CalendarDateField(allow_null=True)
+    valid_on_closed_days = serializers.BooleanField()

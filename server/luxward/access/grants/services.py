@@ -8,16 +8,15 @@ from django.utils.translation import gettext as _
 from luxward.access.doors.selectors import list_doors
 from luxward.access.grants.selectors import list_grant_holders, list_grants
 from luxward.access.models import DoorGrant
-from luxward.access.rules import list_intervals
 from luxward.core.errors import FieldError
 from luxward.core.models import assign_fields
 from luxward.core.selectors import get_objects_or_404
-from luxward.core.time_windows import validate_window
+from luxward.core.time_windows import validate_date_order, validate_window
 from luxward.sites.events import publish_rights_change
 from luxward.sites.locks import lock_site
 from luxward.sites.models import Site
 from luxward.sites.selectors import list_current_memberships
-from luxward_control.time_windows import list_days
+from luxward_control.time_windows import get_day_index, list_days
 
 
 @transaction.atomic
@@ -67,9 +66,8 @@ def _validate_terms(grant: DoorGrant) -> None:
     validate_window(grant.window, end_field="to")
     if grant.valid_from is None or grant.valid_until is None:
         return
-    if grant.valid_until < grant.valid_from:
-        message = _("The last day must not be before the first day.")
-        raise FieldError("valid_until", "last_day_before_first", message)
-    if not list_intervals(grant, list_days(grant.valid_from, 7), grant.site.tzinfo):
+    validate_date_order(grant.valid_from, grant.valid_until, last_field="valid_until")
+    first_days = [day for day in list_days(grant.valid_from, 7) if day <= grant.valid_until]
+    if grant.window.days.isdisjoint(map(get_day_index, first_days)):
         message = _("None of the chosen days falls between these dates.")
         raise FieldError("days", "no_valid_day", message)

@@ -20,7 +20,7 @@ class Migration(migrations.Migration):
                 ('person_name', models.CharField(blank=True, help_text="The user's name at the time.")),
                 ('result', models.CharField(choices=[('granted', 'GRANTED'), ('denied', 'DENIED'), ('forced', 'FORCED')])),
                 ('method', models.CharField(choices=[('app', 'APP'), ('card', 'CARD'), ('manual', 'MANUAL')])),
-                ('reason', models.CharField(blank=True, choices=[('no_grant', 'NO_GRANT'), ('outside_window', 'OUTSIDE_WINDOW'), ('grant_not_started', 'GRANT_NOT_STARTED'), ('grant_expired', 'GRANT_EXPIRED'), ('access_revoked', 'ACCESS_REVOKED')])),
+                ('reason', models.CharField(blank=True, choices=[('no_grant', 'NO_GRANT'), ('outside_window', 'OUTSIDE_WINDOW'), ('grant_not_started', 'GRANT_NOT_STARTED'), ('grant_expired', 'GRANT_EXPIRED'), ('closed_day', 'CLOSED_DAY'), ('access_revoked', 'ACCESS_REVOKED')])),
                 ('at', models.DateTimeField()),
             ],
         ),
@@ -43,6 +43,7 @@ class Migration(migrations.Migration):
                 ('ends_next_day', models.BooleanField(default=False)),
                 ('valid_from', models.DateField(null=True)),
                 ('valid_until', models.DateField(help_text='Last day on which the window starts.', null=True)),
+                ('valid_on_closed_days', models.BooleanField(default=True)),
             ],
             options={
                 'abstract': False,

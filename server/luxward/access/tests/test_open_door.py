@@ -162,3 +162,10 @@ def test_occupant_can_poll_their_own_command(occupant_api, door, add_grant):
     add_grant()
 
     assert occupant_api.get_command(occupant_api.open_door(door).json())["status"] == "queued"
+
+
+def test_returning_contractor_is_told_that_access_has_not_started(occupant_api, door, add_grant):
+    add_grant(valid_until="2026-12-01")
+    add_grant(valid_from="2027-02-01")
+
+    assert get_error(occupant_api.open_door(door)) == (403, "grant_not_started", None)

@@ -21,6 +21,7 @@ def test_status_names_the_user_and_the_end(owner_api, overridden_zone):
     assert owner_api.get_zone(overridden_zone)["status"] == {
         "code": "override",
         "until": "2027-01-04T11:00:00+08:00",
+        "cause": "user",
         "actorName": "Alex",
     }
 

@@ -1,5 +1,4 @@
 import django.utils.timezone
-import luxward.commands.models
 import uuid
 from django.db import migrations, models
 
@@ -17,12 +16,13 @@ class Migration(migrations.Migration):
             fields=[
                 ('id', models.UUIDField(default=uuid.uuid4, editable=False, primary_key=True, serialize=False)),
                 ('created_at', models.DateTimeField(default=django.utils.timezone.now, editable=False)),
-                ('origin', models.CharField(choices=[('user', 'USER'), ('automation', 'AUTOMATION')])),
-                ('action', models.CharField(choices=[('on', 'ON'), ('off', 'OFF'), ('dim', 'DIM'), ('mode', 'MODE'), ('open_door', 'OPEN_DOOR')])),
+                ('cause', models.CharField(choices=[('user', 'USER'), ('wall_switch', 'WALL_SWITCH'), ('scene', 'SCENE'), ('schedule', 'SCHEDULE'), ('schedule_end', 'SCHEDULE_END'), ('closed_day', 'CLOSED_DAY'), ('motion', 'MOTION'), ('vacancy', 'VACANCY'), ('constant_lux', 'CONSTANT_LUX'), ('automation', 'AUTOMATION')])),
+                ('actor_name', models.CharField(blank=True, help_text="The user's or the scene's name.")),
+                ('action', models.CharField(choices=[('on', 'ON'), ('off', 'OFF'), ('dim', 'DIM'), ('setpoint', 'SETPOINT'), ('mode', 'MODE'), ('scene', 'SCENE'), ('open_door', 'OPEN_DOOR')])),
                 ('value', models.JSONField(default=dict)),
                 ('status', models.CharField(choices=[('queued', 'QUEUED'), ('sent', 'SENT'), ('done', 'DONE'), ('failed', 'FAILED'), ('expired', 'EXPIRED')], default='queued')),
                 ('error', models.CharField(blank=True, choices=[('gateway_offline', 'GATEWAY_OFFLINE'), ('device_offline', 'DEVICE_OFFLINE'), ('device_error', 'DEVICE_ERROR'), ('cancelled', 'CANCELLED')])),
-                ('expires_at', models.DateTimeField(default=luxward.commands.models.compute_expiry)),
+                ('expires_at', models.DateTimeField()),
                 ('ack_at', models.DateTimeField(null=True)),
             ],
         ),

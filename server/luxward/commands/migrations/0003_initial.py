@@ -27,4 +27,8 @@ class Migration(migrations.Migration):
             model_name='command',
             index=models.Index(condition=models.Q(('status__in', ('queued', 'sent'))), fields=['expires_at'], name='pending_command_expiry'),
         ),
+        migrations.AddIndex(
+            model_name='command',
+            index=models.Index(condition=models.Q(('action', 'scene')), fields=['site', '-created_at'], name='scene_run'),
+        ),
     ]

@@ -13,7 +13,6 @@ from rest_framework.response import Response
 from luxward.accounts.base_view import AuthenticatedView, PublicView
 from luxward.core.validation import validate_input
 from luxward.sites.locks import lock_membership_as_manager, lock_site_as_manager
-from luxward.sites.models import Membership
 from luxward.sites.responses import SiteResponse
 from luxward.workflows.invitations.acceptance import accept_invitation, get_open_invitation
 from luxward.workflows.invitations.serializers import (
@@ -26,7 +25,7 @@ from luxward.workflows.invitations.services import invite_people, resend_invitat
 from luxward.workflows.people.selectors import load_people
 from luxward.workflows.people.serializers import MembershipDetailSerializer
 from luxward.workflows.people.views import create_person_response
-from luxward.workflows.sites.selectors import list_site_overviews
+from luxward.workflows.sites.selectors import get_site_overview
 from luxward.workflows.sites.serializers import SiteSerializer
 
 
@@ -74,7 +73,7 @@ class AcceptInvitationView(AuthenticatedView):
     def post(self, request: Request) -> Response:
         data = validate_input(InviteCodeInputSerializer, request.data)
         membership = accept_invitation(user=self.user, **data)
-        [overview] = list_site_overviews(Membership.objects.filter(id=membership.id))
+        overview = get_site_overview(self.user, membership.site_id)
         return Response(SiteSerializer(overview).data)
 
 

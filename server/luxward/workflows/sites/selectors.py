@@ -4,8 +4,10 @@ from uuid import UUID
 
 from django.db.models import Count, Q, QuerySet
 
+from luxward.accounts.models import User
 from luxward.devices.models import Device, DeviceState, Gateway, GatewayStatus
 from luxward.sites.models import Membership, Site
+from luxward.sites.selectors import list_active_memberships
 from luxward.sites.timezones import get_utc_offset_minutes
 from luxward.zones.artwork import get_default_artwork
 from luxward.zones.models import Zone
@@ -50,6 +52,11 @@ def list_site_overviews(memberships: QuerySet[Membership]) -> list[SiteOverview]
         SiteOverview(row.site, row.role, build_summary(row.site) if row.can_manage else None)
         for row in rows
     ]
+
+
+def get_site_overview(user: User, site_id: UUID) -> SiteOverview:
+    [overview] = list_site_overviews(list_active_memberships().filter(user=user, site_id=site_id))
+    return overview
 
 
 def _count_by_site(rows: QuerySet[Any], field: str = "id") -> dict[UUID, int]:

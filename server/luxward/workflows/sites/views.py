@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
@@ -5,11 +7,13 @@ from rest_framework.response import Response
 
 from luxward.accounts.base_view import AuthenticatedView
 from luxward.core.validation import validate_input
+from luxward.sites.permissions import require_owner
 from luxward.sites.selectors import list_active_memberships
 from luxward.sites.serializers import SiteInputSerializer
 from luxward.sites.services import create_site
-from luxward.workflows.sites.selectors import list_site_overviews
+from luxward.workflows.sites.selectors import get_site_overview, list_site_overviews
 from luxward.workflows.sites.serializers import SiteSerializer
+from luxward.workflows.sites.services import update_site
 
 
 class SiteListView(AuthenticatedView):
@@ -21,5 +25,14 @@ class SiteListView(AuthenticatedView):
     @extend_schema("createSite", request=SiteInputSerializer, responses={201: SiteSerializer})
     def post(self, request: Request) -> Response:
         site = create_site(owner=self.user, **validate_input(SiteInputSerializer, request.data))
-        [overview] = list_site_overviews(site.memberships.filter(user=self.user))
+        overview = get_site_overview(self.user, site.id)
         return Response(SiteSerializer(overview).data, status.HTTP_201_CREATED)
+
+
+class SiteDetailView(AuthenticatedView):
+    @extend_schema("updateSite", request=SiteInputSerializer, responses=SiteSerializer)
+    def patch(self, request: Request, site_id: UUID) -> Response:
+        require_owner(self.user, site_id)
+        changes = validate_input(SiteInputSerializer, request.data, partial=True)
+        update_site(site_id=site_id, changes=changes)
+        return Response(SiteSerializer(get_site_overview(self.user, site_id)).data)

@@ -9,6 +9,7 @@ from rest_framework.response import Response
 from luxward.accounts.base_view import AuthenticatedView
 from luxward.automation.live_zone import load_live_zones
 from luxward.automation.serializers import ZoneSerializer
+from luxward.core.pagination import PageQuerySerializer, paginate_rows
 from luxward.core.validation import validate_input
 from luxward.sites.permissions import (
     ManagerRequiredError,
@@ -19,7 +20,7 @@ from luxward.sites.permissions import (
 from luxward.sites.responses import SiteResponse
 from luxward.workflows.zones.services import add_zone, delete_zone, update_zone
 from luxward.zones.models import Zone
-from luxward.zones.serializers import ZoneInputSerializer
+from luxward.zones.serializers import ZoneActivityPageSerializer, ZoneInputSerializer
 
 
 class ZoneListView(AuthenticatedView):
@@ -60,3 +61,11 @@ class ZoneDetailView(AuthenticatedView):
         site = get_managed_object(self.user, Zone.objects.all(), zone_id).site
         delete_zone(site=site, zone_id=zone_id)
         return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class ZoneActivityView(AuthenticatedView):
+    @extend_schema("listZoneActivity", [PageQuerySerializer], responses=ZoneActivityPageSerializer)
+    def get(self, request: Request, zone_id: UUID) -> Response:
+        zone = get_managed_object(self.user, Zone.objects.all(), zone_id)
+        page = paginate_rows(zone.activity.all(), request, "-at", "-created_at", "id")
+        return SiteResponse(ZoneActivityPageSerializer(page), zone.site)

@@ -1,0 +1,48 @@
+"""The effect of a confirmed change of a light or an air-con unit on its zone."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Any
+
+from luxward.automation.live_zone import get_level
+from luxward.automation.manual_changes import adopt_aircon_state, start_override
+from luxward.devices.models import Device
+from luxward.ingestion.batch import Batch
+from luxward.zones.activity import build_activity
+from luxward.zones.models import MANUAL_CAUSES, ActivityKind, Cause
+from luxward_control.devices import DeviceType
+
+
+@dataclass(frozen=True, kw_only=True)
+class DeviceChange:
+    device: Device
+    values: dict[str, Any]
+    at: datetime
+    cause: str
+    actor_name: str = ""
+
+
+def apply_change_to_zone(batch: Batch, change: DeviceChange) -> None:
+    zone = batch.zones[change.device.zone_id]
+    is_light = change.device.type == DeviceType.LIGHT
+    is_aircon = change.device.type == DeviceType.AIRCON
+
+    if change.cause in MANUAL_CAUSES:
+        if is_aircon:
+            adopt_aircon_state(zone, change.values)
+        if is_light or (is_aircon and zone.mode.stops_aircon):
+            start_override(zone, at=change.at, cause=change.cause, actor_name=change.actor_name)
+
+    if is_light and change.cause != Cause.CONSTANT_LUX:
+        # The lights on one wall switch report separately, within the same second.
+        at = change.at.replace(microsecond=0) if change.cause == Cause.WALL_SWITCH else change.at
+        batch.new_activity.append(
+            build_activity(
+                zone,
+                ActivityKind.LIGHTS_CHANGED,
+                at=at,
+                cause=change.cause,
+                actor_name=change.actor_name,
+                level=get_level(change.device),
+            )
+        )
