@@ -16,11 +16,13 @@ export function buildApiError(
   code: string,
   attr: string | null = null,
   headers: Record<string, string> = {},
+  params?: ErrorResponse['params'],
 ): FakeApiError {
   const clientErrorType = status === 400 ? 'validation_error' : 'client_error';
   const data: ErrorResponse = {
     type: status >= 500 ? 'server_error' : clientErrorType,
     errors: [{ code, attr, detail: code }],
+    params,
   };
   return new FakeApiError({ status, data, headers });
 }

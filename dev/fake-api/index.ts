@@ -10,6 +10,8 @@ export * from './features/grants';
 export * from './features/groups';
 export * from './features/invitations';
 export * from './features/people';
+export * from './features/scenes';
+export * from './features/schedules';
 export * from './features/sites';
 export * from './features/zones';
 export type { FakeData } from './types';

@@ -6,6 +6,8 @@ import { grantRoutes } from './features/grants';
 import { groupRoutes } from './features/groups';
 import { invitationRoutes } from './features/invitations';
 import { peopleRoutes } from './features/people';
+import { sceneRoutes } from './features/scenes';
+import { scheduleRoutes } from './features/schedules';
 import { buildSite, buildTimezone, siteRoutes } from './features/sites';
 import { zoneRoutes } from './features/zones';
 import type { FakeData, OperationId, Routes } from './types';
@@ -21,6 +23,8 @@ export const routes: Routes = {
   ...groupRoutes,
   ...accessRoutes,
   ...peopleRoutes,
+  ...sceneRoutes,
+  ...scheduleRoutes,
 };
 
 export function buildDefaultData(): FakeData {
@@ -37,6 +41,9 @@ export function buildDefaultData(): FakeData {
     doors: [],
     accessEvents: [],
     memberships: [],
+    scenes: [],
+    schedules: [],
+    closedDays: [],
   };
 }
 

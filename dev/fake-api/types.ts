@@ -1,12 +1,15 @@
 import type {
   AccessEvent,
   AccessGroup,
+  ClosedDay,
   Command,
   Device,
   Door,
   DoorGrant,
   Gateway,
   MembershipDetail,
+  Scene,
+  Schedule,
   Site,
   Timezone,
   User,
@@ -32,6 +35,9 @@ export type FakeData = {
   doors: Door[];
   accessEvents: AccessEvent[];
   memberships: MembershipDetail[];
+  scenes: Scene[];
+  schedules: Schedule[];
+  closedDays: ClosedDay[];
 };
 
 export type FakeRequest<Id extends OperationId> = {

@@ -22,9 +22,18 @@ export function isServerError(error: unknown): boolean {
   return (getErrorStatus(error) ?? 0) >= HttpStatusCode.InternalServerError;
 }
 
+/** Every member is optional, because the body may be a reverse proxy's error page. */
+function getErrorBody(error: unknown): Partial<ErrorResponse> {
+  return (isAxiosError<Partial<ErrorResponse> | null>(error) && error.response?.data) || {};
+}
+
 function getErrorDetails(error: unknown): ErrorResponse['errors'] {
-  // A reverse proxy's error page has no `errors` member.
-  return (isAxiosError<Partial<ErrorResponse> | null>(error) && error.response?.data?.errors) || [];
+  return getErrorBody(error).errors ?? [];
+}
+
+/** Returns the values that the server sends for an error's message, such as a conflict's times. */
+export function getErrorParams(error: unknown): Record<string, string> {
+  return getErrorBody(error).params ?? {};
 }
 
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {

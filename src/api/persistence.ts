@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientProviderProps,
@@ -10,11 +10,27 @@ import { accountStorage } from '@/lib/storage';
 
 export type PersistOptions = PersistQueryClientProviderProps['persistOptions'];
 
-/** An axios error holds its request's Authorization header, which must not reach the storage. */
-function serializeWithoutErrors(client: PersistedClient): string {
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+function dropLaterPages(data: unknown): unknown {
+  return isInfiniteData(data)
+    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+    : data;
+}
+
+function serializeClient(client: PersistedClient): string {
   const queries = client.clientState.queries.map((query) => ({
     ...query,
-    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    state: {
+      ...query.state,
+      data: dropLaterPages(query.state.data),
+      status: 'success',
+      // An axios error holds its request's Authorization header, which must not reach the storage.
+      error: null,
+      fetchFailureReason: null,
+    },
   }));
   return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
 }
@@ -28,7 +44,7 @@ export function createPersistOptions(
     persister: createAsyncStoragePersister({
       key: 'query-cache',
       throttleTime: writeIntervalMs,
-      serialize: serializeWithoutErrors,
+      serialize: serializeClient,
       storage: {
         getItem: (key) => accountStorage.getString(key),
         setItem: (key, value) => accountStorage.set(key, value),

@@ -6,11 +6,15 @@ import { isServerError } from '@/api/errors';
 const STALE_TIME_MS = 30_000;
 const COMMAND_GC_TIME_MS = 60_000;
 const MAX_RETRY_COUNT = 1;
+// By default an infinite query refetches every loaded page in sequence. `pages` is an option of
+// `fetchInfiniteQuery` that the hook honours but does not declare, hence the separate object.
+const REFETCH_FIRST_PAGE_ONLY = { pages: 1 };
 
 export function createQueryClient(): QueryClient {
   const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
+        ...REFETCH_FIRST_PAGE_ONLY,
         // Every socket connection refetches, which covers reconnecting and the foreground.
         networkMode: 'always',
         refetchOnWindowFocus: false,

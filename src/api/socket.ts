@@ -9,6 +9,8 @@ import type {
   Gateway,
   MembershipUpdateEvent,
   ReadingEvent,
+  SceneUpdateEvent,
+  ScheduleUpdateEvent,
   ZoneDeleteEvent,
   ZoneUpdateEvent,
 } from '@/api/generated';
@@ -22,6 +24,8 @@ export type ServerEvents = {
   'gateway:status': Gateway;
   'membership:update': MembershipUpdateEvent;
   reading: ReadingEvent;
+  'scene:update': SceneUpdateEvent;
+  'schedule:update': ScheduleUpdateEvent;
   'zone:delete': ZoneDeleteEvent;
   'zone:update': ZoneUpdateEvent;
 };

@@ -3,6 +3,8 @@ import type { QueryClient } from '@tanstack/react-query';
 import {
   invalidateAccessQueries,
   invalidateDoors,
+  invalidateScenes,
+  invalidateSchedules,
   invalidateSite,
   removeZone,
   storeAccessEvent,
@@ -11,6 +13,7 @@ import {
   storeDoor,
   storeGateway,
   storeReadings,
+  storeSceneRun,
   storeUnlockOutcome,
   storeZones,
 } from '@/api/cache';
@@ -25,6 +28,7 @@ const EVENT_HANDLERS: EventHandlers = {
   'access:update': (queryClient, { siteId }) => invalidateAccessQueries(queryClient, siteId),
   'command:update': (queryClient, command) => {
     storeCommand(queryClient, command);
+    storeSceneRun(queryClient, command);
     storeUnlockOutcome(queryClient, command);
   },
   'device:state': (queryClient, { siteId, devices }) => storeDevices(queryClient, siteId, devices),
@@ -32,6 +36,8 @@ const EVENT_HANDLERS: EventHandlers = {
   'gateway:status': storeGateway,
   'membership:update': (queryClient, { siteId }) => invalidateSite(queryClient, siteId),
   reading: storeReadings,
+  'scene:update': (queryClient, { siteId }) => invalidateScenes(queryClient, siteId),
+  'schedule:update': (queryClient, { siteId }) => invalidateSchedules(queryClient, siteId),
   'zone:delete': (queryClient, { siteId, zoneId }) => {
     removeZone(queryClient, siteId, zoneId);
     void invalidateDoors(queryClient, siteId);

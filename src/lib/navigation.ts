@@ -17,6 +17,11 @@ export type RootStackParamList = {
   Account: { siteId: string } | undefined;
   SiteHome: { siteId: string; screen?: keyof SiteTabParamList };
   ZoneDetail: { siteId: string; zoneId: string };
+  ZoneActivity: { siteId: string; zoneId: string };
+  Schedules: { siteId: string; zoneId: string };
+  ClosedDays: { siteId: string };
+  Scenes: { siteId: string; zoneId?: string };
+  SceneEditor: { siteId: string; sceneId?: string; zoneId?: string };
   AddGateway: { siteId: string };
   AddDevice: { siteId: string; zoneId?: string };
   Person: { siteId: string; membershipId: string };

@@ -1,14 +1,19 @@
 import access from './en/access.json';
 import auth from './en/auth.json';
+import automation from './en/automation.json';
+import climate from './en/climate.json';
 import commands from './en/commands.json';
 import common from './en/common.json';
 import devices from './en/devices.json';
 import errors from './en/errors.json';
 import grants from './en/grants.json';
 import groups from './en/groups.json';
+import history from './en/history.json';
 import invitations from './en/invitations.json';
 import occupant from './en/occupant.json';
 import people from './en/people.json';
+import scenes from './en/scenes.json';
+import schedules from './en/schedules.json';
 import settings from './en/settings.json';
 import sites from './en/sites.json';
 import time from './en/time.json';
@@ -19,15 +24,20 @@ export const resources = {
     translation: {
       access,
       auth,
+      automation,
+      climate,
       commands,
       common,
       devices,
       errors,
       grants,
       groups,
+      history,
       invitations,
       occupant,
       people,
+      scenes,
+      schedules,
       settings,
       sites,
       time,

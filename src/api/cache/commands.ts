@@ -4,7 +4,7 @@ import { updateQuery } from '@/api/cache/update-query';
 import type { Command } from '@/api/generated';
 import { getCommandOptions } from '@/api/generated/@tanstack/react-query.gen';
 
-export function isCommandSettled(command: Command): boolean {
+export function isCommandSettled(command: Pick<Command, 'status'>): boolean {
   return command.status !== 'queued' && command.status !== 'sent';
 }
 

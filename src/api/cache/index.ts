@@ -4,5 +4,7 @@ export * from '@/api/cache/devices';
 export * from '@/api/cache/doors';
 export * from '@/api/cache/permissions';
 export * from '@/api/cache/readings';
+export * from '@/api/cache/scenes';
+export * from '@/api/cache/schedules';
 export * from '@/api/cache/sites';
 export * from '@/api/cache/zones';

@@ -15,9 +15,10 @@ const PERMISSION_ERROR_CODES = ['access_revoked', 'manager_required', 'not_found
 // These keys hold no site id, so they match the queries of every site.
 const MEMBERSHIP_DETAIL_KEY = [{ _id: 'getMembership' }];
 const ZONE_DETAIL_KEY = [{ _id: 'getZone' }];
+const ZONE_ACTIVITY_KEY = [{ _id: 'listZoneActivity' }];
 
 function isSiteQuery(query: Query, siteId: string): boolean {
-  const queryKeys = [[{ path: { siteId } }], MEMBERSHIP_DETAIL_KEY, ZONE_DETAIL_KEY];
+  const queryKeys = [[{ path: { siteId } }], MEMBERSHIP_DETAIL_KEY, ZONE_DETAIL_KEY, ZONE_ACTIVITY_KEY];
   return queryKeys.some((queryKey) => matchQuery({ queryKey }, query));
 }
 

@@ -6,6 +6,7 @@ import type { Command, DenialReason } from '@/api/generated';
 const DENIAL_REASONS: DenialReason[] = [
   'no_grant',
   'outside_window',
+  'closed_day',
   'grant_not_started',
   'grant_expired',
   'access_revoked',

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
 import type { AccessLogFilters } from '@/api/cache';
+import { DayGroupedList } from '@/components/day-grouped-list';
 import { QueryView } from '@/components/query-view';
 import { DeviceImage, EmptyState, ScreenScrollView } from '@/components/ui';
-import { AccessEventList } from '@/features/access/components/access-event-list';
-import { AccessEventsSkeleton } from '@/features/access/components/access-events-skeleton';
+import { AccessEventRow } from '@/features/access/components/access-event-row';
+import { ListSkeleton } from '@/components/list-skeleton';
 import { AccessLogToolbar } from '@/features/access/components/access-log-toolbar';
 import { useAccessLog } from '@/features/access/hooks/use-access-events';
 import { useCanManageSite } from '@/features/sites/hooks/use-site';
@@ -41,15 +42,15 @@ export function AccessLog({ siteId, initialFilters = {} }: AccessLogProps) {
       />
       {latestEvent ? (
         // The key resets the scroll position when the filters change.
-        <AccessEventList
+        <DayGroupedList
           key={JSON.stringify(filters)}
           query={logQuery}
           today={today}
-          isPersonHidden={!canManageSite}
+          renderEntry={(event) => <AccessEventRow event={event} isPersonHidden={!canManageSite} />}
         />
       ) : (
         <ScreenScrollView refreshControl={<RefreshControl {...refreshProps} />}>
-          <QueryView query={logQuery} skeleton={<AccessEventsSkeleton rowCount={7} />}>
+          <QueryView query={logQuery} skeleton={<ListSkeleton rowCount={7} />}>
             {() => (
               <EmptyState
                 artwork={<DeviceImage type="door" size={120} />}

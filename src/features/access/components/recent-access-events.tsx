@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '@/api/errors';
 import { Banner, IconTile, ListGroup, ListRow, SectionHeader } from '@/components/ui';
 import { AccessEventRow } from '@/features/access/components/access-event-row';
-import { AccessEventsSkeleton } from '@/features/access/components/access-events-skeleton';
+import { ListSkeleton } from '@/components/list-skeleton';
 import { useRecentAccessEvents } from '@/features/access/hooks/use-access-events';
 import { useSiteClock } from '@/features/sites/hooks/use-site-clock';
 
@@ -35,7 +35,7 @@ export function RecentAccessEvents({ siteId, userId, title, onSeeAll }: RecentAc
         title={title ?? t('access.recent.title')}
         action={events?.length ? seeAllAction : undefined}
       />
-      {isPending && <AccessEventsSkeleton rowCount={2} />}
+      {isPending && <ListSkeleton rowCount={2} />}
       {isLoadingError && (
         <Banner
           message={getErrorMessage(error)}

@@ -12,10 +12,6 @@ import {
   listAccessEventsOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
 
-// By default a refetch requests every loaded page in sequence. `pages` is an option of
-// `fetchInfiniteQuery` that the hook honours but does not declare, hence the separate object.
-const REFETCH_FIRST_PAGE_ONLY = { pages: 1 };
-
 function flattenPages({ pages }: InfiniteData<AccessEventPage>): AccessEvent[] {
   return pages.flatMap((page) => page.results);
 }
@@ -37,7 +33,6 @@ export function useAccessLog(siteId: string, filters: AccessLogFilters) {
 
   return useInfiniteQuery({
     ...listAccessEventsInfiniteOptions(request),
-    ...REFETCH_FIRST_PAGE_ONLY,
     initialPageParam: request,
     getNextPageParam: (page) => page.nextCursor,
     initialData: recentPage && { pages: [recentPage], pageParams: [request] },

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Card, Skeleton } from '@/components/ui';
 
-export function AccessEventsSkeleton({ rowCount }: { rowCount: number }) {
+export function ListSkeleton({ rowCount }: { rowCount: number }) {
   const { t } = useTranslation();
 
   return (
