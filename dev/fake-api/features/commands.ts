@@ -12,6 +12,7 @@ export function buildCommand(overrides: Partial<Command> = {}): Command {
     siteId: SITE_ID,
     deviceId: null,
     zoneId: null,
+    actorName: null,
     action: 'on',
     value: {},
     status: 'sent',

@@ -18,20 +18,30 @@ it.each([
   expect(describeFailure({ results })).toEqual({ title: 'Device did not respond', message });
 });
 
-it('omits the devices that executed the command', () => {
-  const results = [buildCommandResult('Desk', 'done'), buildCommandResult('Window', 'expired')];
+it.each([
+  ['on', '6 of 8 on. Window and Door are still off.'],
+  ['dim', '6 of 8 changed. Window and Door did not change brightness.'],
+  ['scene', '6 of 8 responded. Window and Door did not follow the scene.'],
+])(
+  'counts the devices that executed a partly failed %s and names the others',
+  (action, message) => {
+    const results = [
+      ...Array.from({ length: 6 }, () => buildCommandResult('Desk', 'done')),
+      buildCommandResult('Window', 'expired'),
+      buildCommandResult('Door', 'failed'),
+    ];
 
-  expect(describeFailure({ action: 'dim', results }).message).toBe(
-    'Window did not change brightness.',
-  );
-});
+    expect(describeFailure({ action, results }).message).toBe(message);
+  },
+);
 
 it('says that a mode is set although a device did not respond', () => {
-  const results = [buildCommandResult('Window', 'expired')];
+  const results = [buildCommandResult('Desk', 'done'), buildCommandResult('Window', 'expired')];
 
-  expect(describeFailure({ action: 'mode', results }).message).toBe(
-    'The mode is set, but Window did not follow.',
-  );
+  expect(describeFailure({ action: 'mode', value: { mode: 'stealth' }, results })).toEqual({
+    title: 'Mode set to Stealth',
+    message: '1 of 2 followed. Device did not respond: Window.',
+  });
 });
 
 it.each([

@@ -5,20 +5,27 @@ import { formatDeviceNames } from '@/features/commands/device-names';
 
 const MAX_NAMED_DEVICE_COUNT = 3;
 
-/** Returns why `command` is not done, and the devices that did not execute it. */
+/** Returns why `command` is not done, how many devices executed it, and which did not. */
 export function describeCommandFailure(
-  command: Command,
+  { action, value, error, results }: Command,
   t: TFunction,
 ): { title: string; message?: string } {
-  const failedResults = command.results.filter((result) => result.status !== 'done');
-  const title = t(`commands.failures.${command.error ?? failedResults[0]?.error ?? 'expired'}`);
+  const failedResults = results.filter((result) => result.status !== 'done');
+  const reason = t(`commands.failures.${error ?? failedResults[0]?.error ?? 'expired'}`);
   if (failedResults.length === 0) {
-    return { title };
+    return { title: reason };
   }
   const deviceNames = failedResults.map((result) => result.deviceName);
-  const message = t(`commands.outcomes.${command.action}`, {
-    count: deviceNames.length,
-    names: formatDeviceNames(deviceNames, MAX_NAMED_DEVICE_COUNT, t),
-  });
-  return { title, message };
+  const names = formatDeviceNames(deviceNames, MAX_NAMED_DEVICE_COUNT, t);
+  const doneCount = results.length - failedResults.length;
+  const sentences = [
+    doneCount > 0 && t(`commands.doneCounts.${action}`, { doneCount, total: results.length }),
+    t(`commands.outcomes.${action}`, { count: deviceNames.length, names, reason }),
+  ];
+
+  return {
+    // The server applies a mode regardless of the devices' results.
+    title: value.mode ? t('commands.modeSet', { mode: t(`zones.modes.${value.mode}`) }) : reason,
+    message: sentences.filter(Boolean).join(' '),
+  };
 }

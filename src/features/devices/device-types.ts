@@ -3,12 +3,15 @@ import type { ComponentType } from 'react';
 
 import type { Device } from '@/api/generated';
 import { DevicePowerButton } from '@/features/devices/components/device-power-button';
+import { LightPanel } from '@/features/devices/components/light-panel';
 
 type DeviceTypeDefinition = {
   /** Returns the state line of an online device, or null until it has reported a state. */
   describeState: (reading: Device['lastReading'], t: TFunction) => string | null;
   /** Rendered in the corner of an online device's tile. */
   TileControl?: ComponentType<{ device: Device }>;
+  /** Rendered in the sheet that the tile opens. Without it, the tile is not pressable. */
+  ControlPanel?: ComponentType<{ device: Device }>;
 };
 
 export const DEVICE_TYPE_REGISTRY: Record<Device['type'], DeviceTypeDefinition> = {
@@ -22,6 +25,7 @@ export const DEVICE_TYPE_REGISTRY: Record<Device['type'], DeviceTypeDefinition> 
         : t('devices.readings.level', { level });
     },
     TileControl: DevicePowerButton,
+    ControlPanel: LightPanel,
   },
   aircon: {
     describeState: ({ on, airconMode, setpointC }, t) => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { Zone } from '@/api/generated';
 import { renderApp, type RenderOptions } from '@/lib/test-utils';
-import { buildZone, type FakeData, type FakeSocket, SITE_ID } from '@dev/fake-api';
+import { buildZone, buildZoneStatus, type FakeData, type FakeSocket, SITE_ID } from '@dev/fake-api';
 
 export function buildLitZone(overrides: Partial<Zone> = {}): Zone {
   return buildZone({
@@ -10,7 +10,7 @@ export function buildLitZone(overrides: Partial<Zone> = {}): Zone {
     temperatureC: 24.6,
     lux: 496,
     lights: { count: 8, onCount: 6, level: 62 },
-    status: { code: 'occupied', until: null, actorName: null },
+    status: buildZoneStatus({ code: 'occupied' }),
     ...overrides,
   });
 }
@@ -24,7 +24,7 @@ export async function renderZoneDetail(zone: Zone, data: Partial<FakeData> = {})
     route: { name: 'ZoneDetail', params: { siteId: SITE_ID, zoneId: zone.id } },
     data: { zones: [zone], ...data },
   });
-  await screen.findByRole('radio', { name: 'Auto' });
+  await screen.findByRole('radio', { name: 'Stealth' });
   return app;
 }
 

@@ -1,27 +1,62 @@
 import type { TFunction } from 'i18next';
 
-import type { Zone } from '@/api/generated';
+import type { Zone, ZoneStatus } from '@/api/generated';
 import { isZoneLit } from '@/features/zones/zone-filters';
-import { formatRemainingTime, formatSiteTime } from '@/lib/time';
+import {
+  addDays,
+  formatDate,
+  formatRemainingTime,
+  formatSiteTime,
+  formatWeekday,
+  getWeekday,
+} from '@/lib/time';
 
-/** Returns why a zone's lights are in their current state. `now` is in epoch milliseconds. */
-export function describeZoneStatus(
-  { code, until, actorName }: Zone['status'],
-  now: number,
-  t: TFunction,
-): string {
-  if (code === 'override' && until) {
-    const time = formatSiteTime(until);
-    return actorName === null
-      ? t('zones.status.wallSwitchOverride', { time })
-      : t('zones.status.override', { name: actorName, time });
+/** Beyond this many days a weekday alone is ambiguous. */
+const MAX_WEEKDAY_DISTANCE = 6;
+
+/** `now` is in epoch milliseconds, and `today` is the site's ISO 8601 date. */
+type SiteClock = { now: number; today: string };
+
+function formatEndTime(until: string, today: string, t: TFunction): string {
+  const date = formatSiteTime(until, 'YYYY-MM-DD');
+  const time = formatSiteTime(until);
+  if (date === today) {
+    return time;
   }
-  if (code === 'vacancy_countdown' && until) {
-    return now < Date.parse(until)
-      ? t('zones.status.vacancy_countdown', { duration: formatRemainingTime(until, now, t) })
-      : t('zones.status.vacancyElapsed', { time: formatSiteTime(until) });
+  const isThisWeek = date > today && date <= addDays(today, MAX_WEEKDAY_DISTANCE);
+  const day = isThisWeek ? formatWeekday(getWeekday(date)) : formatDate(date, today, t);
+  return t('zones.status.dayAndTime', { day, time });
+}
+
+export function getOverrideCause({ cause }: ZoneStatus): 'user' | 'scene' | 'wall_switch' {
+  return cause === 'user' || cause === 'scene' ? cause : 'wall_switch';
+}
+
+/** Returns why a zone's lights are in their current state. */
+export function describeZoneStatus(zone: Zone, { now, today }: SiteClock, t: TFunction): string {
+  const { code, until, actorName } = zone.status;
+  const time = until && formatEndTime(until, today, t);
+
+  switch (code) {
+    case 'override':
+      return t(`zones.status.override.${getOverrideCause(zone.status)}`, { name: actorName, time });
+    case 'holding_lux':
+      return t(`zones.status.${zone.daylightHarvest ? 'holdingLuxWithDaylight' : code}`, {
+        lux: zone.luxTarget ?? 0,
+      });
+    case 'vacancy_countdown':
+    case 'standby_countdown':
+      return until && now < Date.parse(until)
+        ? t(`zones.status.${code}`, { duration: formatRemainingTime(until, now, t) })
+        : t(`zones.status.elapsed.${code}`, { time });
+    case 'manual':
+    case 'off': {
+      const key = code === 'off' && zone.calendar.closedDayId ? 'closedDay' : code;
+      return time ? t(`zones.status.until.${key}`, { time }) : t(`zones.status.${key}`);
+    }
+    default:
+      return t(`zones.status.${code}`);
   }
-  return t(`zones.status.${code}`);
 }
 
 export function describeLightLevel(zone: Zone, t: TFunction): string {

@@ -1,10 +1,11 @@
 import { type Command, createCommand, type CreateCommandData } from '@/api/generated';
 import {
   type CommandControl,
+  usePendingRequests,
   useTrackedCommand,
 } from '@/features/commands/hooks/use-tracked-command';
 
-type CommandRequest = Omit<CreateCommandData['body'], 'id'>;
+export type CommandRequest = Omit<CreateCommandData['body'], 'id'>;
 
 async function postCommand(request: CommandRequest, id: string): Promise<Command> {
   const { data } = await createCommand({ body: { ...request, id }, throwOnError: true });
@@ -14,4 +15,8 @@ async function postCommand(request: CommandRequest, id: string): Promise<Command
 /** Sends commands to a device or a zone. Each control that is in flight separately calls it once. */
 export function useCommand(): CommandControl<CommandRequest> {
   return useTrackedCommand(postCommand);
+}
+
+export function usePendingCommands(): CommandRequest[] {
+  return usePendingRequests(postCommand);
 }

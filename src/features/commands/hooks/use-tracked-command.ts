@@ -1,4 +1,9 @@
-import { CancelledError, useMutation, useQueryClient } from '@tanstack/react-query';
+import {
+  CancelledError,
+  useMutation,
+  useMutationState,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
@@ -19,6 +24,8 @@ export type CommandControl<Request> = {
   isDisabled: boolean;
 };
 
+type SubmitRequest<Request> = (request: Request, commandId: string) => Promise<Command>;
+
 function reportFailure(failure: { title: string; message?: string }): void {
   playErrorHaptic();
   showToast({ ...failure, tone: 'danger' });
@@ -29,7 +36,7 @@ function reportFailure(failure: { title: string; message?: string }): void {
  * unmounts. The cache never holds a requested value, so clearing `pendingCommand` is the rollback.
  */
 export function useTrackedCommand<Request>(
-  submitRequest: (request: Request, commandId: string) => Promise<Command>,
+  submitRequest: SubmitRequest<Request>,
   onSettled?: (command: Command | undefined, error: unknown) => void,
 ): CommandControl<Request> {
   const { t } = useTranslation();
@@ -37,11 +44,15 @@ export function useTrackedCommand<Request>(
   const isOnline = useIsOnline();
 
   const { mutate, variables, isPending } = useMutation({
+    meta: { submitRequest },
     mutationFn: (request: Request) =>
       trackCommand(queryClient, () => submitRequest(request, randomUUID())),
     onSuccess: (command) => {
       if (command.status === 'done') {
         playSuccessHaptic();
+      } else if (command.action === 'mode') {
+        // The mode is applied regardless, and the error haptic would signal a rollback.
+        showToast({ ...describeCommandFailure(command, t), tone: 'danger' });
       } else {
         reportFailure(describeCommandFailure(command, t));
       }
@@ -65,4 +76,12 @@ export function useTrackedCommand<Request>(
     isPending,
     isDisabled: isPending || !isOnline,
   };
+}
+
+/** Returns the requests in flight from every `useTrackedCommand(submitRequest)`, mounted or not. */
+export function usePendingRequests<Request>(submitRequest: SubmitRequest<Request>): Request[] {
+  return useMutationState({
+    filters: { status: 'pending', predicate: ({ meta }) => meta?.submitRequest === submitRequest },
+    select: ({ state }) => state.variables as Request,
+  });
 }

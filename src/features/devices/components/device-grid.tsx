@@ -1,15 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { cn } from 'tailwind-variants';
 
 import { QueryView } from '@/components/query-view';
-import { Card, DeviceImage, SectionHeader, Skeleton, Text } from '@/components/ui';
+import {
+  Card,
+  DeviceImage,
+  SectionHeader,
+  Skeleton,
+  Text,
+  useContentPadding,
+} from '@/components/ui';
+import { DeviceControlSheet } from '@/features/devices/components/device-control-sheet';
 import { DeviceTile } from '@/features/devices/components/device-tile';
 import { useZoneDevices } from '@/features/devices/hooks/use-devices';
 import { useCanManageSite } from '@/features/sites/hooks/use-site';
 import { useIsOnline } from '@/lib/connection';
+import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 
-type DeviceGridProps = { siteId: string; zoneId: string };
+const COLUMN_COUNT = 2;
+
+type DeviceGridProps = { siteId: string; zoneId: string; header: ReactNode };
 
 function DeviceGridSkeleton() {
   const { t } = useTranslation();
@@ -38,49 +52,68 @@ function EmptyDeviceGrid() {
   );
 }
 
-function DeviceTiles({ siteId, zoneId }: DeviceGridProps) {
-  const devicesQuery = useZoneDevices(siteId, zoneId);
-  return (
-    <QueryView query={devicesQuery} skeleton={<DeviceGridSkeleton />}>
-      {(devices) =>
-        devices.length === 0 ? (
-          <EmptyDeviceGrid />
-        ) : (
-          <View role="list" className="-m-1.5 flex-row flex-wrap">
-            {devices.map((device) => (
-              <View key={device.id} className="w-1/2 p-1.5">
-                <DeviceTile device={device} />
-              </View>
-            ))}
-          </View>
-        )
-      }
-    </QueryView>
-  );
-}
-
-/** The devices of a zone. Renders and requests nothing for an occupant. */
-export function DeviceGrid({ siteId, zoneId }: DeviceGridProps) {
+/**
+ * A screen's scrolling content: `header`, then a zone's devices in a virtualised grid. For an
+ * occupant it renders only `header`.
+ */
+export function DeviceGrid({ siteId, zoneId, header }: DeviceGridProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const contentPadding = useContentPadding();
+  const refreshProps = usePullToRefresh();
   const canManageSite = useCanManageSite(siteId);
+  const devicesQuery = useZoneDevices(siteId, zoneId);
+  // `deviceId` outlives `isOpen`, so that the sheet keeps its content while it closes.
+  const [sheet, setSheet] = useState<{ deviceId?: string; isOpen: boolean }>({ isOpen: false });
+  const selectedDevice = devicesQuery.data?.find((device) => device.id === sheet.deviceId);
+  const openDevice = useCallback((deviceId: string) => setSheet({ deviceId, isOpen: true }), []);
 
-  if (!canManageSite) {
-    return null;
-  }
+  const addAction = {
+    label: t('devices.device.add'),
+    isDisabled: !isOnline,
+    onPress: () => navigation.navigate('AddDevice', { siteId, zoneId }),
+  };
+
   return (
-    <View className="gap-3">
-      <SectionHeader
-        size="large"
-        title={t('devices.title')}
-        action={{
-          label: t('devices.device.add'),
-          isDisabled: !isOnline,
-          onPress: () => navigation.navigate('AddDevice', { siteId, zoneId }),
-        }}
+    <>
+      <FlashList
+        data={devicesQuery.data}
+        numColumns={COLUMN_COUNT}
+        keyExtractor={(device) => device.id}
+        getItemType={(device) => device.type}
+        renderItem={({ item, index }) => (
+          <View className={cn('grow pb-3', index % COLUMN_COUNT === 0 ? 'pr-1.5' : 'pl-1.5')}>
+            <DeviceTile device={item} onOpen={openDevice} />
+          </View>
+        )}
+        ListHeaderComponent={
+          <View className="gap-3 pb-3">
+            {header}
+            {canManageSite && (
+              <SectionHeader size="large" title={t('devices.title')} action={addAction} />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          canManageSite ? (
+            <QueryView query={devicesQuery} skeleton={<DeviceGridSkeleton />}>
+              {() => <EmptyDeviceGrid />}
+            </QueryView>
+          ) : null
+        }
+        // Anchoring to a tile would move the header's controls whenever its height changes.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={contentPadding}
+        {...refreshProps}
       />
-      <DeviceTiles siteId={siteId} zoneId={zoneId} />
-    </View>
+      {selectedDevice && (
+        <DeviceControlSheet
+          device={selectedDevice}
+          isOpen={sheet.isOpen}
+          onClose={() => setSheet({ ...sheet, isOpen: false })}
+        />
+      )}
+    </>
   );
 }

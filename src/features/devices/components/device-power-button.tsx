@@ -1,18 +1,8 @@
 import type { Device } from '@/api/generated';
-import { PowerButton } from '@/components/ui';
-import { useCommand } from '@/features/commands/hooks/use-command';
+import { useDeviceLightControl } from '@/features/devices/hooks/use-device-light-control';
+import { LightSwitch } from '@/features/zones/components/light-controls';
 
 export function DevicePowerButton({ device }: { device: Device }) {
-  const { sendCommand, isPending, isDisabled } = useCommand();
-  const isOn = device.lastReading.on === true;
-
-  return (
-    <PowerButton
-      label={device.name}
-      isOn={isOn}
-      isLoading={isPending}
-      isDisabled={isDisabled}
-      onPress={() => sendCommand({ deviceId: device.id, action: isOn ? 'off' : 'on' })}
-    />
-  );
+  const control = useDeviceLightControl(device);
+  return <LightSwitch label={device.name} control={control} />;
 }

@@ -1,21 +1,20 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
-  type SharedValue,
-  useAnimatedStyle,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { cn } from 'tailwind-variants';
 
-import { Icon, Spinner, Text, TRANSITION_DURATION_MS, useThemeColor } from '@/components/ui';
-import { MAX_LEVEL, useDimmerGesture } from '@/features/zones/hooks/use-dimmer-gesture';
+import { Icon, type SliderRange, Spinner, Text, useSlider, useThemeColor } from '@/components/ui';
 
-const ACCESSIBILITY_STEP = 10;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const LEVEL_RANGE: SliderRange = {
+  min: 0,
+  max: 100,
+  step: 1,
+  tapStep: 5,
+  hapticStep: 10,
+  accessibilityStep: 10,
+};
 
 type DimmerLabelProps = {
   level: number;
@@ -63,46 +62,24 @@ export function DimmerSlider({
   isLoading,
   isDisabled,
 }: DimmerSliderProps) {
-  const [trackWidth, setTrackWidth] = useState(0);
   const gradientColors = [useThemeColor('dimmer-start'), useThemeColor('dimmer-end')] as const;
-  const { gesture, dragLevel } = useDimmerGesture({
-    displayedLevel,
-    trackWidth,
-    isEnabled: !isDisabled,
-    onRelease: onChange,
+  const { gesture, trackProps, trackWidth, displayedValue } = useSlider({
+    testID: 'dimmer',
+    label,
+    value: level,
+    range: LEVEL_RANGE,
+    animatedValue: displayedLevel,
+    onChange,
+    isLoading,
+    isDisabled,
   });
   const fillStyle = useAnimatedStyle(() => ({ width: `${displayedLevel.get()}%` }));
-  const labelProps = { level: dragLevel ?? level, width: trackWidth, isLoading };
-  const isDragging = dragLevel !== null;
-
-  useEffect(() => {
-    if (!isDragging) {
-      displayedLevel.set(withTiming(level, { duration: TRANSITION_DURATION_MS }));
-    }
-  }, [displayedLevel, isDragging, level]);
-
-  function adjustLevel({ nativeEvent }: AccessibilityActionEvent) {
-    const step = nativeEvent.actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP;
-    const nextLevel = clamp(level + step, 0, MAX_LEVEL);
-    if (!isDisabled && nextLevel !== level) {
-      onChange(nextLevel);
-    }
-  }
+  const labelProps = { level: displayedValue, width: trackWidth, isLoading };
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={MAX_LEVEL}
-        aria-valuenow={level}
-        aria-busy={isLoading}
-        aria-disabled={isDisabled}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={adjustLevel}
-        onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
+        {...trackProps}
         className={cn(
           'h-15 flex-1 overflow-hidden rounded-tile bg-fill',
           isDisabled && 'opacity-70',

@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import type { Zone } from '@/api/generated';
-import { Card, PowerButton, Text } from '@/components/ui';
-import { useCommand } from '@/features/commands/hooks/use-command';
-import { DimmerSlider } from '@/features/zones/components/dimmer-slider';
+import { Card, Text } from '@/components/ui';
+import { useLightControl } from '@/features/commands/hooks/use-light-control';
+import { LightControls } from '@/features/zones/components/light-controls';
+import { LightExceptions } from '@/features/zones/components/light-exceptions';
 import { OverrideNotice } from '@/features/zones/components/override-notice';
 import { isZoneLit } from '@/features/zones/zone-filters';
 
@@ -13,10 +14,10 @@ type LightsCardProps = { zone: Zone; displayedLevel: SharedValue<number> };
 
 export function LightsCard({ zone, displayedLevel }: LightsCardProps) {
   const { t } = useTranslation();
-  const { sendCommand, pendingCommand, isPending, isDisabled } = useCommand();
-  const isDimming = pendingCommand?.action === 'dim';
-  const isSwitching = isPending && !isDimming;
-  const isOn = isSwitching ? pendingCommand?.action === 'on' : isZoneLit(zone);
+  const control = useLightControl(
+    { zoneId: zone.id },
+    { isOn: isZoneLit(zone), level: zone.lights.level },
+  );
 
   return (
     <Card className="gap-3">
@@ -25,27 +26,15 @@ export function LightsCard({ zone, displayedLevel }: LightsCardProps) {
           {t('zones.lights.title')}
         </Text>
         <Text variant="caption" color="muted" isTabular>
-          {isPending ? t('commands.sending') : t('zones.lights.onCount', zone.lights)}
+          {control.isPending ? t('commands.sending') : t('zones.lights.onCount', zone.lights)}
         </Text>
       </View>
-      <View className="flex-row gap-3">
-        <DimmerSlider
-          label={t('zones.lights.brightness')}
-          level={pendingCommand?.value?.level ?? zone.lights.level}
-          displayedLevel={displayedLevel}
-          onChange={(level) => sendCommand({ zoneId: zone.id, action: 'dim', value: { level } })}
-          isLoading={isDimming}
-          isDisabled={isDisabled}
-        />
-        <PowerButton
-          size="large"
-          label={t('zones.lights.masterSwitch')}
-          isOn={isOn}
-          onPress={() => sendCommand({ zoneId: zone.id, action: isOn ? 'off' : 'on' })}
-          isLoading={isSwitching}
-          isDisabled={isDisabled}
-        />
-      </View>
+      <LightControls
+        control={control}
+        switchLabel={t('zones.lights.masterSwitch')}
+        displayedLevel={displayedLevel}
+      />
+      <LightExceptions zone={zone} />
       {zone.status.code === 'override' && <OverrideNotice zone={zone} />}
     </Card>
   );

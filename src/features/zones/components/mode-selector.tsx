@@ -1,61 +1,35 @@
-import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { cn } from 'tailwind-variants';
+import { useState } from 'react';
 
-import type { ZoneMode } from '@/api/generated';
-import { Card, Icon, Spinner, Text, TONES } from '@/components/ui';
-import { MODE_APPEARANCES, ZONE_MODES } from '@/features/zones/zone-modes';
-import { playSelectionHaptic } from '@/lib/haptics';
+import type { Zone, ZoneMode } from '@/api/generated';
+import { useCommand } from '@/features/commands/hooks/use-command';
+import { ModePicker } from '@/features/zones/components/mode-picker';
+import { ZONE_MODES } from '@/features/zones/zone-modes';
+import { useIsOnline } from '@/lib/connection';
 
-type ModeSelectorProps = {
-  value: ZoneMode;
-  /** Also called for the selected mode, because selecting any mode ends an override. */
-  onChange: (mode: ZoneMode) => void;
-  isLoading: boolean;
-  isDisabled: boolean;
-};
+export function ModeSelector({ zone }: { zone: Zone }) {
+  const isOnline = useIsOnline();
+  const { sendCommand, isPending } = useCommand();
+  const [unconfirmedMode, setUnconfirmedMode] = useState<ZoneMode | null>(null);
+  const pendingMode = isPending ? unconfirmedMode : null;
 
-export function ModeSelector({ value, onChange, isLoading, isDisabled }: ModeSelectorProps) {
-  const { t } = useTranslation();
-
-  function selectMode(mode: ZoneMode) {
-    playSelectionHaptic();
-    onChange(mode);
+  // The zone confirms the mode. Its command stays pending until the last device responds.
+  if (unconfirmedMode === zone.mode) {
+    setUnconfirmedMode(null);
   }
 
-  function renderOption(mode: ZoneMode) {
-    const { icon, tone } = MODE_APPEARANCES[mode];
-    const isSelected = mode === value;
-    const isBusy = isSelected && isLoading;
-    const { color, surface } = TONES[isSelected && !isDisabled ? tone : 'neutral'];
-
-    return (
-      <Pressable
-        key={mode}
-        role="radio"
-        aria-checked={isSelected}
-        aria-busy={isBusy}
-        disabled={isDisabled}
-        onPress={() => selectMode(mode)}
-        className={cn(
-          'min-h-14.5 flex-1 items-center justify-center gap-0.5 rounded-[18px] py-1.5 active:opacity-70',
-          isSelected && surface,
-          isDisabled && 'opacity-70',
-        )}
-      >
-        <View className="h-6 justify-center">
-          {isBusy ? <Spinner /> : <Icon name={icon} size={22} color={color} />}
-        </View>
-        <Text variant="captionStrong" color={color} numberOfLines={1} adjustsFontSizeToFit>
-          {t(`zones.modes.${mode}`)}
-        </Text>
-      </Pressable>
-    );
+  function requestMode(mode: ZoneMode) {
+    setUnconfirmedMode(mode);
+    sendCommand({ zoneId: zone.id, action: 'mode', value: { mode } });
   }
 
   return (
-    <Card role="radiogroup" aria-label={t('zones.modes.label')} className="flex-row p-1.25">
-      {ZONE_MODES.map(renderOption)}
-    </Card>
+    <ModePicker
+      variant="card"
+      modes={ZONE_MODES}
+      value={pendingMode ?? zone.mode}
+      onChange={requestMode}
+      isLoading={pendingMode !== null}
+      isDisabled={pendingMode !== null || !isOnline}
+    />
   );
 }

@@ -15,7 +15,7 @@ const OCCUPANCY_ICONS = {
 /** A zone's name, status line and badges. */
 export function ZoneHeading({ zone, caption }: { zone: Zone; caption?: string }) {
   const { t } = useTranslation();
-  const statusText = useZoneStatusText(zone.status);
+  const statusText = useZoneStatusText(zone);
 
   return (
     <View className="gap-2.5">

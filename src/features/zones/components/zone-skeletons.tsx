@@ -51,7 +51,7 @@ export function ZoneDetailSkeleton() {
       <Skeleton className="h-59 w-66 self-center rounded-card" />
       <StatRowSkeleton />
       <Card className="p-1.25">
-        <Skeleton className="h-14.5" />
+        <Skeleton className="h-22" />
       </Card>
       <Card className="gap-3">
         <Skeleton className="h-5.5 w-20" />

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Zone } from '@/api/generated';
+import { useSiteClock } from '@/features/sites/hooks/use-site-clock';
 import { describeZoneStatus } from '@/features/zones/zone-status';
 import { useNowSelector } from '@/lib/time';
 
 /** Returns the status line, with its countdown kept current. */
-export function useZoneStatusText(status: Zone['status']): string {
+export function useZoneStatusText(zone: Zone): string {
   const { t } = useTranslation();
-  return useNowSelector((now) => describeZoneStatus(status, now, t));
+  const { today } = useSiteClock(zone.siteId);
+  return useNowSelector((now) => describeZoneStatus(zone, { now, today }, t));
 }

@@ -17,7 +17,7 @@ import { useIsOnline } from '@/lib/connection';
 import type { SiteTabProps } from '@/lib/navigation';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 
-export function ZoneListScreen({ route }: SiteTabProps<'Zones'>) {
+export function ZoneListScreen({ navigation, route }: SiteTabProps<'Zones'>) {
   const { siteId } = route.params;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -48,7 +48,18 @@ export function ZoneListScreen({ route }: SiteTabProps<'Zones'>) {
       <SiteTabHeader
         siteId={siteId}
         title={t('zones.title')}
-        actions={hasZones && <IconButton {...addButtonProps} />}
+        actions={
+          hasZones && (
+            <>
+              <IconButton
+                icon="palette-outline"
+                label={t('zones.openScenes')}
+                onPress={() => navigation.navigate('Scenes', { siteId })}
+              />
+              <IconButton {...addButtonProps} />
+            </>
+          )
+        }
       />
       <OfflineBanner className="mx-4 mb-3" />
       {hasZones ? (

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Device } from '@/api/generated';
+import { OfflineBanner } from '@/components/offline-banner';
+import { Banner, Sheet } from '@/components/ui';
+import { DEVICE_TYPE_REGISTRY } from '@/features/devices/device-types';
+import { useDeviceStateText } from '@/features/devices/hooks/use-device-state-text';
+
+type DeviceControlSheetProps = { device: Device; isOpen: boolean; onClose: () => void };
+
+export function DeviceControlSheet({ device, isOpen, onClose }: DeviceControlSheetProps) {
+  const { t } = useTranslation();
+  const stateText = useDeviceStateText(device);
+  const { ControlPanel } = DEVICE_TYPE_REGISTRY[device.type];
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={device.name} subtitle={stateText}>
+      <OfflineBanner />
+      {device.state === 'offline' && (
+        <Banner icon="cloud-off-outline" message={t('devices.offlineAdvice')} />
+      )}
+      {ControlPanel && <ControlPanel key={device.id} device={device} />}
+    </Sheet>
+  );
+}
