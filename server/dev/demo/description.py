@@ -19,6 +19,7 @@ AIRCON_METER = DeviceLayout(DeviceType.METER, "Air-con meter", metered_types=(De
 class DemoZone(RoomLayout):
     artwork: str
     vacancy_timeout_min: int = 10
+    lux_target: int | None = None
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -6,15 +6,17 @@ from datetime import date, datetime, time
 
 from django.utils import timezone
 
+from dev.demo.commands import settle_command
 from dev.demo.people import DAY_SHIFT, WEEKDAYS
 from luxward.access.doors.selectors import list_doors
 from luxward.access.grants.selectors import get_grants_by_membership
 from luxward.access.models import AccessEvent, DoorGrant
-from luxward.access.rules import find_denial_reason, list_intervals
-from luxward.commands.dispatch import build_device_command
-from luxward.commands.models import COMMAND_TIMEOUT, Command, CommandAction, CommandStatus
+from luxward.access.rules import SiteCalendar, find_denial_reason
+from luxward.commands.models import Command, CommandAction, CommandStatus
+from luxward.commands.origin import CommandOrigin
 from luxward.devices.models import Device
 from luxward.sites.models import Membership, MembershipStatus, Site
+from luxward.zones.models import Cause
 from luxward_control.devices import AccessMethod, AccessResult
 from luxward_control.time_windows import MINUTES_PER_DAY, ONE_DAY, Interval, TimeWindow, list_days
 
@@ -71,8 +73,11 @@ def _generate_site_events(site: Site, generator: random.Random) -> Iterator[Acce
         if member.can_manage:
             patterns += [(door, workdays, MANAGER_ENTRY_PROBABILITY) for door in doors]
         for grant in grants:
+            valid_days = [day for day in days if day >= (grant.valid_from or day)]
             is_all_day = grant.window.duration_minutes == MINUTES_PER_DAY
-            intervals = workdays if is_all_day else list_intervals(grant, days, site.tzinfo)
+            intervals = (
+                workdays if is_all_day else _list_occurrences(grant.window, valid_days, site)
+            )
             patterns.append((grant.device, intervals, ENTRY_PROBABILITY))
         for door, intervals, probability in patterns:
             for at in sample_times(intervals, probability):
@@ -87,7 +92,8 @@ def _build_attempt(
     member: Membership, door: Device, grants: list[DoorGrant], at: datetime
 ) -> AccessEvent:
     door_grants = [grant for grant in grants if grant.device_id == door.id]
-    reason = None if member.can_manage else find_denial_reason(door_grants, member.site.tzinfo, at)
+    calendar = SiteCalendar(member.site.tzinfo)
+    reason = None if member.can_manage else find_denial_reason(door_grants, calendar, at)
     return build_app_event(member, door, at, reason or "")
 
 
@@ -104,10 +110,8 @@ def build_app_event(member: Membership, door: Device, at: datetime, reason: str)
         at=at,
     )
     if not reason:
+        origin = CommandOrigin(Cause.USER, event.person_name, member.user, at)
         value = {"unlock_seconds": 5}
-        command = build_device_command(door, CommandAction.OPEN_DOOR, value, issued_by=member.user)
-        command.status = CommandStatus.DONE
-        command.created_at = command.ack_at = at
-        command.expires_at = at + COMMAND_TIMEOUT
-        event.command = command
+        event.command = origin.build_device_command(door, CommandAction.OPEN_DOOR, value)
+        settle_command(event.command, CommandStatus.DONE)
     return event

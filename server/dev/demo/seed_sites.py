@@ -32,6 +32,7 @@ def _seed_zone(gateway: Gateway, demo_site: DemoSite, demo_zone: DemoZone) -> No
         name=demo_zone.name,
         artwork=demo_zone.artwork,
         vacancy_timeout_min=demo_zone.vacancy_timeout_min,
+        lux_target=demo_zone.lux_target,
     )
     for device in demo_zone.devices:
         if not device.is_spare:

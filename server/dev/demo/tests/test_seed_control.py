@@ -1,0 +1,32 @@
+import pytest
+from django.utils import timezone
+
+from dev.demo.seed import seed_demo_data
+from luxward.scenes.selectors import list_recent_runs
+from luxward.sites.models import Site
+from luxward.zones.models import Zone, ZoneActivity
+
+
+@pytest.fixture(autouse=True)
+def demo_data(db):
+    seed_demo_data()
+
+
+def test_no_schedule_scene_or_closed_day_addresses_the_store_room():
+    zone = Zone.objects.get(name="Store room")
+
+    assert zone.mode == "auto"
+    assert not zone.schedules.exists()
+    assert not zone.closed_days.exists()
+    assert not zone.devices.filter(scene_actions__isnull=False).exists()
+
+
+def test_each_site_has_a_complete_and_a_partial_scene_run():
+    statuses = [{run.status for run in list_recent_runs(site)} for site in Site.objects.all()]
+
+    assert statuses == [{"done", "expired"}] * 3
+
+
+def test_each_zone_has_activity_and_none_is_in_the_future():
+    assert not Zone.objects.filter(activity__isnull=True).exists()
+    assert not ZoneActivity.objects.filter(at__gt=timezone.now()).exists()
