@@ -67,6 +67,9 @@
       --color-chart-blue: #5b9bff;
       --color-chart-violet: #a78bfa;
       --color-chart-amber: #ffc53d;
+      --color-chart-pink: #f472b6;
+      --color-heat: #ff8a4c;
+      --color-fan: #2fc9b8;
       --color-thumb: #ffffff;
     }
 
@@ -103,6 +106,9 @@
       --color-chart-blue: #5b9bff;
       --color-chart-violet: #a78bfa;
       --color-chart-amber: #ffc53d;
+      --color-chart-pink: #f472b6;
+      --color-heat: #ff8a4c;
+      --color-fan: #2fc9b8;
       --color-thumb: #ffffff;
     }
   }

@@ -6,6 +6,7 @@ import { tv } from './variants';
 const textVariants = tv({
   variants: {
     variant: {
+      display: 'font-bold text-3xl tracking-[-1px]',
       largeTitle: 'font-bold text-2xl tracking-[-0.6px]',
       title: 'font-bold text-xl tracking-[-0.3px]',
       heading: 'font-semibold text-lg tracking-[-0.2px]',

@@ -33,6 +33,8 @@ export type ThemeColor =
   | 'chart-blue'
   | 'chart-violet'
   | 'chart-amber'
+  | 'heat'
+  | 'fan'
   | 'thumb';
 
 /** Returns the active theme's value of `--color-<name>`, for props that take no class name. */
