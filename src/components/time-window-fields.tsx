@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { DaysField } from '@/components/days-field';
 import { TimeField } from '@/components/time-field';
-import { Banner, getErrorText, Switch, Text, withFieldGroup } from '@/components/ui';
+import { Banner, getErrorText, SwitchRow, withFieldGroup } from '@/components/ui';
 import { ALWAYS_WINDOW } from '@/lib/time-window';
 
 /** The `fields` of `<TimeWindowFields>` in a form whose values extend `TimeWindow`. */
@@ -71,11 +71,8 @@ export const TimeWindowFields = withFieldGroup({
         </group.Field>
         <group.Field name="endsNextDay">
           {({ state, handleChange }) => (
-            <View className="-mb-2 flex-row items-center gap-3">
-              <Text aria-hidden variant="label" className="flex-1">
-                {t('time.fields.endsNextDay')}
-              </Text>
-              <Switch
+            <View className="-mb-2">
+              <SwitchRow
                 label={t('time.fields.endsNextDay')}
                 isOn={state.value}
                 onChange={handleChange}

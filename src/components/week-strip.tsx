@@ -5,23 +5,26 @@ import { cn } from 'tailwind-variants';
 
 import { Text } from '@/components/ui';
 import { formatWeekday, getSiteMinute, getWeekday, useNowSelector, useSiteToday } from '@/lib/time';
-import { formatClockTime } from '@/lib/time-window';
+import { formatClockTime, MINUTES_PER_DAY } from '@/lib/time-window';
 
-const MINUTES_PER_DAY = 24 * 60;
 const DAY_LABEL_WIDTH = 36;
 const AXIS_LABELS = ['00', '06', '12', '18', '24'];
 const SEGMENT_COLORS = {
+  neutral: 'bg-muted/60',
   success: 'bg-chart-lime',
   info: 'bg-chart-blue',
   secondary: 'bg-chart-violet',
   warning: 'bg-chart-amber',
+  danger: 'bg-danger',
+  scene: 'bg-chart-pink',
+  closed: 'border border-chart-amber bg-warning-surface',
 };
 
-type Segment = {
+export type Segment = {
   startMinute: number;
   endMinute: number;
   tone?: keyof typeof SEGMENT_COLORS;
-  /** Names the meaning of `tone` for screen readers. */
+  /** Names the meaning of `tone` for screen readers and the legend. */
   label?: string;
 };
 
@@ -83,10 +86,28 @@ function DayRow({
   );
 }
 
-type WeekStripProps = { days: readonly Day[]; utcOffsetMinutes: number };
+function Legend({ days }: { days: readonly Day[] }) {
+  const segments = days.flatMap((day) => day.segments);
+  const tonesByLabel = new Map(segments.map(({ label, tone = 'success' }) => [label, tone]));
+
+  return (
+    <View aria-hidden className="flex-row flex-wrap gap-x-3 gap-y-1 pt-1">
+      {[...tonesByLabel].map(([label, tone]) => (
+        <View key={label} className="max-w-full flex-row items-center gap-1.5">
+          <View className={cn('size-2.5 rounded-full', SEGMENT_COLORS[tone])} />
+          <Text variant="micro" color="muted" numberOfLines={1} className="shrink">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+type WeekStripProps = { days: readonly Day[]; utcOffsetMinutes: number; hasLegend?: boolean };
 
 /** Draws one 24-hour row per day, with a marker at the site's current time. */
-export function WeekStrip({ days, utcOffsetMinutes }: WeekStripProps) {
+export function WeekStrip({ days, utcOffsetMinutes, hasLegend }: WeekStripProps) {
   const today = useSiteToday(utcOffsetMinutes);
   const currentMinute = useNowSelector((now) => getSiteMinute(utcOffsetMinutes, now));
   const labelWidth = DAY_LABEL_WIDTH * useWindowDimensions().fontScale;
@@ -108,6 +129,7 @@ export function WeekStrip({ days, utcOffsetMinutes }: WeekStripProps) {
           </Text>
         ))}
       </View>
+      {hasLegend && <Legend days={days} />}
     </View>
   );
 }

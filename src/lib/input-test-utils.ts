@@ -17,6 +17,10 @@ export async function toggleCheckbox(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('checkbox', { name }));
 }
 
+export async function toggleSwitch(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole('switch', { name }));
+}
+
 /** Confirms `value` (YYYY-MM-DD or HH:mm) in the picker of the field that has `label`. */
 export async function pickDateTime(label: string, value: string): Promise<void> {
   await pressButton(label);

@@ -15,9 +15,12 @@ export type TimeWindow = {
 const MINUTES_PER_HOUR = 60;
 const MIN_DAY_RANGE_LENGTH = 3;
 
+export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 export const MIDNIGHT = '00:00';
 /** In display order. */
 export const WEEK_DAYS = [1, 2, 3, 4, 5, 6, 0];
+export const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
+export const OFFICE_HOURS = { from: '08:00', to: '18:00', endsNextDay: false };
 export const ALWAYS_WINDOW: TimeWindow = {
   days: WEEK_DAYS,
   from: MIDNIGHT,
@@ -72,14 +75,18 @@ export function formatDays(days: readonly number[], t: TFunction): string {
     .join(', ');
 }
 
+export function formatTimeRange(range: Omit<TimeWindow, 'days'>, t: TFunction): string {
+  const { from, to, endsNextDay } = range;
+  const hasNextDaySuffix = endsNextDay && (to !== MIDNIGHT || from === MIDNIGHT);
+  return t(hasNextDaySuffix ? 'time.timeRangeNextDay' : 'time.timeRange', { from, to });
+}
+
 export function formatTimeWindow(window: TimeWindow, t: TFunction): string {
   if (isAlways(window)) {
     return t('time.always');
   }
-  const { days, from, to, endsNextDay } = window;
-  const rangeKey = endsNextDay && to !== MIDNIGHT ? 'time.timeRangeNextDay' : 'time.timeRange';
-  const times = isAllDay(window) ? t('time.allDay') : t(rangeKey, { from, to });
-  return t('time.window', { days: formatDays(days, t), times });
+  const times = isAllDay(window) ? t('time.allDay') : formatTimeRange(window, t);
+  return t('time.window', { days: formatDays(window.days, t), times });
 }
 
 export function createTimeWindowSchema(t: TFunction) {

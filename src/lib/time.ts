@@ -24,6 +24,21 @@ export function formatDate(date: string, today: string, t: TFunction): string {
   return formatSiteTime(date, t(isCurrentYear ? 'time.dateFormat' : 'time.dateWithYearFormat'));
 }
 
+/** Returns "6 Feb", "6–8 Feb" or "30 Jan – 2 Feb" for an inclusive range of ISO 8601 dates. */
+export function formatDateSpan(
+  { firstDate, lastDate }: { firstDate: string; lastDate: string },
+  today: string,
+  t: TFunction,
+): string {
+  const last = formatDate(lastDate, today, t);
+  if (firstDate === lastDate) {
+    return last;
+  }
+  return dayjs.utc(firstDate).isSame(dayjs.utc(lastDate), 'month')
+    ? t('time.dayRange', { first: formatSiteTime(firstDate, 'D'), last })
+    : t('time.dateSpan', { first: formatDate(firstDate, today, t), last });
+}
+
 /** `day` 0 is Sunday. */
 export function formatWeekday(day: number, width: keyof typeof WEEKDAY_FORMATS = 'short'): string {
   return dayjs.utc(0).day(day).format(WEEKDAY_FORMATS[width]);

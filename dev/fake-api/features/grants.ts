@@ -17,6 +17,7 @@ export function buildGrant(overrides: Partial<DoorGrant> = {}): DoorGrant {
     endsNextDay: false,
     validFrom: null,
     validUntil: null,
+    validOnClosedDays: true,
     ...overrides,
   };
 }

@@ -43,3 +43,9 @@ it.each([
 
   expect(formatGrantTerms(terms, '2027-03-01', t)).toBe(expected);
 });
+
+it('states that a grant excludes closed days', () => {
+  const terms = { ...UNLIMITED_TERMS, validOnClosedDays: false };
+
+  expect(formatGrantTerms(terms, '2027-03-01', t)).toBe('Always · not on closed days');
+});

@@ -6,11 +6,15 @@ import { formatTimeWindow, parseClockTime, type TimeWindow, WEEK_DAYS } from '@/
 export type GrantHolder = { membershipId: string } | { groupId: string };
 
 /** `validFrom` and `validUntil` are the first and last site dates on which the window starts. */
-export type GrantTerms = TimeWindow & { validFrom: string | null; validUntil: string | null };
+export type GrantTerms = TimeWindow & {
+  validFrom: string | null;
+  validUntil: string | null;
+  validOnClosedDays: boolean;
+};
 
 export function pickGrantTerms(source: GrantTerms): GrantTerms {
-  const { days, from, to, endsNextDay, validFrom, validUntil } = source;
-  return { days, from, to, endsNextDay, validFrom, validUntil };
+  const { days, from, to, endsNextDay, validFrom, validUntil, validOnClosedDays } = source;
+  return { days, from, to, endsNextDay, validFrom, validUntil, validOnClosedDays };
 }
 
 /** Returns the date on which the last window ends, or null if the grant never expires. */
@@ -62,5 +66,8 @@ function formatValidity(
 
 /** Returns, for example, "Sat 09:00 – 12:00 · until 31 Jan". */
 export function formatGrantTerms(terms: GrantTerms, today: string, t: TFunction): string {
-  return [formatTimeWindow(terms, t), formatValidity(terms, today, t)].filter(Boolean).join(' · ');
+  const closedDaysText = terms.validOnClosedDays ? null : t('grants.validity.notOnClosedDays');
+  return [formatTimeWindow(terms, t), formatValidity(terms, today, t), closedDaysText]
+    .filter(Boolean)
+    .join(' · ');
 }

@@ -1,15 +1,24 @@
 import type { GrantTerms } from '@/features/grants/grant-terms';
 import { getSiteDate, getSiteMinute, getWeekday } from '@/lib/time';
-import { ALWAYS_WINDOW, formatClockTime, isAlways, MIDNIGHT } from '@/lib/time-window';
+import {
+  ALWAYS_WINDOW,
+  formatClockTime,
+  isAlways,
+  MIDNIGHT,
+  MONDAY_TO_FRIDAY,
+  OFFICE_HOURS,
+} from '@/lib/time-window';
 
 export const PRESETS = ['always', 'weekdays', 'today', 'custom'] as const;
 
 export type Preset = (typeof PRESETS)[number];
 
-const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
-const OFFICE_HOURS = { from: '08:00', to: '18:00', endsNextDay: false };
-
-export const UNLIMITED_TERMS: GrantTerms = { ...ALWAYS_WINDOW, validFrom: null, validUntil: null };
+export const UNLIMITED_TERMS: GrantTerms = {
+  ...ALWAYS_WINDOW,
+  validFrom: null,
+  validUntil: null,
+  validOnClosedDays: true,
+};
 
 export function findPreset(terms: GrantTerms, today: string): Preset {
   if (terms.validFrom === today && terms.validUntil === today) {
@@ -43,6 +52,7 @@ export function applyPreset(
     case 'today': {
       const today = getSiteDate(utcOffsetMinutes, now);
       return {
+        ...terms,
         days: [getWeekday(today)],
         from: formatClockTime(getSiteMinute(utcOffsetMinutes, now)),
         to: MIDNIGHT,

@@ -16,6 +16,7 @@ export function createGrantSchema(utcOffsetMinutes: number, t: TFunction) {
         preset: z.enum(PRESETS),
         validFrom: z.string().nullable(),
         validUntil: z.string().nullable(),
+        validOnClosedDays: z.boolean(),
       })
       // The "today" preset has no date fields, so its expiry is reported on the end time.
       .refine((values) => values.preset !== 'today' || !isExpired(values), {

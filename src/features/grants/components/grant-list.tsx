@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DoorGrant } from '@/api/generated';
@@ -8,6 +7,7 @@ import { GrantSheet } from '@/features/grants/components/grant-sheet';
 import { formatGrantTerms, getGrantStatus, type GrantHolder } from '@/features/grants/grant-terms';
 import { useSiteClock } from '@/features/sites/hooks/use-site-clock';
 import { useNowSelector } from '@/lib/time';
+import { useEditorState } from '@/lib/use-editor-state';
 
 const STATUS_TONES = { valid: 'success', upcoming: 'info', expired: 'neutral' } as const;
 
@@ -50,17 +50,14 @@ type GrantListProps = {
 export function GrantList({ siteId, holder, holderName, grants }: GrantListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // The grant outlives `isSheetOpen`, so that the sheet keeps its content while it closes.
-  const [selectedGrant, setSelectedGrant] = useState<DoorGrant>();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { item: selectedGrant, isOpen, openEditor, closeEditor } = useEditorState<DoorGrant>();
   const isMembership = 'membershipId' in holder;
 
   function openGrant(grant: DoorGrant) {
     if (isMembership && grant.groupId !== null) {
       navigation.navigate('Group', { siteId, groupId: grant.groupId });
     } else {
-      setSelectedGrant(grant);
-      setIsSheetOpen(true);
+      openEditor(grant);
     }
   }
 
@@ -90,8 +87,8 @@ export function GrantList({ siteId, holder, holderName, grants }: GrantListProps
           holder={holder}
           holderName={holderName}
           grant={selectedGrant}
-          isOpen={isSheetOpen}
-          onClose={() => setIsSheetOpen(false)}
+          isOpen={isOpen}
+          onClose={closeEditor}
         />
       )}
     </>

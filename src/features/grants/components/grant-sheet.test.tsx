@@ -1,6 +1,12 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { pickDateTime, pressButton, selectOption, toggleCheckbox } from '@/lib/input-test-utils';
+import {
+  pickDateTime,
+  pressButton,
+  selectOption,
+  toggleCheckbox,
+  toggleSwitch,
+} from '@/lib/input-test-utils';
 import { renderScreen } from '@/lib/test-utils';
 import { ALWAYS_WINDOW } from '@/lib/time-window';
 import { buildApiError, buildDoor, SITE_ID } from '@dev/fake-api';
@@ -50,7 +56,16 @@ it('creates grants for the selected doors, and counts them on the button', async
     deviceIds: [DOORS[0].id, DOORS[2].id],
     validFrom: null,
     validUntil: null,
+    validOnClosedDays: true,
   });
+});
+
+it('excludes closed days from a grant', async () => {
+  const { submitForm } = await renderSheet();
+
+  await toggleSwitch('Also on closed days');
+
+  expect(await submitForm()).toMatchObject({ validOnClosedDays: false });
 });
 
 it('requires a door', async () => {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { DateField } from '@/components/date-field';
 import { TIME_WINDOW_FIELD_NAMES, TimeWindowFields } from '@/components/time-window-fields';
-import { Banner, getErrorText, SegmentedControl } from '@/components/ui';
+import { Banner, getErrorText, SegmentedControl, SwitchRow } from '@/components/ui';
 import type { GrantForm } from '@/features/grants/hooks/use-grant-form';
 import { applyPreset, isMondayToFriday, type Preset, PRESETS } from '@/features/grants/presets';
 import { useSiteClock } from '@/features/sites/hooks/use-site-clock';
@@ -91,6 +91,16 @@ export function GrantTermsFields({ form, siteId }: { form: GrantForm; siteId: st
         />
       )}
       {preset !== 'today' && <ValidityFields form={form} today={today} />}
+      <form.Field name="validOnClosedDays">
+        {({ state, handleChange }) => (
+          <SwitchRow
+            label={t('grants.form.validOnClosedDays')}
+            description={t('grants.form.validOnClosedDaysHint')}
+            isOn={state.value}
+            onChange={handleChange}
+          />
+        )}
+      </form.Field>
     </>
   );
 }

@@ -1,0 +1,43 @@
+import { useWindowDimensions, View } from 'react-native';
+import { cn } from 'tailwind-variants';
+
+import { Card } from './card';
+import type { IconName } from './icon';
+import { IconTile } from './icon-tile';
+import { Text } from './text';
+import type { Tone } from './tones';
+
+/** The window width, divided by the font scale, below which the text moves under the icon. */
+const ROW_LAYOUT_MIN_WIDTH = 370;
+
+type ShortcutCardProps = {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  subtitle?: string;
+  onPress: () => void;
+};
+
+/** A half-width card that opens another screen. */
+export function ShortcutCard({ icon, tone, title, subtitle, onPress }: ShortcutCardProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const isRowLayout = width / fontScale >= ROW_LAYOUT_MIN_WIDTH;
+
+  return (
+    <Card
+      variant="tile"
+      onPress={onPress}
+      className={cn('grow gap-2.5', isRowLayout && 'flex-row items-center')}
+    >
+      <IconTile icon={icon} tone={tone} />
+      <View className="shrink">
+        <Text variant="label">{title}</Text>
+        {subtitle ? (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+    </Card>
+  );
+}
