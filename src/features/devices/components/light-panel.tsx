@@ -2,9 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import type { Device } from '@/api/generated';
-import { DeviceImage } from '@/components/ui';
-import { Halo } from '@/components/ui/halo';
-import { getLitOpacity } from '@/components/ui/zone-artwork';
+import { DeviceImage, getLitOpacity, Halo } from '@/components/ui';
 import { useDeviceLightControl } from '@/features/devices/hooks/use-device-light-control';
 import { LightControls } from '@/features/zones/components/light-controls';
 

@@ -1,6 +1,12 @@
+import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import type { Zone } from '@/api/generated';
+import { ConstantLightCard } from '@/features/automation/components/constant-light-card';
+import { VacancyTimeoutCard } from '@/features/automation/components/vacancy-timeout-card';
+import { AirconCard } from '@/features/climate/components/aircon-card';
+import { ScenesShortcut } from '@/features/scenes/components/scenes-shortcut';
+import { SchedulesShortcut } from '@/features/schedules/components/schedules-shortcut';
 import { AddLightCard } from '@/features/zones/components/add-light-card';
 import { LightsCard } from '@/features/zones/components/lights-card';
 import { ModeSelector } from '@/features/zones/components/mode-selector';
@@ -20,6 +26,17 @@ export function ZoneControls({ zone }: { zone: Zone }) {
       ) : (
         <AddLightCard zone={zone} />
       )}
+      <View className="flex-row gap-3">
+        <View className="flex-1">
+          <SchedulesShortcut zone={zone} />
+        </View>
+        <View className="flex-1">
+          <ScenesShortcut zone={zone} />
+        </View>
+      </View>
+      <AirconCard zone={zone} />
+      <ConstantLightCard zone={zone} />
+      <VacancyTimeoutCard zone={zone} />
       <ZoneActivityLink zone={zone} />
     </>
   );

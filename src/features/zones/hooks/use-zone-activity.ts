@@ -1,15 +1,11 @@
-import { type InfiniteData, useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
-import type { ZoneActivity, ZoneActivityPage } from '@/api/generated';
 import { listZoneActivityInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { flattenPages } from '@/api/pages';
 
 // The query client's default of one page would truncate the list on every zone change.
 const REFETCH_ALL_PAGES = { pages: undefined };
-
-function flattenPages({ pages }: InfiniteData<ZoneActivityPage>): ZoneActivity[] {
-  return pages.flatMap((page) => page.results);
-}
 
 /**
  * Returns a zone's paginated activity. Activity has no socket event, so the loaded pages are

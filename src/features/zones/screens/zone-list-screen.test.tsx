@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { buildLitZone, emitZoneUpdate, renderZoneList } from '@/features/zones/test-utils';
@@ -156,4 +156,12 @@ describe('states', () => {
 
     expect(await findCard(storeRoom)).toBeOnTheScreen();
   });
+});
+
+it("opens the site's scenes from the header", async () => {
+  const { navigation } = await renderZoneList({ zones });
+
+  fireEvent.press(await screen.findByLabelText('Scenes'));
+
+  await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Scenes'));
 });
