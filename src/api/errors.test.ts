@@ -1,6 +1,6 @@
 import { AxiosError, CanceledError } from 'axios';
 
-import { getErrorMessage, isNetworkError } from '@/api/errors';
+import { getErrorMessage, getErrorParams, isNetworkError } from '@/api/errors';
 import { buildApiError, NETWORK_ERROR } from '@dev/fake-api';
 
 function toAxiosError({ response }) {
@@ -38,5 +38,18 @@ describe('getErrorMessage', () => {
 describe('isNetworkError', () => {
   it('is false for a cancelled request', () => {
     expect(isNetworkError(new CanceledError())).toBe(false);
+  });
+});
+
+describe('getErrorParams', () => {
+  it('returns the params of the response', () => {
+    const params = { zoneName: 'Lobby', start: '08:00' };
+    const error = toAxiosError(buildApiError(400, 'schedule_conflict', 'start', {}, params));
+
+    expect(getErrorParams(error)).toEqual(params);
+  });
+
+  it('returns no params for a request without a response', () => {
+    expect(getErrorParams(toAxiosError(NETWORK_ERROR))).toEqual({});
   });
 });

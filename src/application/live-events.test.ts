@@ -1,5 +1,9 @@
 import {
   getCommandOptions,
+  listClosedDaysOptions,
+  listSceneRunsOptions,
+  listScenesOptions,
+  listSchedulesOptions,
   listDevicesOptions,
   listGatewaysOptions,
   listSitesOptions,
@@ -176,4 +180,48 @@ it('membership:update invalidates the sites', () => {
 
 it('ignores an unknown event', () => {
   expect(() => emitEvent('unknown:event', {})).not.toThrow();
+});
+
+it.each([
+  ['scene:update', 'scenes', listScenesOptions],
+  ['schedule:update', 'schedules', listSchedulesOptions],
+  ['schedule:update', 'closed days', listClosedDaysOptions],
+])('%s invalidates the %s', async (eventName, _listName, buildOptions) => {
+  const options = buildOptions({ path });
+  await queryClient.fetchQuery(options);
+
+  emitEvent(eventName, {});
+
+  expect(queryClient.getQueryState(options.queryKey).isInvalidated).toBe(true);
+});
+
+describe('recent scene runs', () => {
+  const getRuns = () => queryClient.getQueryData(listSceneRunsOptions({ path }).queryKey);
+
+  beforeEach(() => queryClient.fetchQuery(listSceneRunsOptions({ path })));
+
+  it('keeps the ten newest, newest first', () => {
+    const runs = Array.from({ length: 11 }, (_, index) =>
+      buildCommand({ action: 'scene', createdAt: `2027-01-04T14:${10 + index}:00+07:00` }),
+    );
+
+    runs.forEach((run) => emitEvent('command:update', run));
+
+    expect(getRuns()).toEqual(runs.slice(1).reverse());
+  });
+
+  it('ignores an event with less progress than the cached run', () => {
+    const run = buildCommand({ action: 'scene', results: [{ status: 'done' }] });
+    emitEvent('command:update', run);
+
+    emitEvent('command:update', { ...run, results: [{ status: 'sent' }] });
+
+    expect(getRuns()).toEqual([run]);
+  });
+
+  it('ignores other commands', () => {
+    emitEvent('command:update', buildCommand({ action: 'dim' }));
+
+    expect(getRuns()).toEqual([]);
+  });
 });

@@ -12,8 +12,13 @@ import { AddGatewayScreen } from '@/features/devices/screens/add-gateway-screen'
 import { GroupScreen } from '@/features/groups/screens/group-screen';
 import { JoinSiteScreen } from '@/features/invitations/screens/join-site-screen';
 import { PersonScreen } from '@/features/people/screens/person-screen';
+import { SceneEditorScreen } from '@/features/scenes/screens/scene-editor-screen';
+import { ScenesScreen } from '@/features/scenes/screens/scenes-screen';
+import { ClosedDaysScreen } from '@/features/schedules/screens/closed-days-screen';
+import { SchedulesScreen } from '@/features/schedules/screens/schedules-screen';
 import { CreateSiteScreen } from '@/features/sites/screens/create-site-screen';
 import { SiteListScreen } from '@/features/sites/screens/site-list-screen';
+import { ZoneActivityScreen } from '@/features/zones/screens/zone-activity-screen';
 import { ZoneDetailScreen } from '@/features/zones/screens/zone-detail-screen';
 import type { RootStackParamList } from '@/lib/navigation';
 
@@ -46,6 +51,23 @@ export function RootNavigator() {
             layout={renderManagerLayout}
           />
           <Stack.Screen name="AddDevice" component={AddDeviceScreen} layout={renderManagerLayout} />
+          <Stack.Screen
+            name="ZoneActivity"
+            component={ZoneActivityScreen}
+            layout={renderManagerLayout}
+          />
+          <Stack.Screen name="Scenes" component={ScenesScreen} layout={renderManagerLayout} />
+          <Stack.Screen
+            name="SceneEditor"
+            component={SceneEditorScreen}
+            layout={renderManagerLayout}
+          />
+          <Stack.Screen name="Schedules" component={SchedulesScreen} layout={renderManagerLayout} />
+          <Stack.Screen
+            name="ClosedDays"
+            component={ClosedDaysScreen}
+            layout={renderManagerLayout}
+          />
           <Stack.Screen name="Person" component={PersonScreen} layout={renderManagerLayout} />
           <Stack.Screen name="Group" component={GroupScreen} layout={renderManagerLayout} />
           <Stack.Screen

@@ -6,6 +6,11 @@ import {
   listDoorsQueryKey,
   listGatewaysOptions,
   listMembershipsInfiniteQueryKey,
+  listClosedDaysQueryKey,
+  listSceneRunsQueryKey,
+  listScenesQueryKey,
+  listSchedulesQueryKey,
+  listZoneActivityInfiniteQueryKey,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { Text } from '@/components/ui';
 import { useDoors } from '@/features/access/hooks/use-doors';
@@ -76,6 +81,24 @@ it('keeps the data of an owner who becomes a manager', async () => {
 
   await screen.findByText('manager: 2');
   expect(queryClient.getQueryData(listGatewaysOptions({ path }).queryKey)).toEqual([gateway]);
+});
+
+it('drops scenes, schedules and zone activity after a revocation', async () => {
+  const { api, socket, queryClient } = await renderAsOwner();
+  const queryKeys = [
+    listScenesQueryKey({ path }),
+    listSceneRunsQueryKey({ path }),
+    listSchedulesQueryKey({ path }),
+    listClosedDaysQueryKey({ path }),
+    listZoneActivityInfiniteQueryKey({ path: { zoneId: 'zone-0' } }),
+  ];
+  queryKeys.forEach((queryKey) => queryClient.setQueryData(queryKey, []));
+  api.data.sites = [];
+
+  await socket.emit('membership:update', path);
+
+  await screen.findByText(/none/);
+  expect(queryKeys.filter((queryKey) => queryClient.getQueryData(queryKey))).toEqual([]);
 });
 
 it("keeps another site's data after a revocation", async () => {

@@ -18,7 +18,12 @@ const ZONE_DETAIL_KEY = [{ _id: 'getZone' }];
 const ZONE_ACTIVITY_KEY = [{ _id: 'listZoneActivity' }];
 
 function isSiteQuery(query: Query, siteId: string): boolean {
-  const queryKeys = [[{ path: { siteId } }], MEMBERSHIP_DETAIL_KEY, ZONE_DETAIL_KEY, ZONE_ACTIVITY_KEY];
+  const queryKeys = [
+    [{ path: { siteId } }],
+    MEMBERSHIP_DETAIL_KEY,
+    ZONE_DETAIL_KEY,
+    ZONE_ACTIVITY_KEY,
+  ];
   return queryKeys.some((queryKey) => matchQuery({ queryKey }, query));
 }
 

@@ -65,6 +65,12 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+it('makes each day header sticky', async () => {
+  await renderLog([event, olderEvent]);
+
+  expect(screen.UNSAFE_getByType(FlashList.type).props.stickyHeaderIndices).toEqual([0, 2]);
+});
+
 describe('live events', () => {
   it('are inserted once, in time order, if they match the filters', async () => {
     const { socket } = await renderLog([event], {
@@ -82,7 +88,7 @@ describe('live events', () => {
 
     await screen.findByText('Tom Becker');
     const items = screen.UNSAFE_getByType(FlashList.type).props.data;
-    expect(items.flatMap((item) => item.event ?? [])).toEqual([newerEvent, event, olderEvent]);
+    expect(items.flatMap((item) => item.entry ?? [])).toEqual([newerEvent, event, olderEvent]);
   });
 
   it('settle when their command expires', async () => {

@@ -4,10 +4,10 @@ import { RefreshControl } from 'react-native';
 
 import type { AccessLogFilters } from '@/api/cache';
 import { DayGroupedList } from '@/components/day-grouped-list';
+import { ListSkeleton } from '@/components/list-skeleton';
 import { QueryView } from '@/components/query-view';
 import { DeviceImage, EmptyState, ScreenScrollView } from '@/components/ui';
 import { AccessEventRow } from '@/features/access/components/access-event-row';
-import { ListSkeleton } from '@/components/list-skeleton';
 import { AccessLogToolbar } from '@/features/access/components/access-log-toolbar';
 import { useAccessLog } from '@/features/access/hooks/use-access-events';
 import { useCanManageSite } from '@/features/sites/hooks/use-site';

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/errors';
+import { ListSkeleton } from '@/components/list-skeleton';
 import { Banner, IconTile, ListGroup, ListRow, SectionHeader } from '@/components/ui';
 import { AccessEventRow } from '@/features/access/components/access-event-row';
-import { ListSkeleton } from '@/components/list-skeleton';
 import { useRecentAccessEvents } from '@/features/access/hooks/use-access-events';
 import { useSiteClock } from '@/features/sites/hooks/use-site-clock';
 

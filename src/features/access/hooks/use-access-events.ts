@@ -1,20 +1,11 @@
-import {
-  type InfiniteData,
-  useInfiniteQuery,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { AccessLogFilters } from '@/api/cache';
-import type { AccessEvent, AccessEventPage } from '@/api/generated';
 import {
   listAccessEventsInfiniteOptions,
   listAccessEventsOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
-
-function flattenPages({ pages }: InfiniteData<AccessEventPage>): AccessEvent[] {
-  return pages.flatMap((page) => page.results);
-}
+import { flattenPages } from '@/api/pages';
 
 /** Returns the log's first page. Only the whole site's page is persisted, not each person's. */
 export function useRecentAccessEvents(siteId: string, userId?: string) {

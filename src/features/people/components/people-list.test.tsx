@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { PeopleList } from '@/features/people/components/people-list';
 import { pressText } from '@/features/people/test-utils';
+import { accountStorage } from '@/lib/storage';
 import { renderApp, type RenderOptions, renderScreen } from '@/lib/test-utils';
 import {
   buildApiError,
@@ -108,6 +109,33 @@ it('virtualises 2,000 people and requests the next page at the end', async () =>
 
   await waitFor(() => expect(api.getRequests('listMemberships').at(-1)?.query.cursor).toBe('50'));
   expect(screen.getAllByText(/^Resident/).length).toBeLessThan(50);
+});
+
+describe('with two pages loaded', () => {
+  async function renderTwoPages() {
+    const app = await renderList({ data: { memberships: residents.slice(0, 100) } });
+    await pressText('Show more');
+    await waitFor(() => expect(screen.queryByText('Show more')).not.toBeOnTheScreen());
+    return app;
+  }
+
+  it('refetches only the first page', async () => {
+    const { api, queryClient } = await renderTwoPages();
+    const requestCount = api.getRequests('listMemberships').length;
+
+    await act(() => queryClient.refetchQueries());
+
+    expect(api.getRequests('listMemberships')).toHaveLength(requestCount + 1);
+  });
+
+  it('persists only the first page', async () => {
+    await renderTwoPages();
+
+    await act(() => jest.runOnlyPendingTimersAsync());
+
+    expect(accountStorage.getString('query-cache')).toContain('Resident 49');
+    expect(accountStorage.getString('query-cache')).not.toContain('Resident 50');
+  });
 });
 
 it('keeps the loaded rows when the next page fails', async () => {

@@ -1,0 +1,68 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { useTranslation } from 'react-i18next';
+
+import { isCommandSettled } from '@/api/cache';
+import type { Command, CommandResult } from '@/api/generated';
+import { IconTile, ListRow, SheetHeader, SheetModal, useBottomInset } from '@/components/ui';
+import { useSceneData } from '@/features/scenes/hooks/use-scene-data';
+import { describeRun, OUTCOME_ICONS } from '@/features/scenes/scene-runs';
+
+const OUTCOME_ORDER = ['failed', 'running', 'done'] as const;
+
+function getResultOutcome(result: CommandResult): (typeof OUTCOME_ORDER)[number] {
+  if (result.status === 'done') {
+    return 'done';
+  }
+  return isCommandSettled(result) ? 'failed' : 'running';
+}
+
+function ResultRow({ result, zoneName }: { result: CommandResult; zoneName?: string }) {
+  const { t } = useTranslation();
+  const outcome = getResultOutcome(result);
+  const outcomeTexts = {
+    failed: t(`commands.failures.${result.error ?? 'expired'}`),
+    running: t('scenes.runs.deviceWaiting'),
+    done: t('scenes.runs.deviceDone'),
+  };
+
+  return (
+    <ListRow
+      title={result.deviceName}
+      subtitle={[zoneName, outcomeTexts[outcome]].filter(Boolean).join(' · ')}
+      leading={<IconTile {...OUTCOME_ICONS[outcome]} />}
+    />
+  );
+}
+
+type RunResultsSheetProps = { run: Command; today: string; isOpen: boolean; onClose: () => void };
+
+/** Lists the outcome of `run` for each device, failures first. */
+export function RunResultsSheet({ run, today, isOpen, onClose }: RunResultsSheetProps) {
+  const { t } = useTranslation();
+  const paddingBottom = useBottomInset();
+  const { data } = useSceneData(run.siteId);
+  const results = OUTCOME_ORDER.flatMap((outcome) =>
+    run.results.filter((result) => getResultOutcome(result) === outcome),
+  );
+
+  function findZoneName({ deviceId }: CommandResult) {
+    const device = data?.devices.find(({ id }) => id === deviceId);
+    return data?.zones.find(({ id }) => id === device?.zoneId)?.name;
+  }
+
+  return (
+    <SheetModal isOpen={isOpen} onClose={onClose} isFullHeight>
+      <SheetHeader
+        title={run.actorName ?? ''}
+        subtitle={describeRun(run, today, t)}
+        onClose={onClose}
+      />
+      <BottomSheetFlatList<CommandResult>
+        data={results}
+        keyExtractor={(result) => result.deviceId}
+        renderItem={({ item }) => <ResultRow result={item} zoneName={findZoneName(item)} />}
+        contentContainerStyle={{ paddingHorizontal: 20, paddingBottom }}
+      />
+    </SheetModal>
+  );
+}
