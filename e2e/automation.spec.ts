@@ -1,7 +1,7 @@
 import { getZone } from '@/api/generated';
 
 import { expect, test } from './support/fixtures';
-import { getSimulatedState, sendReading, triggerMotion } from './support/simulator';
+import { getSimulatedState, sendReading, setWallSwitch, triggerMotion } from './support/simulator';
 
 const VACANCY_TIMEOUT_SECONDS = 600;
 const REMAINING_SECONDS = 10;
@@ -50,4 +50,14 @@ test('Acceptance check 5: vacancy in Auto mode', async ({
   await expect(zoneDetail.masterSwitch).not.toBeChecked({ timeout: 30_000 });
   expect(await fetchZone()).toMatchObject({ status: { code: 'vacant' } });
   expect(await getSimulatedState(light.serial)).toMatchObject({ on: false });
+});
+
+test('Resume ends the override of a wall switch', async ({ app, zoneDetail, light }) => {
+  await zoneDetail.sendCommand(zoneDetail.getModeOption('Off'));
+  await setWallSwitch(light.serial, 20);
+  await expect(app.getText(/^Held by a wall switch/)).toBeVisible();
+
+  await app.getCard('Resume').click();
+
+  await expect.poll(() => getSimulatedState(light.serial)).toMatchObject({ on: false });
 });

@@ -5,6 +5,7 @@ import type { Client } from '@/api/generated/client';
 
 import { addOccupant, type Occupant } from './access-data';
 import { AppPage } from './app-page';
+import { SchedulesPage } from './schedules-page';
 import {
   type Account,
   addOnlineDevice,
@@ -25,12 +26,16 @@ type Fixtures = {
   gateway: TestGateway;
   light: Device;
   motionSensor: Device;
+  aircon: Device;
   door: Device;
   occupant: Occupant;
   app: AppPage;
-  /** The app on another phone, with its own storage. */
-  secondApp: AppPage;
   zoneDetail: ZoneDetailPage;
+  schedules: SchedulesPage;
+  /** Another phone, with its own storage. */
+  secondPage: Page;
+  secondApp: AppPage;
+  secondZoneDetail: ZoneDetailPage;
 };
 
 /** Runs the test, and fails it if the app throws an uncaught error. */
@@ -53,16 +58,21 @@ export const test = baseTest.extend<Fixtures>({
     use(await addOnlineDevice(client, { gateway, zone, type: 'light', name: 'Ceiling light' })),
   motionSensor: async ({ client, gateway, zone }, use) =>
     use(await addOnlineDevice(client, { gateway, zone, type: 'pir', name: 'Entrance sensor' })),
+  aircon: async ({ client, gateway, zone }, use) =>
+    use(await addOnlineDevice(client, { gateway, zone, type: 'aircon', name: 'Wall unit' })),
   door: async ({ client, gateway, zone }, use) =>
     use(await addOnlineDevice(client, { gateway, zone, type: 'door', name: 'Front door' })),
   occupant: async ({ client, site }, use) => use(await addOccupant(client, site)),
   app: ({ page }, use) => runWithApp(page, use),
-  secondApp: async ({ browser }, use) => {
+  zoneDetail: ({ page }, use) => use(new ZoneDetailPage(page)),
+  schedules: ({ page, app }, use) => use(new SchedulesPage(page, app)),
+  secondPage: async ({ browser }, use) => {
     const context = await browser.newContext();
-    await runWithApp(await context.newPage(), use);
+    await use(await context.newPage());
     await context.close();
   },
-  zoneDetail: ({ page }, use) => use(new ZoneDetailPage(page)),
+  secondApp: ({ secondPage }, use) => runWithApp(secondPage, use),
+  secondZoneDetail: ({ secondPage }, use) => use(new ZoneDetailPage(secondPage)),
 });
 
 export const { expect } = baseTest;

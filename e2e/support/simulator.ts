@@ -8,7 +8,7 @@ import { SIMULATOR_URL } from './environment';
 export type SimulatedDevice = {
   serial: string;
   type: Device['type'];
-  state: { on?: boolean; level?: number; locked?: boolean };
+  state: { on?: boolean; level?: number; setpointC?: number; locked?: boolean };
 };
 
 type SimulatedGateway = { serial: string; devices: SimulatedDevice[] };
@@ -47,6 +47,10 @@ export async function sendReading(serial: string, reading: Reading): Promise<voi
 
 export async function triggerMotion(serial: string): Promise<void> {
   await httpClient.post(`/devices/${serial}/motion`);
+}
+
+export async function setWallSwitch(serial: string, level: number): Promise<void> {
+  await httpClient.post(`/devices/${serial}/state`, { level });
 }
 
 export async function triggerAccess(

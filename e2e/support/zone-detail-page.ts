@@ -14,7 +14,9 @@ export class ZoneDetailPage {
   }
 
   getModeOption(name: string): Locator {
-    return this.page.getByRole('radio', { name });
+    return this.page
+      .getByRole('radiogroup', { name: 'Mode', exact: true })
+      .getByRole('radio', { name });
   }
 
   getDeviceSwitch(device: Device): Locator {
