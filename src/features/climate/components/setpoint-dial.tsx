@@ -27,6 +27,7 @@ import {
 import { useDial } from '@/features/climate/hooks/use-dial';
 
 const MIN_WIDTH = 140;
+const REGULAR_MIN_WIDTH = 180;
 const MAX_WIDTH = 204;
 const RING_PROPS = { fill: 'none', strokeWidth: 16, strokeLinecap: 'round' } as const;
 
@@ -67,6 +68,7 @@ export function SetpointDial({ color, caption, badge, ...options }: SetpointDial
     return { transform: [{ translateX: x }, { translateY: y }] };
   });
   const path = buildRingPath(geometry);
+  const isCompact = width < REGULAR_MIN_WIDTH;
 
   return (
     <View
@@ -91,7 +93,11 @@ export function SetpointDial({ color, caption, badge, ...options }: SetpointDial
             className="absolute top-0 items-center justify-center"
             style={{ width, height: width }}
           >
-            <Text variant="display" maxFontSizeMultiplier={1.15} isTabular>
+            <Text
+              variant={isCompact ? 'largeTitle' : 'display'}
+              maxFontSizeMultiplier={1.15}
+              isTabular
+            >
               {t('climate.degrees', { value: displayedValue })}
             </Text>
             {caption ? (
@@ -108,7 +114,7 @@ export function SetpointDial({ color, caption, badge, ...options }: SetpointDial
           </Animated.View>
         </View>
       </GestureDetector>
-      {badge && <View className="-mt-3">{badge}</View>}
+      {badge && <View className={isCompact ? undefined : '-mt-3'}>{badge}</View>}
     </View>
   );
 }
