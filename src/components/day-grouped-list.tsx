@@ -1,7 +1,7 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -60,6 +60,7 @@ export function DayGroupedList<Entry extends DatedEntry>({
   const { t } = useTranslation();
   const contentPadding = useContentPadding();
   const refreshProps = usePullToRefresh();
+  const [isScrolled, setIsScrolled] = useState(false);
   const items = useMemo(() => buildListItems(query.data ?? []), [query.data]);
   const headerIndices = useMemo(
     () => items.flatMap((item, index) => (item.type === 'day' ? index : [])),
@@ -69,6 +70,10 @@ export function DayGroupedList<Entry extends DatedEntry>({
   function renderItem({ item, target }: ListRenderItemInfo<ListItem<Entry>>) {
     // The sticky header is a second copy, drawn outside the content's padding.
     const isSticky = target === 'StickyHeader';
+    if (isSticky && !isScrolled) {
+      // Its opaque background would cover the screen's glow.
+      return null;
+    }
 
     return item.type === 'day' ? (
       <View aria-hidden={isSticky} className={isSticky ? 'bg-background px-4 py-2.5' : 'py-2.5'}>
@@ -88,6 +93,7 @@ export function DayGroupedList<Entry extends DatedEntry>({
       getItemType={(item) => item.type}
       renderItem={renderItem}
       stickyHeaderIndices={headerIndices}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       {...getPaginationProps(query)}
       maintainVisibleContentPosition={{ autoscrollToTopThreshold: AUTOSCROLL_OFFSET }}
       contentContainerStyle={contentPadding}
