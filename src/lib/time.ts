@@ -11,6 +11,8 @@ const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
 const DATE_FORMAT = 'YYYY-MM-DD';
 const WEEKDAY_FORMATS = { narrow: 'dd', short: 'ddd', long: 'dddd' };
+/** Beyond this many days a weekday alone is ambiguous. */
+const MAX_WEEKDAY_DISTANCE = 6;
 const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
 
 /** Formats the wall-clock part of an ISO 8601 `timestamp`, independently of the phone's timezone. */
@@ -51,6 +53,18 @@ export function getWeekday(date: string): number {
 
 export function addDays(date: string, dayCount: number): string {
   return dayjs.utc(date).add(dayCount, 'day').format(DATE_FORMAT);
+}
+
+/** Returns "19:00", "Mon 19:00" or "6 Feb 19:00", by the distance of `timestamp` from `today`. */
+export function formatUpcomingTime(timestamp: string, today: string, t: TFunction): string {
+  const date = formatSiteTime(timestamp, 'YYYY-MM-DD');
+  const time = formatSiteTime(timestamp);
+  if (date === today) {
+    return time;
+  }
+  const isThisWeek = date > today && date <= addDays(today, MAX_WEEKDAY_DISTANCE);
+  const day = isThisWeek ? formatWeekday(getWeekday(date)) : formatDate(date, today, t);
+  return t('time.dayAndTime', { day, time });
 }
 
 /** Returns the site's ISO 8601 date at `now` (epoch milliseconds). */

@@ -1,10 +1,9 @@
 import type { TFunction } from 'i18next';
 
 import type { ZoneCalendar } from '@/api/generated';
-import { addDays, formatDate, formatSiteTime, formatWeekday, getWeekday } from '@/lib/time';
-import { WEEK_DAYS } from '@/lib/time-window';
+import { formatUpcomingTime } from '@/lib/time';
 
-/** Returns, for example, "Next at 19:00" or "Next Mon 08:00". */
+/** Returns, for example, "Next at 19:00" or "Mon 08:00". */
 export function formatCalendarSummary(
   { closedDayId, nextBoundaryAt }: ZoneCalendar,
   today: string,
@@ -16,12 +15,6 @@ export function formatCalendarSummary(
   if (nextBoundaryAt === null) {
     return t('schedules.shortcut.none');
   }
-  const date = formatSiteTime(nextBoundaryAt, 'YYYY-MM-DD');
-  const time = formatSiteTime(nextBoundaryAt);
-  if (date === today) {
-    return t('schedules.shortcut.nextTime', { time });
-  }
-  return date < addDays(today, WEEK_DAYS.length)
-    ? t('schedules.shortcut.nextWeekday', { day: formatWeekday(getWeekday(date)), time })
-    : t('schedules.shortcut.nextDate', { date: formatDate(date, today, t) });
+  const time = formatUpcomingTime(nextBoundaryAt, today, t);
+  return nextBoundaryAt.startsWith(today) ? t('schedules.shortcut.nextTime', { time }) : time;
 }

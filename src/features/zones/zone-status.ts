@@ -2,31 +2,10 @@ import type { TFunction } from 'i18next';
 
 import type { Zone, ZoneStatus } from '@/api/generated';
 import { isZoneLit } from '@/features/zones/zone-filters';
-import {
-  addDays,
-  formatDate,
-  formatRemainingTime,
-  formatSiteTime,
-  formatWeekday,
-  getWeekday,
-} from '@/lib/time';
-
-/** Beyond this many days a weekday alone is ambiguous. */
-const MAX_WEEKDAY_DISTANCE = 6;
+import { formatRemainingTime, formatUpcomingTime } from '@/lib/time';
 
 /** `now` is in epoch milliseconds, and `today` is the site's ISO 8601 date. */
 type SiteClock = { now: number; today: string };
-
-function formatEndTime(until: string, today: string, t: TFunction): string {
-  const date = formatSiteTime(until, 'YYYY-MM-DD');
-  const time = formatSiteTime(until);
-  if (date === today) {
-    return time;
-  }
-  const isThisWeek = date > today && date <= addDays(today, MAX_WEEKDAY_DISTANCE);
-  const day = isThisWeek ? formatWeekday(getWeekday(date)) : formatDate(date, today, t);
-  return t('zones.status.dayAndTime', { day, time });
-}
 
 export function getOverrideCause({ cause }: ZoneStatus): 'user' | 'scene' | 'wall_switch' {
   return cause === 'user' || cause === 'scene' ? cause : 'wall_switch';
@@ -35,7 +14,7 @@ export function getOverrideCause({ cause }: ZoneStatus): 'user' | 'scene' | 'wal
 /** Returns why a zone's lights are in their current state. */
 export function describeZoneStatus(zone: Zone, { now, today }: SiteClock, t: TFunction): string {
   const { code, until, actorName } = zone.status;
-  const time = until && formatEndTime(until, today, t);
+  const time = until && formatUpcomingTime(until, today, t);
 
   switch (code) {
     case 'override':
