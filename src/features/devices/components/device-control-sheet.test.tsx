@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { fireAccessibilityAction } from '@/components/ui/gesture-test-utils';
 import { emitCommandUpdate, waitForCommand } from '@/features/commands/test-utils';
 import { DeviceGrid } from '@/features/devices/components/device-grid';
 import { renderScreen } from '@/lib/test-utils';
@@ -20,16 +21,12 @@ async function openSheet(overrides = {}) {
   return app;
 }
 
-function incrementDimmer() {
-  fireEvent(getDimmer(), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
-}
-
 beforeEach(() => jest.useFakeTimers());
 
 test('the dimmer sends a level to its light only', async () => {
   const { api } = await openSheet();
 
-  incrementDimmer();
+  await fireAccessibilityAction(getDimmer(), 'increment');
 
   expect(await waitForCommand(api)).toMatchObject({
     deviceId: light.id,
@@ -41,7 +38,7 @@ test('the dimmer sends a level to its light only', async () => {
 
 test('the dimmer rolls back when the command expires', async () => {
   const app = await openSheet();
-  incrementDimmer();
+  await fireAccessibilityAction(getDimmer(), 'increment');
   await waitFor(() => expect(getDimmer()).toHaveAccessibilityValue({ now: 72 }));
 
   await emitCommandUpdate(app, { status: 'expired' });

@@ -1,8 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import {
+  fireAccessibilityAction,
+  fireLayout,
+  firePan,
+  fireTap,
+} from '@/components/ui/gesture-test-utils';
 import { emitCommandUpdate, waitForCommand } from '@/features/commands/test-utils';
 import { buildLitZone, emitZoneUpdate, renderZoneDetail } from '@/features/zones/test-utils';
 
@@ -17,27 +22,13 @@ const getSlider = () => screen.getByRole('adjustable', { name: 'Brightness' });
 
 async function renderSlider() {
   const app = await renderZoneDetail(zone);
-  await act(async () =>
-    fireEvent(getSlider(), 'layout', { nativeEvent: { layout: { width: TRACK_WIDTH } } }),
-  );
+  await fireLayout(getSlider(), TRACK_WIDTH);
   return app;
 }
 
 function dragSlider(positions, finalState = State.END) {
-  return act(async () =>
-    fireGestureHandler(getByGestureTestId('dimmer-pan'), [
-      { state: State.BEGAN, x: positions[0] },
-      { state: State.ACTIVE, x: positions[0] },
-      ...positions.map((x) => ({ x })),
-      { state: finalState, x: positions.at(-1) },
-    ]),
-  );
-}
-
-function adjustSlider(actionName) {
-  return act(async () =>
-    fireEvent(getSlider(), 'accessibilityAction', { nativeEvent: { actionName } }),
-  );
+  const points = positions.map((x) => ({ x }));
+  return firePan('dimmer-pan', points, finalState);
 }
 
 beforeEach(() => jest.clearAllMocks());
@@ -82,9 +73,7 @@ it('sends nothing when the system cancels a drag', async () => {
 it('rounds a tap to a multiple of 5', async () => {
   const { api } = await renderSlider();
 
-  await act(async () =>
-    fireGestureHandler(getByGestureTestId('dimmer-tap'), [{ state: State.ACTIVE, x: 53 }]),
-  );
+  await fireTap('dimmer-tap', { x: 53 });
 
   expect((await waitForCommand(api)).value).toEqual({ level: 25 });
 });
@@ -95,7 +84,7 @@ it.each([
 ])('handles the screen reader action %s', async (actionName, level) => {
   const { api } = await renderSlider();
 
-  await adjustSlider(actionName);
+  await fireAccessibilityAction(getSlider(), actionName);
 
   expect((await waitForCommand(api)).value).toEqual({ level });
 });
@@ -104,7 +93,7 @@ it('ignores screen reader actions while offline', async () => {
   const { api, socket } = await renderSlider();
   await socket.disconnect();
 
-  await adjustSlider('increment');
+  await fireAccessibilityAction(getSlider(), 'increment');
 
   expect(api.getRequests('createCommand')).toEqual([]);
 });

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildLitZone, emitZoneUpdate } from '@/features/zones/test-utils';
 import { renderApp } from '@/lib/test-utils';
-import { buildZoneActivity, NETWORK_ERROR, SITE_ID, TIMESTAMP } from '@dev/fake-api';
+import { buildZoneActivity, NETWORK_ERROR, SITE_ID } from '@dev/fake-api';
 
 const zone = buildLitZone();
 const modeEntry = buildZoneActivity({ mode: 'stealth', at: '2027-01-04T00:30:00+07:00' });
@@ -29,7 +29,7 @@ function renderActivity(prepareApi?) {
   });
 }
 
-beforeEach(() => jest.useFakeTimers({ now: Date.parse(TIMESTAMP) }));
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-04T14:02:00+07:00') }));
 
 it('groups entries by day in site time, with their cause and time', async () => {
   await renderActivity((api) => respondWithPages(api, [[modeEntry, lightEntry]]));

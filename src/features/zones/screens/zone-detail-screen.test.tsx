@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { emitCommandUpdate, waitForCommand } from '@/features/commands/test-utils';
-import { buildLitZone, emitZoneUpdate, renderZoneDetail } from '@/features/zones/test-utils';
+import { waitForCommand } from '@/features/commands/test-utils';
+import { buildLitZone, renderZoneDetail } from '@/features/zones/test-utils';
 import { buildDevice, buildZone, buildZoneStatus, SITE_ID } from '@dev/fake-api';
 
 const zone = buildLitZone();
