@@ -7,7 +7,8 @@ test.beforeEach(async ({ app, zoneDetail, account, site, zone, light }) => {
   await expect(zoneDetail.getDeviceSwitch(light)).toBeEnabled();
 });
 
-test('Acceptance check 10: offline app', async ({ app, zoneDetail, zone, light }) => {
+test('Acceptance check 10: offline app', async ({ app, page, zoneDetail, zone, light, aircon }) => {
+  await expect(app.getText(aircon.name)).toBeVisible();
   await app.getButton('Back').click();
   await app.disconnectNetwork();
 
@@ -18,6 +19,9 @@ test('Acceptance check 10: offline app', async ({ app, zoneDetail, zone, light }
   await expect(zoneDetail.getModeOption('Auto')).toBeDisabled();
   await expect(zoneDetail.getModeOption('Manual')).toBeDisabled();
   await expect(zoneDetail.getDeviceSwitch(light)).toBeDisabled();
+  await expect(page.getByRole('switch', { name: 'Air-con' })).toBeDisabled();
+  await expect(page.getByRole('slider', { disabled: false })).toHaveCount(0);
+  await expect(app.getButton('Increase Temperature')).toBeDisabled();
   await expect(app.getButton('Add device')).toBeDisabled();
   await expect(app.getButton('Zone options')).toBeDisabled();
   await expect(app.offlineBanner).toBeVisible();
