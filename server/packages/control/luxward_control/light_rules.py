@@ -6,7 +6,7 @@ from datetime import datetime
 from luxward_control.constant_lux import LuxLoop, adjust_level, start_loop
 from luxward_control.modes import ZoneMode
 from luxward_control.occupancy import OccupancyStatus
-from luxward_control.zone_state import StatusCode, ZoneState
+from luxward_control.zone_state import FULL_LEVEL, StatusCode, ZoneState
 
 STEALTH_STANDBY_LEVEL = 30
 
@@ -27,6 +27,11 @@ def decide_lights(state: ZoneState, now: datetime) -> LightDecision:
             return LightDecision(None, StatusCode.MANUAL, next_boundary_at)
         case ZoneMode.OFF:
             return LightDecision(0, StatusCode.OFF, next_boundary_at)
+        case ZoneMode.ANTITHEFT if state.memory.intrusion_at and state.is_in_use(now):
+            return LightDecision(FULL_LEVEL, StatusCode.INTRUSION)
+        case ZoneMode.ANTITHEFT:
+            level = FULL_LEVEL if state.is_in_use(now) else 0
+            return LightDecision(level, StatusCode.ARMED, next_boundary_at)
         case _ if state.are_sensors_offline:
             return LightDecision(state.settings.max_light_level, StatusCode.SENSORS_OFFLINE)
         case ZoneMode.STEALTH:

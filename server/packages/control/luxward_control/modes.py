@@ -5,8 +5,9 @@ class ZoneMode(StrEnum):
     AUTO = "auto"
     MANUAL = "manual"
     STEALTH = "stealth"
+    ANTITHEFT = "antitheft"
     OFF = "off"
 
     @property
     def stops_aircon(self) -> bool:
-        return self is ZoneMode.OFF
+        return self in (ZoneMode.OFF, ZoneMode.ANTITHEFT)

@@ -23,6 +23,10 @@ class Interval:
     def __contains__(self, at: datetime) -> bool:
         return self.start <= at < self.end
 
+    @property
+    def duration(self) -> timedelta:
+        return self.end - self.start
+
 
 @dataclass(frozen=True)
 class TimeWindow:
@@ -102,3 +106,7 @@ def find_overlap_day(window: TimeWindow, other: TimeWindow) -> int | None:
         if other_starts_inside or starts_inside_other:
             return other_day
     return None
+
+
+def sum_durations(intervals: Iterable[Interval]) -> timedelta:
+    return sum((interval.duration for interval in intervals), timedelta())

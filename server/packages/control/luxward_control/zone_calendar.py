@@ -101,7 +101,8 @@ def _list_periods_by_priority(calendar: Calendar, now: datetime) -> list[Period]
         for schedule in calendar.schedules:
             if occurrence := schedule.window.get_occurrence(day, timezone):
                 periods.append(Period(schedule, day, occurrence))
-    return periods
+    # Anti-theft wins over a closed day, which wins over every other schedule.
+    return sorted(periods, key=lambda period: period.rule.mode is not ZoneMode.ANTITHEFT)
 
 
 def _find_period(periods: list[Period], at: datetime) -> Period | None:

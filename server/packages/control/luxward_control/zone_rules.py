@@ -4,10 +4,12 @@ from dataclasses import replace
 from datetime import datetime
 
 from luxward_control.aircon import AirconDemand, AirconTarget
+from luxward_control.arrivals import find_arrival_interval
 from luxward_control.light_rules import LightDecision, decide_lights
 from luxward_control.modes import ZoneMode
 from luxward_control.occupancy import OccupancyStatus, update_occupancy
 from luxward_control.overrides import find_override_end
+from luxward_control.rearming import find_rearm_time
 from luxward_control.zone_calendar import Boundary, advance_calendar
 from luxward_control.zone_state import StatusCode, StatusReason, ZoneDecision, ZoneMemory, ZoneState
 
@@ -25,12 +27,15 @@ def evaluate_zone(state: ZoneState, now: datetime) -> ZoneDecision:
     else:
         lights = decide_lights(state, now)
 
+    arrival = find_arrival_interval(state.settings.expected_arrivals, now)
     deadlines = (
         lights.until,
         lights.next_adjustment_at,
         override_end,
         state.vacancy_deadline if state.is_in_use(now) else None,
         memory.calendar_position.next_boundary_at,
+        find_rearm_time(memory),
+        (arrival.end if now in arrival else arrival.start) if arrival else None,
     )
     return ZoneDecision(
         light_level=lights.level,
@@ -50,6 +55,9 @@ def _advance_memory(state: ZoneState, now: datetime) -> tuple[ZoneMemory, Bounda
     memory, timeout = state.memory, state.settings.vacancy_timeout
     occupancy = update_occupancy(memory.occupancy, state.motion_sensors, timeout, now)
     memory = replace(memory, occupancy=occupancy)
+    rearm_at = find_rearm_time(memory)
+    if rearm_at and rearm_at <= now:
+        memory = memory.select_mode(ZoneMode.ANTITHEFT, now)
     if state.calendar is None:
         return memory, None
 
@@ -65,6 +73,8 @@ def _decide_aircon(state: ZoneState, now: datetime, *, is_overridden: bool) -> A
         return None
     if mode.stops_aircon:
         return None if is_overridden else AirconTarget(AirconDemand.OFF, settings)
-    if state.memory.occupancy.status is OccupancyStatus.EMPTY and not state.is_in_use(now):
+    is_vacant = state.memory.occupancy.status is OccupancyStatus.EMPTY and not state.is_in_use(now)
+    arrival = find_arrival_interval(state.settings.expected_arrivals, now)
+    if is_vacant and not (arrival and now in arrival):
         return AirconTarget(AirconDemand.ECO, replace(settings, setpoint_c=settings.eco_setpoint_c))
     return AirconTarget(AirconDemand.COMFORT, settings)

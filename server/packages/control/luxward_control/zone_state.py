@@ -24,6 +24,8 @@ class StatusCode(StrEnum):
     VACANT = "vacant"
     STANDBY_COUNTDOWN = "standby_countdown"
     STANDBY = "standby"
+    ARMED = "armed"
+    INTRUSION = "intrusion"
     SENSORS_OFFLINE = "sensors_offline"
     MANUAL = "manual"
     OFF = "off"
@@ -45,6 +47,7 @@ class ZoneSettings:
     lux: LuxSettings | None = None
     aircon: AirconSettings | None = None
     """None while the air-con is not enabled in the zone."""
+    expected_arrivals: tuple[datetime, ...] = ()
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -54,13 +57,36 @@ class ZoneMemory:
     mode: ZoneMode = ZoneMode.AUTO
     mode_selected_at: datetime | None = None
     override_started_at: datetime | None = None
+    intrusion_at: datetime | None = None
+    """The latest motion since the zone was armed."""
+    disarmed_at: datetime | None = None
+    """Set from an authorised entry until the zone re-arms."""
     occupancy: Occupancy = field(default_factory=Occupancy)
     lux_loop: LuxLoop = field(default_factory=LuxLoop)
     calendar_position: CalendarPosition = field(default_factory=CalendarPosition)
 
     def select_mode(self, mode: ZoneMode, at: datetime) -> Self:
         """Set the mode and end the override. Selecting the present mode resumes it."""
-        return replace(self, mode=mode, mode_selected_at=at, override_started_at=None)
+        return replace(
+            self,
+            mode=mode,
+            mode_selected_at=at,
+            override_started_at=None,
+            intrusion_at=None,
+            disarmed_at=None,
+        )
+
+    def is_armed_at(self, at: datetime) -> bool:
+        return self.mode is ZoneMode.ANTITHEFT and at >= (self.mode_selected_at or at)
+
+    def record_intrusion(self, at: datetime) -> Self:
+        return replace(self, intrusion_at=at, override_started_at=None)
+
+    def record_authorised_entry(self, at: datetime) -> Self:
+        """Put an armed zone into Auto, or restart the re-arming delay of a disarmed one."""
+        if self.mode is not ZoneMode.ANTITHEFT and self.disarmed_at is None:
+            return self
+        return replace(self.select_mode(ZoneMode.AUTO, at), disarmed_at=at)
 
     def start_override(self, at: datetime) -> Self:
         """Record a change made by hand at `at`, unless something newer has replaced it."""
