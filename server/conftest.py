@@ -6,6 +6,8 @@ from django.core.cache import cache
 from django.utils import timezone
 from hypothesis import settings
 
+from dev.push import RecordingPushSender
+from luxward.alerts.tasks import send_due_pushes
 from luxward.core.events import send_through_redis, set_event_sink
 from luxward.devices.models import Gateway
 from tests.factories import MembershipFactory, SiteFactory, ZoneFactory
@@ -51,6 +53,19 @@ def events(db):
     set_event_sink(send_through_redis)
 
 
+@pytest.fixture
+def send_pushes(settings):
+    """Return a function that runs the push task and returns everything sent so far."""
+    settings.PUSH_SENDER = "dev.push.RecordingPushSender"
+    RecordingPushSender.messages.clear()
+
+    def run_task():
+        send_due_pushes()
+        return RecordingPushSender.messages
+
+    return run_task
+
+
 @pytest.fixture(autouse=True)
 def reset_throttles():
     cache.clear()
@@ -84,6 +99,16 @@ def pir(gateway):
 @pytest.fixture
 def door(gateway):
     return gateway.add_device("door", name="Main entrance", last_reading={"locked": True})
+
+
+@pytest.fixture
+def manager(site):
+    return MembershipFactory(site=site, role="manager", user__display_name="Minh")
+
+
+@pytest.fixture
+def manager_api(manager):
+    return ApiClient(manager.user)
 
 
 @pytest.fixture

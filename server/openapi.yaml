@@ -57,6 +57,114 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /alerts:
+    get:
+      operationId: listAlerts
+      description: Newest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: A page's `nextCursor`.
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - offline
+          - intrusion
+          - temp_range
+          - door_forced
+          - low_battery
+          type: string
+          minLength: 1
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        description: 'Default: every managed site.'
+      - in: query
+        name: state
+        schema:
+          enum:
+          - open
+          - acked
+          - cleared
+          type: string
+          minLength: 1
+      tags:
+      - alerts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /alerts/{alertId}:
+    get:
+      operationId: getAlert
+      parameters:
+      - in: path
+        name: alertId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alerts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Alert'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /alerts/{alertId}/ack:
+    post:
+      operationId: acknowledgeAlert
+      parameters:
+      - in: path
+        name: alertId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alerts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Alert'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /auth/signin:
     post:
       operationId: signIn
@@ -222,6 +330,38 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Command'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /devices/{deviceId}:
+    patch:
+      operationId: updateDevice
+      parameters:
+      - in: path
+        name: deviceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDeviceChanges'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
           description: ''
         4XX:
           description: The request was refused.
@@ -418,6 +558,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /me/push-token:
+    put:
+      operationId: registerPushToken
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushTokenInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /memberships/{membershipId}:
     get:
       operationId: getMembership
@@ -539,6 +701,30 @@ paths:
         required: true
       tags:
       - memberships
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /pushes/{pushId}/confirm:
+    post:
+      operationId: confirmPush
+      description: The phone has shown the `push` event, so no e-mail follows.
+      parameters:
+      - in: path
+        name: pushId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pushes
       security:
       - tokenAuth: []
       responses:
@@ -1416,6 +1602,65 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /sites/{siteId}/notification-preferences:
+    get:
+      operationId: getNotificationPreferences
+      parameters:
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPreferences'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    put:
+      operationId: updateNotificationPreferences
+      parameters:
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotificationPreferences'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPreferences'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /sites/{siteId}/scene-runs:
     get:
       operationId: listSceneRuns
@@ -1794,6 +2039,66 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /zones/{zoneId}/suggestions:
+    get:
+      operationId: getZoneSuggestions
+      parameters:
+      - in: path
+        name: zoneId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - zones
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ZoneSuggestions'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /zones/{zoneId}/timeline:
+    get:
+      operationId: getZoneTimeline
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: 'Default: today in site time.'
+      - in: path
+        name: zoneId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - zones
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ZoneTimeline'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
     AccessDay:
@@ -1942,6 +2247,124 @@ components:
       - fan
       - auto
       type: string
+    Alert:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        kind:
+          $ref: '#/components/schemas/AlertKind'
+        state:
+          $ref: '#/components/schemas/AlertState'
+        gatewayId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        zoneId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        deviceId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        sourceName:
+          type: string
+          description: Of the gateway, zone or device.
+        at:
+          type: string
+          format: date-time
+        lastAt:
+          type: string
+          format: date-time
+        count:
+          type: integer
+        value:
+          type:
+          - number
+          - 'null'
+          format: double
+          description: Degrees Celsius or battery percent.
+        ackBy:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        ackByName:
+          type:
+          - string
+          - 'null'
+        ackAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        clearedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - ackAt
+      - ackBy
+      - ackByName
+      - at
+      - clearedAt
+      - count
+      - deviceId
+      - gatewayId
+      - id
+      - kind
+      - lastAt
+      - revision
+      - siteId
+      - sourceName
+      - state
+      - value
+      - zoneId
+    AlertKind:
+      enum:
+      - offline
+      - intrusion
+      - temp_range
+      - door_forced
+      - low_battery
+      type: string
+    AlertPage:
+      type: object
+      properties:
+        next:
+          type:
+          - string
+          - 'null'
+          description: URL of the next page.
+        nextCursor:
+          type:
+          - string
+          - 'null'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Alert'
+      required:
+      - next
+      - nextCursor
+      - results
+    AlertState:
+      enum:
+      - open
+      - acked
+      - cleared
+      type: string
     AssignableRole:
       enum:
       - manager
@@ -1955,6 +2378,9 @@ components:
       - schedule
       - schedule_end
       - closed_day
+      - authorised_entry
+      - rearming
+      - intrusion
       - motion
       - vacancy
       - constant_lux
@@ -2017,6 +2443,7 @@ components:
     ClosedMode:
       enum:
       - 'off'
+      - antitheft
       type: string
     Command:
       type: object
@@ -2229,6 +2656,8 @@ components:
           format: date-time
         streamUrl:
           type: string
+        settings:
+          $ref: '#/components/schemas/DeviceSettings'
         lastReading:
           $ref: '#/components/schemas/LastReading'
       required:
@@ -2240,6 +2669,7 @@ components:
       - name
       - revision
       - serial
+      - settings
       - siteId
       - state
       - stateChangedAt
@@ -2294,6 +2724,27 @@ components:
       - deviceId
       - kind
       - value
+    DeviceSettings:
+      type: object
+      properties:
+        minTempC:
+          type: number
+          format: double
+          maximum: 200
+          minimum: -100
+        maxTempC:
+          type: number
+          format: double
+          maximum: 200
+          minimum: -100
+        tempDelayMin:
+          type: integer
+          maximum: 240
+          minimum: 0
+      required:
+      - maxTempC
+      - minTempC
+      - tempDelayMin
     DeviceState:
       enum:
       - pending
@@ -2435,6 +2886,12 @@ components:
           format: date
         validOnClosedDays:
           type: boolean
+        disarmZoneIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: May include zones that were deleted since.
         id:
           type: string
           format: uuid
@@ -2463,6 +2920,7 @@ components:
       required:
       - days
       - deviceId
+      - disarmZoneIds
       - doorName
       - endsNextDay
       - from
@@ -2507,6 +2965,11 @@ components:
           format: date
         validOnClosedDays:
           type: boolean
+        disarmZoneIds:
+          type: array
+          items:
+            type: string
+            format: uuid
         deviceIds:
           type: array
           items:
@@ -2553,6 +3016,11 @@ components:
           format: date
         validOnClosedDays:
           type: boolean
+        disarmZoneIds:
+          type: array
+          items:
+            type: string
+            format: uuid
         deviceId:
           type: string
           format: uuid
@@ -2607,6 +3075,29 @@ components:
       - revision
       - siteId
       - state
+    EmptyWindow:
+      type: object
+      properties:
+        days:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Sunday.
+        start:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        end:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        endsNextDay:
+          type: boolean
+      required:
+      - days
+      - end
+      - endsNextDay
+      - start
     ErrorDetail:
       type: object
       properties:
@@ -3019,6 +3510,16 @@ components:
           format: uuid
       required:
       - siteId
+    NotificationPreferences:
+      type: object
+      properties:
+        mutedAlertKinds:
+          type: array
+          items:
+            $ref: '#/components/schemas/AlertKind'
+          maxItems: 5
+      required:
+      - mutedAlertKinds
     NullEnum:
       type: 'null'
     OccupancyStatus:
@@ -3051,6 +3552,29 @@ components:
           items:
             type: string
             format: uuid
+    PatchedDeviceChanges:
+      type: object
+      properties:
+        minTempC:
+          type: number
+          format: double
+          maximum: 200
+          minimum: -100
+        maxTempC:
+          type: number
+          format: double
+          maximum: 200
+          minimum: -100
+        tempDelayMin:
+          type: integer
+          maximum: 240
+          minimum: 0
+        name:
+          type: string
+          maxLength: 60
+        streamUrl:
+          type: string
+          maxLength: 2000
     PatchedDoorInput:
       type: object
       properties:
@@ -3102,6 +3626,11 @@ components:
           format: date
         validOnClosedDays:
           type: boolean
+        disarmZoneIds:
+          type: array
+          items:
+            type: string
+            format: uuid
         from:
           type: string
           pattern: ^([01]\d|2[0-3]):[0-5]\d$
@@ -3195,6 +3724,36 @@ components:
           minimum: 100
         daylightHarvest:
           type: boolean
+        learnFromOccupancy:
+          type: boolean
+    PushEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        body:
+          type: string
+        alertId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+      required:
+      - alertId
+      - body
+      - id
+      - title
+    PushTokenInput:
+      type: object
+      properties:
+        token:
+          type: string
+          maxLength: 500
+      required:
+      - token
     ReadingEvent:
       type: object
       properties:
@@ -3534,10 +4093,13 @@ components:
           type: integer
         offlineGatewayCount:
           type: integer
+        openAlertCount:
+          type: integer
       required:
       - gatewayCount
       - litZoneCount
       - offlineGatewayCount
+      - openAlertCount
       - zoneCount
     SiteType:
       enum:
@@ -3565,6 +4127,34 @@ components:
       required:
       - email
       - reason
+    TimelineTrack:
+      type: object
+      properties:
+        totalMinutes:
+          type: integer
+        segments:
+          type: array
+          items:
+            $ref: '#/components/schemas/DaySegment'
+          description: One within a minute has no length.
+      required:
+      - segments
+      - totalMinutes
+    TimeoutOption:
+      type: object
+      properties:
+        timeoutMin:
+          type: integer
+        litHours:
+          type: number
+          format: double
+        retriggerCount:
+          type: integer
+          description: Switch-offs followed by motion within 2 minutes.
+      required:
+      - litHours
+      - retriggerCount
+      - timeoutMin
     Timezone:
       type: object
       properties:
@@ -3632,6 +4222,14 @@ components:
           - 'null'
         daylightHarvest:
           type: boolean
+        learnFromOccupancy:
+          type: boolean
+        disarmedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: Set from an authorised entry until the zone re-arms.
         setpointC:
           type: number
           format: double
@@ -3680,8 +4278,10 @@ components:
       - calendar
       - daylightHarvest
       - deviceCount
+      - disarmedAt
       - fanMode
       - id
+      - learnFromOccupancy
       - lights
       - lux
       - luxTarget
@@ -3837,6 +4437,8 @@ components:
           minimum: 100
         daylightHarvest:
           type: boolean
+        learnFromOccupancy:
+          type: boolean
       required:
       - name
     ZoneLights:
@@ -3859,6 +4461,7 @@ components:
       - auto
       - manual
       - stealth
+      - antitheft
       - 'off'
       type: string
     ZoneReading:
@@ -3918,11 +4521,54 @@ components:
       - vacant
       - standby_countdown
       - standby
+      - armed
+      - intrusion
       - sensors_offline
       - manual
       - 'off'
       - override
       type: string
+    ZoneSuggestions:
+      type: object
+      properties:
+        historyDays:
+          type: integer
+          description: Of the last 28, with known occupancy.
+        minHistoryDays:
+          type: integer
+        timeoutOptions:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeoutOption'
+        suggestedTimeoutMin:
+          type:
+          - integer
+          - 'null'
+        emptyWindows:
+          type: array
+          items:
+            $ref: '#/components/schemas/EmptyWindow'
+          description: Always empty, and not scheduled.
+      required:
+      - emptyWindows
+      - historyDays
+      - minHistoryDays
+      - suggestedTimeoutMin
+      - timeoutOptions
+    ZoneTimeline:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        occupied:
+          $ref: '#/components/schemas/TimelineTrack'
+        lit:
+          $ref: '#/components/schemas/TimelineTrack'
+      required:
+      - date
+      - lit
+      - occupied
     ZoneUpdateEvent:
       type: object
       properties:
@@ -3957,6 +4603,10 @@ x-socket-events:
     $ref: '#/components/schemas/MembershipUpdateEvent'
   reading:
     $ref: '#/components/schemas/ReadingEvent'
+  alert:
+    $ref: '#/components/schemas/Alert'
+  push:
+    $ref: '#/components/schemas/PushEvent'
   scene:update:
     $ref: '#/components/schemas/SceneUpdateEvent'
   schedule:update:

@@ -53,6 +53,8 @@ SPECTACULAR_SETTINGS = {
         "Cause": "luxward.zones.models.Cause",
         "ClosedMode": "luxward.zones.models.ClosedMode",
         "SceneIcon": "luxward.scenes.models.SceneIcon",
+        "AlertKind": "luxward.alerts.models.AlertKind",
+        "AlertState": "luxward.alerts.models.AlertState",
         "AirconMode": "luxward_control.devices.AirconMode",
         "CommandAction": "luxward.commands.models.CommandAction",
         "CommandError": "luxward.commands.models.CommandError",

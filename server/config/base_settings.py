@@ -26,6 +26,8 @@ INSTALLED_APPS = [
     "luxward.devices",
     "luxward.readings",
     "luxward.commands",
+    "luxward.alerts",
+    "luxward.occupancy",
     "luxward.access",
     "luxward.scenes",
     "luxward.schedules",
@@ -51,6 +53,8 @@ EMAIL_HOST_USER = env.str("EMAIL_HOST_USER", default="")
 EMAIL_HOST_PASSWORD = env.str("EMAIL_HOST_PASSWORD", default="")
 EMAIL_USE_TLS = env.bool("EMAIL_USE_TLS", default=True)
 EMAIL_TIMEOUT = 10
+
+PUSH_SENDER = env.str("PUSH_SENDER", default="luxward.notifications.socket_push.SocketPushSender")
 
 TIME_ZONE = "UTC"
 LANGUAGE_CODE = "en"
@@ -95,17 +99,15 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:"}
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_BEAT_SCHEDULE = {
-    "sweep-deadlines": {
-        "task": "luxward.workflows.tasks.sweep_deadlines",
-        "schedule": 1.0,
-        "options": {"expires": 5},
-    },
-    "send-due-mail": {
-        "task": "luxward.notifications.tasks.send_due_mail",
-        "schedule": 2.0,
-        "options": {"expires": 5},
-    },
+    task: {"task": task, "schedule": 1.0, "options": {"expires": 5}}
+    for task in (
+        "luxward.workflows.tasks.sweep_deadlines",
+        "luxward.alerts.tasks.send_due_pushes",
+        "luxward.notifications.tasks.send_due_mail",
+    )
 }
+# One process each for a slow SMTP server and a slow push sender, and one for the sweep.
+CELERY_WORKER_CONCURRENCY = 3
 
 LOGGING = {
     "version": 1,

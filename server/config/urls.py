@@ -8,6 +8,9 @@ urlpatterns = [
     path("", include("luxward.commands.urls")),
     path("", include("luxward.access.urls")),
     path("", include("luxward.schedules.urls")),
+    path("", include("luxward.alerts.urls")),
+    path("", include("luxward.notifications.urls")),
+    path("", include("luxward.occupancy.urls")),
     path("", include("luxward.automation.urls")),
     path("", include("luxward.workflows.urls")),
 ]

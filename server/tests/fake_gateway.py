@@ -47,6 +47,10 @@ class FakeGateway:
     def send_reading(self, device, value, at=None):
         self.send_report(self.build_reading(device, value, at))
 
+    def send_motion(self, sensor):
+        """Report a 1 and then a 0, in one report."""
+        self.send_report(self.build_reading(sensor, 1), self.build_reading(sensor, 0))
+
     def send_state(self, device, at=None, **state):
         self.send_report(self.build_event(device, at, state={"online": True} | state))
 

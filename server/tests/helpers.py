@@ -1,4 +1,5 @@
 from datetime import datetime, time, timedelta
+from operator import itemgetter
 from uuid import uuid4
 from zoneinfo import ZoneInfo
 
@@ -93,6 +94,11 @@ class ApiClient(APIClient):
     def invite_person(self, site, email="kim@example.com", **fields):
         body = {"email": email, "role": "occupant"} | fields
         return self.post(f"/sites/{site.id}/memberships", body)
+
+    def list_alerts(self, *fields, **filters):
+        """Return the given `fields` of each alert, newest first."""
+        alerts = self.get("/alerts", filters).json()["results"]
+        return [itemgetter(*fields)(alert) for alert in alerts]
 
     def list_doors(self, site):
         return self.get(f"/sites/{site.id}/doors").json()

@@ -1,5 +1,6 @@
 from enum import StrEnum
 
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models.functions import Lower
 
@@ -51,6 +52,7 @@ class DoorGrant(TimeWindowModel):
     valid_from = models.DateField(null=True)
     valid_until = models.DateField(null=True, help_text="Last day on which the window starts.")
     valid_on_closed_days = models.BooleanField(default=True)
+    disarm_zone_ids = ArrayField(models.UUIDField(), default=list)
 
     class Meta(TimeWindowModel.Meta):
         constraints = [
@@ -78,6 +80,9 @@ class AccessEvent(BaseModel):
     reason = models.CharField(choices=list_choices(DenialReason), blank=True)
     command = models.OneToOneField(
         Command, on_delete=models.RESTRICT, null=True, related_name="access_event"
+    )
+    disarm_zone_ids = ArrayField(
+        models.UUIDField(), default=list, help_text="Disarmed when the unlock is confirmed."
     )
     at = models.DateTimeField()
 

@@ -2,7 +2,7 @@ from typing import cast
 
 from rest_framework.views import APIView
 
-from luxward.accounts.models import User
+from luxward.accounts.models import SessionToken, User
 
 
 class AuthenticatedView(APIView):
@@ -11,6 +11,10 @@ class AuthenticatedView(APIView):
     @property
     def user(self) -> User:
         return cast(User, self.request.user)
+
+    @property
+    def session(self) -> SessionToken:
+        return cast(SessionToken, self.request.auth)
 
 
 class PublicView(APIView):

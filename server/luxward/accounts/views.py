@@ -1,12 +1,9 @@
-from typing import cast
-
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from luxward.accounts.base_view import AuthenticatedView
-from luxward.accounts.models import SessionToken
 from luxward.accounts.serializers import (
     UserSerializer,
 )
@@ -15,7 +12,7 @@ from luxward.accounts.serializers import (
 class SignOutView(AuthenticatedView):
     @extend_schema("signOut", request=None, responses={204: None})
     def post(self, request: Request) -> Response:
-        cast(SessionToken, request.auth).delete()
+        self.session.delete()
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

@@ -18,6 +18,8 @@ from luxward.commands.origin import CommandOrigin
 from luxward.commands.selectors import list_pending_commands
 from luxward.core.models import save_locked_rows
 from luxward.devices.models import Device
+from luxward.occupancy.history import list_occupancy_transitions
+from luxward.occupancy.models import Signal, ZoneTransition
 from luxward.schedules.selectors import load_calendars
 from luxward.zones.activity import record_activity
 from luxward.zones.locks import lock_zones
@@ -42,7 +44,7 @@ def evaluate_zones(
     zone_commands = list_pending_commands().filter(zone_id__in=[zone.id for zone in zones])
     pending_commands = {command.device_id: command for command in zone_commands}
 
-    commands, activity = [], []
+    commands, activity, transitions = [], [], []
     for live_zone in live_zones:
         zone = live_zone.zone
         state = build_zone_state(live_zone, calendars.get(zone.id))
@@ -50,6 +52,8 @@ def evaluate_zones(
         origin = CommandOrigin(find_command_cause(zone, decision), at=now)
         _store_decision(zone, decision, now)
         activity += list_automatic_activity(zone, state.memory, now)
+        transitions += list_occupancy_transitions(zone, state.memory.occupancy, now)
+        transitions += _track_lights(zone, bool(state.light_level), now)
 
         for target in plan_corrections(live_zone, decision, pending_commands):
             device = target.device
@@ -64,6 +68,7 @@ def evaluate_zones(
         dispatch_commands(_exclude_backlogged_gateways(commands))
     save_locked_rows(Zone, zones)
     record_activity(activity)
+    ZoneTransition.objects.bulk_create(transitions)
     for live_zone in live_zones:
         publish_zone(live_zone)
     return live_zones
@@ -92,6 +97,13 @@ def _store_decision(zone: Zone, decision: ZoneDecision, now: datetime) -> None:
     zone.next_evaluation_at = decision.next_evaluation_at
     zone.revision += 1
     zone.updated_at = now
+
+
+def _track_lights(zone: Zone, is_lit: bool, now: datetime) -> list[ZoneTransition]:
+    if is_lit == zone.is_lit:
+        return []
+    zone.is_lit = is_lit
+    return [ZoneTransition(zone=zone, signal=Signal.LIT, value=is_lit, at=now)]
 
 
 def _advance_evaluation(zone: Zone, at: datetime) -> None:

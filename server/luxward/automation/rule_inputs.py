@@ -5,6 +5,8 @@ from datetime import datetime
 
 from luxward.automation.live_zone import LiveZone
 from luxward.devices.models import Device
+from luxward.occupancy.history import list_occupancy_transitions
+from luxward.occupancy.models import ZoneTransition
 from luxward.zones.models import Zone
 from luxward_control.constant_lux import LuxReading
 from luxward_control.devices import DeviceType, ReadingKind
@@ -30,15 +32,19 @@ def build_zone_settings(zone: Zone) -> ZoneSettings:
         vacancy_timeout=zone.vacancy_timeout,
         lux=zone.lux_settings,
         aircon=zone.aircon_settings if zone.is_aircon_enabled else None,
+        expected_arrivals=tuple(zone.expected_arrivals) if zone.learn_from_occupancy else (),
     )
 
 
-def track_occupancy(live_zone: LiveZone, at: datetime) -> None:
+def track_occupancy(live_zone: LiveZone, at: datetime) -> list[ZoneTransition]:
     """Update the zone's occupancy for a change of one of its motion sensors at `at`."""
     zone = live_zone.zone
     sensors = _build_motion_sensors(live_zone)
-    occupancy = update_occupancy(zone.memory.occupancy, sensors, zone.vacancy_timeout, at)
+    previous = zone.memory.occupancy
+    occupancy = update_occupancy(previous, sensors, zone.vacancy_timeout, at)
     zone.memory = replace(zone.memory, occupancy=occupancy)
+    # The history stays in order when a backlog follows another gateway's newer readings.
+    return list_occupancy_transitions(zone, previous, max(at, occupancy.motion_ended_at or at))
 
 
 def _build_lux_reading(live_zone: LiveZone) -> LuxReading | None:

@@ -50,6 +50,12 @@ class ZoneSerializer(serializers.Serializer[Any]):
     mode = EnumField(ZoneMode, source="zone.mode")
     lux_target = serializers.IntegerField(source="zone.lux_target", allow_null=True)
     daylight_harvest = serializers.BooleanField(source="zone.daylight_harvest")
+    learn_from_occupancy = serializers.BooleanField(source="zone.learn_from_occupancy")
+    disarmed_at = serializers.DateTimeField(
+        source="zone.memory.disarmed_at",
+        allow_null=True,
+        help_text="Set from an authorised entry until the zone re-arms.",
+    )
     setpoint_c = serializers.FloatField(source="zone.aircon_settings.setpoint_c")
     aircon_mode = EnumField(AirconMode, source="zone.aircon_mode")
     fan_mode = EnumField(FanMode, source="zone.fan_mode")

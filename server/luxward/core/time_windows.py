@@ -63,3 +63,8 @@ def validate_date_order(first_date: date, last_date: date, *, last_field: str) -
     if last_date < first_date:
         message = _("The last day must not be before the first day.")
         raise FieldError(last_field, "last_day_before_first", message)
+
+
+class DaySegmentSerializer(serializers.Serializer[Any]):
+    start_minute = serializers.IntegerField()
+    end_minute = serializers.IntegerField()

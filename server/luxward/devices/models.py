@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from enum import StrEnum
 
 from django.contrib.postgres.constraints import ExclusionConstraint
@@ -5,6 +6,7 @@ from django.contrib.postgres.fields import RangeOperators
 from django.db import models
 from django.utils import timezone
 
+from luxward.core.dataclass_field import DataclassField
 from luxward.core.models import MAX_NAME_LENGTH, BaseModel, list_choices
 from luxward.sites.models import Site
 from luxward.zones.models import Zone
@@ -21,6 +23,15 @@ class DeviceState(StrEnum):
     ONLINE = "online"
     OFFLINE = "offline"
     REMOVED = "removed"
+
+
+@dataclass(frozen=True)
+class DeviceSettings:
+    """Options that apply to one device type each."""
+
+    min_temp_c: float = 5
+    max_temp_c: float = 35
+    temp_delay_min: int = 0
 
 
 class Gateway(BaseModel):
@@ -64,6 +75,7 @@ class Device(BaseModel):
     type = models.CharField(choices=list_choices(DeviceType))
     name = models.CharField(max_length=MAX_NAME_LENGTH)
     stream_url = models.CharField(blank=True)
+    settings = DataclassField(DeviceSettings, default=DeviceSettings)
 
     state = models.CharField(choices=list_choices(DeviceState), default=DeviceState.PENDING.value)
     state_changed_at = models.DateTimeField(default=timezone.now)
@@ -76,6 +88,8 @@ class Device(BaseModel):
     state_reported_at = models.DateTimeField(null=True)
     reading_at = models.DateTimeField(null=True)
     reading_changed_at = models.DateTimeField(null=True)
+    is_out_of_range = models.BooleanField(default=False)
+    alert_due_at = models.DateTimeField(null=True, db_index=True, help_text="End of the delay.")
 
     confirmed_target = models.JSONField(
         null=True, help_text="Action and value of the command that produced the present state."

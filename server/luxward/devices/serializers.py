@@ -6,13 +6,23 @@ from django.utils.translation import gettext as _
 from rest_framework import serializers
 
 from luxward.core.errors import FieldError
-from luxward.core.fields import EnumField, NameField
+from luxward.core.fields import EnumField, NameField, NumberField
 from luxward.devices.models import DeviceState, GatewayStatus
 from luxward.devices.registry import DEVICE_PROFILES
 from luxward_control.devices import AirconMode, DeviceType, FanMode
 from luxward_control.serials import is_device_serial, is_gateway_serial, normalize_serial
 
 MAX_TYPED_SERIAL_LENGTH = 200
+MAX_URL_LENGTH = 2000
+
+
+def validate_stream_url(url: str) -> None:
+    """Check only the form of `url`. The server never requests a stream address."""
+    try:
+        URLValidator(schemes=["http", "https"])(url)
+    except DjangoValidationError as error:
+        message = _("Enter the stream's address, starting with http:// or https://.")
+        raise FieldError("stream_url", "invalid_stream_url", message) from error
 
 
 class GatewayInputSerializer(serializers.Serializer[Any]):
@@ -34,7 +44,7 @@ class DeviceInputSerializer(serializers.Serializer[Any]):
     zone_id = serializers.UUIDField()
     gateway_id = serializers.UUIDField()
     endpoint = serializers.CharField(max_length=32, required=False, allow_blank=True)
-    stream_url = serializers.CharField(max_length=2000, required=False, allow_blank=True)
+    stream_url = serializers.CharField(max_length=MAX_URL_LENGTH, required=False, allow_blank=True)
 
     def validate_serial(self, text: str) -> str:
         serial = normalize_serial(text)
@@ -45,11 +55,23 @@ class DeviceInputSerializer(serializers.Serializer[Any]):
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if DEVICE_PROFILES[attrs["type"]].has_stream:
-            try:
-                URLValidator(schemes=["http", "https"])(attrs.get("stream_url"))
-            except DjangoValidationError as error:
-                message = _("Enter the stream's address, starting with http:// or https://.")
-                raise FieldError("stream_url", "invalid_stream_url", message) from error
+            validate_stream_url(attrs.get("stream_url", ""))
+        return attrs
+
+
+class DeviceSettingsSerializer(serializers.Serializer[Any]):
+    min_temp_c = NumberField(min_value=-100, max_value=200)
+    max_temp_c = NumberField(min_value=-100, max_value=200)
+    temp_delay_min = serializers.IntegerField(min_value=0, max_value=240)
+
+
+class DeviceChangesSerializer(DeviceSettingsSerializer):
+    name = NameField()
+    stream_url = serializers.CharField(max_length=MAX_URL_LENGTH)
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if "stream_url" in attrs:
+            validate_stream_url(attrs["stream_url"])
         return attrs
 
 
@@ -93,6 +115,7 @@ class DeviceSerializer(serializers.Serializer[Any]):
     state_changed_at = serializers.DateTimeField()
     last_seen_at = serializers.DateTimeField(allow_null=True)
     stream_url = serializers.CharField()
+    settings = DeviceSettingsSerializer()
     last_reading = LastReadingSerializer()
 
 

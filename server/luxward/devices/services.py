@@ -77,7 +77,7 @@ def add_device(
     return device
 
 
-def remove_devices(devices: Collection[Device]) -> None:
+def mark_devices_removed(devices: Collection[Device]) -> None:
     """Mark the locked `devices` removed, which keeps their history and frees their serials."""
     for device in devices:
         device.state = DeviceState.REMOVED

@@ -5,8 +5,9 @@ from luxward.automation.retries import record_failure, reset_backoff
 from luxward.commands.models import Command, CommandAction, CommandError, CommandStatus
 from luxward.devices.models import Device
 from luxward.ingestion.batch import Batch
-from luxward.ingestion.device_updates import apply_state, is_outdated
 from luxward.ingestion.messages import ReceivedAck
+from luxward.ingestion.security import apply_authorised_entry
+from luxward.ingestion.states import apply_state, is_outdated
 from luxward.ingestion.zone_effects import DeviceChange, apply_change_to_zone
 from luxward_control.devices import StateSource
 from luxward_control.messages import CommandAck, DeviceState
@@ -43,6 +44,8 @@ def _advance_command(batch: Batch, device: Device, command: Command, ack: Comman
         command.error = CommandError.DEVICE_OFFLINE if is_offline else CommandError.DEVICE_ERROR
         record_failure(device, command, batch.now)
         batch.devices_with_new_state.add(device)
+    elif command.action == CommandAction.OPEN_DOOR:
+        apply_authorised_entry(batch, command)
     else:
         change = DeviceChange(
             device=device,

@@ -7,6 +7,9 @@ from django.db import transaction
 from django.db.models import Q
 from django.utils import timezone
 
+from luxward.alerts.conditions import Condition
+from luxward.alerts.models import AlertKind
+from luxward.alerts.services import apply_conditions
 from luxward.automation.evaluation import evaluate_zones
 from luxward.core.models import save_locked_rows
 from luxward.devices.availability import update_availability
@@ -15,6 +18,7 @@ from luxward.devices.locks import lock_gateways
 from luxward.devices.models import Gateway, GatewayStatus
 from luxward.devices.selectors import list_gateway_devices
 from luxward.devices.services import save_devices
+from luxward.ingestion.uptime import has_downtime_since
 from luxward.zones.locks import lock_zones
 from luxward.zones.models import Zone
 from luxward.zones.services import request_evaluation
@@ -40,6 +44,8 @@ def record_heartbeat(gateway_id: UUID, firmware: str | None = None) -> None:
 @transaction.atomic
 def mark_silent_gateways_offline() -> None:
     now = timezone.now()
+    if has_downtime_since(now - HEARTBEAT_TIMEOUT):
+        return
     is_silent = Q(status=GatewayStatus.ONLINE, last_seen_at__lte=now - HEARTBEAT_TIMEOUT)
     gateways = lock_gateways(is_silent, skip_locked=True)
     evaluate_zones(_set_status(gateways, GatewayStatus.OFFLINE, now), now)
@@ -58,6 +64,10 @@ def _set_status(gateways: list[Gateway], status: GatewayStatus, now: datetime) -
         update_availability(device, device.gateway, now)
     save_devices(devices)
 
+    is_offline = status is GatewayStatus.OFFLINE
+    apply_conditions(
+        [Condition(AlertKind.OFFLINE, gateway, now, is_offline) for gateway in gateways]
+    )
     publish_gateways(gateways)
     publish_devices(devices)
     return zones

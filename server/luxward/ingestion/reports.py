@@ -1,11 +1,14 @@
 import logging
 
 from luxward.access.models import AccessEvent
+from luxward.alerts.conditions import Condition
+from luxward.alerts.models import AlertKind
 from luxward.devices.registry import DEVICE_PROFILES
 from luxward.ingestion.batch import Batch
-from luxward.ingestion.device_updates import apply_reading, apply_state, is_outdated
 from luxward.ingestion.messages import ReceivedReport
-from luxward_control.devices import DeviceType
+from luxward.ingestion.readings import apply_reading
+from luxward.ingestion.states import apply_state, is_outdated
+from luxward_control.devices import AccessResult, DeviceType
 from luxward_control.messages import GatewayEvent
 
 logger = logging.getLogger(__name__)
@@ -41,6 +44,8 @@ def _apply_event(batch: Batch, report: ReceivedReport, event: GatewayEvent) -> N
         batch.new_access_events.append(
             AccessEvent(site=device.site, device=device, at=at, **event.access.model_dump())
         )
+        if event.access.result is AccessResult.FORCED:
+            batch.conditions.append(Condition(AlertKind.DOOR_FORCED, device, at))
     else:
         logger.warning(
             "Skipped event %d of gateway %s: no %s device %r accepts it",

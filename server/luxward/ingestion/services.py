@@ -5,6 +5,7 @@ from uuid import UUID
 from django.db import transaction
 
 from luxward.access.log.services import record_access_events
+from luxward.alerts.services import apply_conditions
 from luxward.automation.evaluation import evaluate_zones
 from luxward.commands.lifecycle import report_progress
 from luxward.commands.models import Command
@@ -16,6 +17,7 @@ from luxward.ingestion.acknowledgements import apply_ack
 from luxward.ingestion.batch import load_batch
 from luxward.ingestion.messages import ReceivedMessage, ReceivedReport
 from luxward.ingestion.reports import apply_report
+from luxward.occupancy.models import ZoneTransition
 from luxward.readings.models import Reading
 from luxward.zones.activity import record_activity
 
@@ -42,6 +44,7 @@ def ingest_messages(messages: Sequence[ReceivedMessage]) -> IngestResult:
     save_devices(batch.devices_with_new_state | batch.devices_with_new_reading)
     save_locked_rows(Command, batch.changed_commands)
     record_activity(batch.new_activity)
+    ZoneTransition.objects.bulk_create(batch.new_transitions)
     save_locked_rows(Gateway, batch.gateways.values())
 
     # Events leave in this order: commands to gateways, new state, and last the settled commands,
@@ -49,6 +52,7 @@ def ingest_messages(messages: Sequence[ReceivedMessage]) -> IngestResult:
     evaluate_zones(batch.zones_to_evaluate, batch.now)
     publish_devices(batch.devices_with_new_state)
     record_access_events(batch.new_access_events)
+    apply_conditions(batch.conditions)
     report_progress(batch.changed_commands)
 
     return IngestResult(

@@ -1,9 +1,11 @@
 """Mail is stored with the transaction that causes it, and a Celery task sends it."""
 
 from collections.abc import Collection, Iterable
-from dataclasses import asdict, dataclass
+from dataclasses import asdict, dataclass, field
+from datetime import datetime
 
 from django.template.loader import render_to_string
+from django.utils import timezone
 
 from luxward.notifications.models import OutgoingMail
 
@@ -18,6 +20,7 @@ class Mail:
     link: str = ""
     link_label: str = ""
     footnote: str = ""
+    send_at: datetime = field(default_factory=timezone.now)
 
 
 def queue_mail(messages: Collection[Mail]) -> None:
@@ -26,6 +29,7 @@ def queue_mail(messages: Collection[Mail]) -> None:
         OutgoingMail(
             key=message.key,
             recipient=message.recipient,
+            next_attempt_at=message.send_at,
             subject=" ".join(message.subject.split()),
             text_body=render_to_string("notifications/mail.txt", asdict(message)),
             html_body=render_to_string("notifications/mail.html", asdict(message)),

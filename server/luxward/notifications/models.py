@@ -1,6 +1,7 @@
 from django.db import models
 from django.utils import timezone
 
+from luxward.accounts.models import SessionToken
 from luxward.core.models import BaseModel
 
 
@@ -14,3 +15,12 @@ class OutgoingMail(BaseModel):
     html_body = models.TextField()
     attempt_count = models.PositiveSmallIntegerField(default=0)
     next_attempt_at = models.DateTimeField(default=timezone.now, db_index=True)
+
+
+class PushToken(BaseModel):
+    """A phone that can show notifications. Signing out on the phone deletes it."""
+
+    session = models.OneToOneField(
+        SessionToken, on_delete=models.CASCADE, related_name="push_token"
+    )
+    value = models.CharField(unique=True)

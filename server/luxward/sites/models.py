@@ -1,6 +1,7 @@
 from enum import StrEnum
 from zoneinfo import ZoneInfo
 
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.utils import timezone
 
@@ -64,6 +65,7 @@ class Membership(BaseModel):
     invite_code = models.CharField(blank=True, db_index=True)
     invited_by = models.ForeignKey(User, on_delete=models.SET_NULL, null=True, related_name="+")
     expires_at = models.DateTimeField(null=True)
+    muted_alert_kinds = ArrayField(models.CharField(), default=list)
 
     class Meta:
         constraints = [

@@ -1,6 +1,6 @@
 from django.db.models import QuerySet
 
-from luxward.sites.models import Membership, MembershipStatus
+from luxward.sites.models import Membership, MembershipStatus, Role
 
 
 def list_active_memberships() -> QuerySet[Membership]:
@@ -10,3 +10,8 @@ def list_active_memberships() -> QuerySet[Membership]:
 def list_current_memberships() -> QuerySet[Membership]:
     """Return active members and open invitations."""
     return Membership.objects.exclude(status=MembershipStatus.REVOKED)
+
+
+def list_managers() -> QuerySet[Membership]:
+    """Return active owners and managers."""
+    return list_active_memberships().exclude(role=Role.OCCUPANT)

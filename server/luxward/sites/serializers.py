@@ -1,5 +1,6 @@
 from typing import Any
 
+from django.utils.timezone import override as override_timezone
 from django.utils.translation import gettext as _
 from rest_framework import serializers
 
@@ -28,3 +29,11 @@ class TimezoneSerializer(serializers.Serializer[Any]):
     country = serializers.CharField()
     utc_offset_minutes = serializers.IntegerField()
     aliases = serializers.ListField(child=serializers.CharField())
+
+
+class SiteTimeSerializer(serializers.Serializer[Any]):
+    # For lists that span sites: each object's timestamps have the offset of its own `site`.
+
+    def to_representation(self, instance: Any) -> dict[str, Any]:
+        with override_timezone(instance.site.tzinfo):
+            return super().to_representation(instance)

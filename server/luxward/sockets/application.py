@@ -8,7 +8,9 @@ from typing import Any
 import socketio
 
 from luxward.core.events import Event, send_through_redis, set_event_sink
+from luxward.ingestion.uptime import RECORD_INTERVAL, record_uptime
 from luxward.sockets.app_namespace import AppNamespace
+from luxward.sockets.database import run_with_database
 from luxward.sockets.gateway_namespace import GatewayNamespace
 from luxward.sockets.group_commit import GroupCommitter
 from luxward.sockets.reading_coalescer import ReadingCoalescer
@@ -43,6 +45,7 @@ class SocketRuntime:
             manager.publish_next_message,
             coalescer.publish_after_interval,
             app_namespace.recheck_after_interval,
+            _record_uptime_after_interval,
         ]
 
     async def start_tasks(self) -> None:
@@ -73,6 +76,11 @@ def create_application(http_application: Any) -> socketio.ASGIApp:
         on_startup=runtime.start_tasks,
         on_shutdown=runtime.stop_tasks,
     )
+
+
+async def _record_uptime_after_interval() -> None:
+    await asyncio.sleep(RECORD_INTERVAL.total_seconds())
+    await run_with_database(record_uptime)
 
 
 async def _repeat_step(step: Step) -> None:

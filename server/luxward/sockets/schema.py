@@ -8,12 +8,15 @@ from rest_framework.views import APIView
 
 from luxward.access.log.serializers import AccessEventSerializer
 from luxward.access.log.services import ACCESS_EVENT
+from luxward.alerts.serializers import AlertSerializer
+from luxward.alerts.services import ALERT
 from luxward.automation import events as automation_events
 from luxward.commands.events import COMMAND_UPDATE
 from luxward.commands.serializers import CommandSerializer
 from luxward.core.schema import ApiSchema
 from luxward.devices import events as device_events
 from luxward.devices.serializers import DoorStateSerializer, GatewaySerializer
+from luxward.notifications.socket_push import PUSH, PushEventSerializer
 from luxward.readings.events import READING, ReadingEventSerializer
 from luxward.scenes.events import SCENE_UPDATE, SceneUpdateEventSerializer
 from luxward.schedules.calendar_changes import SCHEDULE_UPDATE, ScheduleUpdateEventSerializer
@@ -28,6 +31,8 @@ APP_EVENTS: dict[str, type[Serializer[Any]]] = {
     device_events.GATEWAY_STATUS: GatewaySerializer,
     site_events.MEMBERSHIP_UPDATE: site_events.MembershipUpdateEventSerializer,
     READING: ReadingEventSerializer,
+    ALERT: AlertSerializer,
+    PUSH: PushEventSerializer,
     SCENE_UPDATE: SceneUpdateEventSerializer,
     SCHEDULE_UPDATE: ScheduleUpdateEventSerializer,
     automation_events.ZONE_DELETE: automation_events.ZoneDeleteEventSerializer,

@@ -2,17 +2,21 @@ import logging
 
 from celery import shared_task
 
+from luxward.alerts.services import raise_delayed_alerts
 from luxward.automation.evaluation import evaluate_due_zones
 from luxward.automation.expiry import expire_overdue_commands
 from luxward.automation.scheduled_scenes import run_due_scenes
 from luxward.ingestion.config import send_requested_configs
 from luxward.ingestion.heartbeats import mark_silent_gateways_offline
+from luxward.occupancy.learning import predict_due_arrivals
 
 logger = logging.getLogger(__name__)
 
 SWEEP_STEPS = [
     expire_overdue_commands,
     mark_silent_gateways_offline,
+    raise_delayed_alerts,
+    predict_due_arrivals,
     evaluate_due_zones,
     run_due_scenes,
     send_requested_configs,

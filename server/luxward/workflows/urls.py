@@ -1,5 +1,6 @@
 from django.urls import path
 
+from luxward.workflows.devices import views as devices
 from luxward.workflows.invitations import views as invitations
 from luxward.workflows.people import views as people
 from luxward.workflows.scenes import views as scenes
@@ -27,6 +28,7 @@ urlpatterns = [
     path("invitations/preview", invitations.InvitationPreviewView.as_view()),
     path("invitations/accept", invitations.AcceptInvitationView.as_view()),
     path("join", invitations.show_join_page),
+    path("devices/<uuid:device_id>", devices.DeviceDetailView.as_view()),
     path("sites/<uuid:site_id>/scenes", scenes.SceneListView.as_view()),
     path("sites/<uuid:site_id>/scene-runs", scenes.SceneRunListView.as_view()),
     path("scenes/<uuid:scene_id>", scenes.SceneDetailView.as_view()),

@@ -7,5 +7,6 @@ MODE_LABELS: dict[str, StrPromise] = {
     ZoneMode.AUTO: _("Auto"),
     ZoneMode.MANUAL: _("Manual"),
     ZoneMode.STEALTH: _("Stealth"),
+    ZoneMode.ANTITHEFT: _("Anti-theft"),
     ZoneMode.OFF: _("Off"),
 }

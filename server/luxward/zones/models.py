@@ -2,6 +2,7 @@ from datetime import timedelta
 from enum import StrEnum
 from uuid import UUID
 
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.utils import timezone
 
@@ -27,6 +28,9 @@ class Cause(StrEnum):
     SCHEDULE = "schedule"
     SCHEDULE_END = "schedule_end"
     CLOSED_DAY = "closed_day"
+    AUTHORISED_ENTRY = "authorised_entry"
+    REARMING = "rearming"
+    INTRUSION = "intrusion"
     MOTION = "motion"
     VACANCY = "vacancy"
     CONSTANT_LUX = "constant_lux"
@@ -44,6 +48,7 @@ class ActivityKind(StrEnum):
 
 class ClosedMode(StrEnum):
     OFF = ZoneMode.OFF.value
+    ANTITHEFT = ZoneMode.ANTITHEFT.value
 
 
 class Zone(BaseModel):
@@ -60,6 +65,9 @@ class Zone(BaseModel):
     setpoint_c = models.FloatField(null=True)
     aircon_mode = models.CharField(choices=list_choices(AirconMode), default=AirconMode.COOL.value)
     fan_mode = models.CharField(choices=list_choices(FanMode), default=FanMode.AUTO.value)
+    learn_from_occupancy = models.BooleanField(default=False)
+    expected_arrivals = ArrayField(models.DateTimeField(), default=list)
+    arrivals_predicted_at = models.DateTimeField(null=True)
 
     memory = DataclassField(ZoneMemory, default=ZoneMemory)
     override_cause = models.CharField(blank=True)
@@ -70,6 +78,7 @@ class Zone(BaseModel):
     status_code = models.CharField(default=StatusCode.NO_LIGHTS.value)
     status_until = models.DateTimeField(null=True)
     is_eco = models.BooleanField(default=False)
+    is_lit = models.BooleanField(default=False)
     next_evaluation_at = models.DateTimeField(null=True, db_index=True)
 
     revision = models.PositiveBigIntegerField(default=1)

@@ -17,6 +17,7 @@ class ZoneInputSerializer(serializers.Serializer[Any]):
         min_value=100, max_value=1000, required=False, allow_null=True
     )
     daylight_harvest = serializers.BooleanField(required=False)
+    learn_from_occupancy = serializers.BooleanField(required=False)
 
 
 class ZoneActivitySerializer(serializers.Serializer[Any]):

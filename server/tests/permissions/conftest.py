@@ -16,7 +16,9 @@ from tests.helpers import ApiClient
 @pytest.fixture
 def rows(site, zone, gateway, light, door, occupant, owner_api):
     """One object of each kind. The occupant is assigned to `zone` and has a grant for `door`."""
+    gateway.send_state(light, batteryPercent=1)
     return SimpleNamespace(
+        alert=site.alerts.get(),
         site=site,
         zone=zone,
         other_zone=ZoneFactory(site=site),

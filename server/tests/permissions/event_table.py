@@ -1,5 +1,6 @@
 """Who receives each socket event. `context` holds the `rows`, the `callers` and the gateway."""
 
+from luxward.alerts.tasks import send_due_pushes
 from luxward.devices.models import Gateway
 from luxward.readings.events import publish_readings
 from tests.helpers import run_commit_hooks
@@ -18,6 +19,12 @@ def publish_temperature(gateway, zone):
 def reconnect_gateway(gateway):
     Gateway.objects.update(status="offline")
     gateway.send_heartbeat()
+
+
+def raise_and_push_alert(context):
+    context.gateway.send_state(context.door, online=False)
+    with run_commit_hooks():
+        send_due_pushes()
 
 
 EVENTS = {
@@ -90,4 +97,6 @@ EVENTS = {
         MANAGERS,
         lambda context: context.owner.delete(f"/schedules/{context.schedule.id}"),
     ),
+    "alert": (MANAGERS, raise_and_push_alert),
+    "push": (MANAGERS, raise_and_push_alert),
 }

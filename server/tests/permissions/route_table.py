@@ -100,4 +100,15 @@ ROUTES = [
     ("PUT /scenes/{scene}", MANAGERS, SCENE),
     ("DELETE /scenes/{scene}", MANAGERS, None),
     ("POST /commands", MANAGERS, COMMAND | {"action": "scene", "value": {"sceneId": "{scene}"}}),
+    # Occupancy, alerts and push
+    ("GET /zones/{zone}/timeline", MANAGERS, None),
+    ("GET /zones/{zone}/suggestions", MANAGERS, None),
+    ("PATCH /devices/{device}", MANAGERS, NAME),
+    ("GET /alerts?siteId={site}", MANAGERS, None),
+    ("GET /alerts/{alert}", MANAGERS, None),
+    ("POST /alerts/{alert}/ack", MANAGERS, None),
+    ("GET /sites/{site}/notification-preferences", MANAGERS, None),
+    ("PUT /sites/{site}/notification-preferences", MANAGERS, {"mutedAlertKinds": []}),
+    ("PUT /me/push-token", SIGNED_IN, {"token": "phone"}),
+    (f"POST /pushes/{uuid4()}/confirm", SIGNED_IN, None),
 ]

@@ -9,7 +9,7 @@ from luxward.access.doors.selectors import get_door_settings
 from luxward.access.grants.selectors import get_grants_by_membership, list_grant_holders
 from luxward.access.log.services import record_access_events
 from luxward.access.models import AccessEvent, DenialReason
-from luxward.access.rules import SiteCalendar, find_denial_reason
+from luxward.access.rules import SiteCalendar, evaluate_access, find_denial_reason
 from luxward.accounts.models import User
 from luxward.commands.dispatch import dispatch_commands
 from luxward.commands.idempotency import is_repeated_command
@@ -39,7 +39,7 @@ def open_door(*, user: User, door: Device, command_id: UUID) -> AccessEvent:
     if is_repeated_command(command):
         return AccessEvent.objects.get(command_id=command_id)
 
-    reason = _find_member_denial_reason(membership, door)
+    reason, disarm_zone_ids = _decide_access(membership, door)
     event = AccessEvent(
         site=membership.site,
         device=door,
@@ -48,6 +48,7 @@ def open_door(*, user: User, door: Device, command_id: UUID) -> AccessEvent:
         method=AccessMethod.APP,
         result=AccessResult.DENIED if reason else AccessResult.GRANTED,
         reason=reason or "",
+        disarm_zone_ids=list(disarm_zone_ids),
         at=timezone.now(),
     )
     if reason is None:
@@ -80,11 +81,17 @@ def _lock_latest_membership(user: User, site_id: UUID) -> Membership:
     return membership
 
 
-def _find_member_denial_reason(membership: Membership, door: Device) -> DenialReason | None:
+def _decide_access(membership: Membership, door: Device) -> tuple[DenialReason | None, set[UUID]]:
+    """Return the reason for a denial, and the zones that the matching grants disarm."""
     if membership.status != MembershipStatus.ACTIVE:
-        return DenialReason.ACCESS_REVOKED
-    if membership.can_manage:
-        return None
+        return DenialReason.ACCESS_REVOKED, set()
+    now, calendar = timezone.now(), SiteCalendar.from_site(membership.site)
     grants = get_grants_by_membership([membership])[membership.id]
     door_grants = [grant for grant in grants if grant.device_id == door.id]
-    return find_denial_reason(door_grants, SiteCalendar.from_site(membership.site), timezone.now())
+    reason = None if membership.can_manage else find_denial_reason(door_grants, calendar, now)
+    return reason, {
+        zone_id
+        for grant in door_grants
+        if grant.disarm_zone_ids and evaluate_access([grant], calendar, now).is_allowed
+        for zone_id in grant.disarm_zone_ids
+    }

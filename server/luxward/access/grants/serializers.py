@@ -13,6 +13,7 @@ class GrantTermsSerializer(serializers.Serializer[Any]):
     valid_from = CalendarDateField(required=False, allow_null=True)
     valid_until = CalendarDateField(required=False, allow_null=True)
     valid_on_closed_days = serializers.BooleanField(required=False)
+    disarm_zone_ids = IdListField(required=False)
 
     def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
         # `from` is a Python keyword, so it cannot be a class attribute.
@@ -50,3 +51,4 @@ class DoorGrantSerializer(GrantTermsSerializer):
     valid_from = CalendarDateField(allow_null=True)
     valid_until = CalendarDateField(allow_null=True)
     valid_on_closed_days = serializers.BooleanField()
+    disarm_zone_ids = IdListField(help_text="May include zones that were deleted since.")

@@ -35,6 +35,7 @@ def create_grants(
         terms["membership"] = get_object_or_404(memberships, id=membership_id)
     else:
         terms["group"] = get_object_or_404(site.access_groups, id=group_id)
+    get_objects_or_404(site.zones.all(), terms.get("disarm_zone_ids", []))
     doors = get_objects_or_404(list_doors().filter(site=site), device_ids)
 
     grants = [DoorGrant(site=site, device=door, **terms) for door in doors]
@@ -48,6 +49,7 @@ def create_grants(
 def update_grant(*, site: Site, grant_id: UUID, terms: dict[str, Any]) -> DoorGrant:
     lock_site(site.id)
     grant = get_object_or_404(list_grants(), id=grant_id)
+    get_objects_or_404(site.zones.all(), terms.get("disarm_zone_ids", []))
     assign_fields(grant, terms)
     _validate_terms(grant)
     grant.save()

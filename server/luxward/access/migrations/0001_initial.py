@@ -21,6 +21,7 @@ class Migration(migrations.Migration):
                 ('result', models.CharField(choices=[('granted', 'GRANTED'), ('denied', 'DENIED'), ('forced', 'FORCED')])),
                 ('method', models.CharField(choices=[('app', 'APP'), ('card', 'CARD'), ('manual', 'MANUAL')])),
                 ('reason', models.CharField(blank=True, choices=[('no_grant', 'NO_GRANT'), ('outside_window', 'OUTSIDE_WINDOW'), ('grant_not_started', 'GRANT_NOT_STARTED'), ('grant_expired', 'GRANT_EXPIRED'), ('closed_day', 'CLOSED_DAY'), ('access_revoked', 'ACCESS_REVOKED')])),
+                ('disarm_zone_ids', django.contrib.postgres.fields.ArrayField(base_field=models.UUIDField(), default=list, help_text='Disarmed when the unlock is confirmed.', size=None)),
                 ('at', models.DateTimeField()),
             ],
         ),
@@ -44,6 +45,7 @@ class Migration(migrations.Migration):
                 ('valid_from', models.DateField(null=True)),
                 ('valid_until', models.DateField(help_text='Last day on which the window starts.', null=True)),
                 ('valid_on_closed_days', models.BooleanField(default=True)),
+                ('disarm_zone_ids', django.contrib.postgres.fields.ArrayField(base_field=models.UUIDField(), default=list, size=None)),
             ],
             options={
                 'abstract': False,

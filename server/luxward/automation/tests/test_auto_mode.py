@@ -56,7 +56,7 @@ def test_timeout_starts_when_the_last_sensor_reads_zero(owner_api, clock, zone, 
 
 
 def test_motion_that_ends_in_the_same_report_still_switches_on(gateway, pir):
-    gateway.send_report(gateway.build_reading(pir, 1), gateway.build_reading(pir, 0))
+    gateway.send_motion(pir)
 
     assert gateway.execute_commands() == [FULL_ON]
 
@@ -114,7 +114,7 @@ def test_late_reading_is_stored_without_changing_occupancy(owner_api, clock, zon
 
 
 def test_shorter_timeout_applies_to_a_running_countdown(owner_api, clock, zone, gateway, pir):
-    gateway.send_report(gateway.build_reading(pir, 1), gateway.build_reading(pir, 0))
+    gateway.send_motion(pir)
     gateway.execute_commands()
     clock.advance_to("09:05")
 
@@ -124,7 +124,7 @@ def test_shorter_timeout_applies_to_a_running_countdown(owner_api, clock, zone, 
 
 
 def test_motion_during_a_pending_off_command_switches_on_again(clock, gateway, pir):
-    gateway.send_report(gateway.build_reading(pir, 1), gateway.build_reading(pir, 0))
+    gateway.send_motion(pir)
     gateway.execute_commands()
     clock.advance_to("09:10")
     clock.advance_by(seconds=1)

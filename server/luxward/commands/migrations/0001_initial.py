@@ -16,7 +16,7 @@ class Migration(migrations.Migration):
             fields=[
                 ('id', models.UUIDField(default=uuid.uuid4, editable=False, primary_key=True, serialize=False)),
                 ('created_at', models.DateTimeField(default=django.utils.timezone.now, editable=False)),
-                ('cause', models.CharField(choices=[('user', 'USER'), ('wall_switch', 'WALL_SWITCH'), ('scene', 'SCENE'), ('schedule', 'SCHEDULE'), ('schedule_end', 'SCHEDULE_END'), ('closed_day', 'CLOSED_DAY'), ('motion', 'MOTION'), ('vacancy', 'VACANCY'), ('constant_lux', 'CONSTANT_LUX'), ('automation', 'AUTOMATION')])),
+                ('cause', models.CharField(choices=[('user', 'USER'), ('wall_switch', 'WALL_SWITCH'), ('scene', 'SCENE'), ('schedule', 'SCHEDULE'), ('schedule_end', 'SCHEDULE_END'), ('closed_day', 'CLOSED_DAY'), ('authorised_entry', 'AUTHORISED_ENTRY'), ('rearming', 'REARMING'), ('intrusion', 'INTRUSION'), ('motion', 'MOTION'), ('vacancy', 'VACANCY'), ('constant_lux', 'CONSTANT_LUX'), ('automation', 'AUTOMATION')])),
                 ('actor_name', models.CharField(blank=True, help_text="The user's or the scene's name.")),
                 ('action', models.CharField(choices=[('on', 'ON'), ('off', 'OFF'), ('dim', 'DIM'), ('setpoint', 'SETPOINT'), ('mode', 'MODE'), ('scene', 'SCENE'), ('open_door', 'OPEN_DOOR')])),
                 ('value', models.JSONField(default=dict)),

@@ -69,6 +69,7 @@ def test_query_count_is_the_same_for_2_and_200_lights(owner_api, zone, gateway, 
         gateway.execute_commands()
 
     gateway.add_device("light")
+    dim_zone()
     expected_count = count_queries(dim_zone)
     for _ in range(198):
         gateway.add_device("light")

@@ -1,4 +1,6 @@
 import django.utils.timezone
+import luxward.core.dataclass_field
+import luxward.devices.models
 import uuid
 from django.db import migrations, models
 
@@ -31,6 +33,7 @@ class Migration(migrations.Migration):
                 ('type', models.CharField(choices=[('light', 'LIGHT'), ('aircon', 'AIRCON'), ('pir', 'PIR'), ('lux', 'LUX'), ('temp', 'TEMP'), ('meter', 'METER'), ('door', 'DOOR'), ('camera', 'CAMERA')])),
                 ('name', models.CharField(max_length=60)),
                 ('stream_url', models.CharField(blank=True)),
+                ('settings', luxward.core.dataclass_field.DataclassField(default=luxward.devices.models.DeviceSettings, schema=luxward.devices.models.DeviceSettings)),
                 ('state', models.CharField(choices=[('pending', 'PENDING'), ('online', 'ONLINE'), ('offline', 'OFFLINE'), ('removed', 'REMOVED')], default='pending')),
                 ('state_changed_at', models.DateTimeField(default=django.utils.timezone.now)),
                 ('is_reported_online', models.BooleanField(default=False, help_text='Stays true while only the gateway is offline.')),
@@ -39,6 +42,8 @@ class Migration(migrations.Migration):
                 ('state_reported_at', models.DateTimeField(null=True)),
                 ('reading_at', models.DateTimeField(null=True)),
                 ('reading_changed_at', models.DateTimeField(null=True)),
+                ('is_out_of_range', models.BooleanField(default=False)),
+                ('alert_due_at', models.DateTimeField(db_index=True, help_text='End of the delay.', null=True)),
                 ('confirmed_target', models.JSONField(help_text='Action and value of the command that produced the present state.', null=True)),
                 ('confirmed_command_at', models.DateTimeField(help_text='Creation time of the newest command that the device has executed.', null=True)),
                 ('failure_count', models.PositiveIntegerField(default=0)),

@@ -23,7 +23,7 @@ class Migration(migrations.Migration):
                 ('start', models.TimeField()),
                 ('end', models.TimeField()),
                 ('ends_next_day', models.BooleanField(default=False)),
-                ('target_mode', models.CharField(blank=True, choices=[('auto', 'AUTO'), ('manual', 'MANUAL'), ('stealth', 'STEALTH'), ('off', 'OFF')])),
+                ('target_mode', models.CharField(blank=True, choices=[('auto', 'AUTO'), ('manual', 'MANUAL'), ('stealth', 'STEALTH'), ('antitheft', 'ANTITHEFT'), ('off', 'OFF')])),
                 ('enabled', models.BooleanField(default=True)),
                 ('revision', models.PositiveIntegerField(default=1)),
                 ('scene', models.ForeignKey(null=True, on_delete=django.db.models.deletion.CASCADE, related_name='schedules', to='scenes.scene')),

@@ -1,3 +1,4 @@
+import django.contrib.postgres.fields
 import django.db.models.deletion
 import django.utils.timezone
 import uuid
@@ -39,6 +40,7 @@ class Migration(migrations.Migration):
                 ('status', models.CharField(choices=[('invited', 'INVITED'), ('active', 'ACTIVE'), ('revoked', 'REVOKED')])),
                 ('invite_code', models.CharField(blank=True, db_index=True)),
                 ('expires_at', models.DateTimeField(null=True)),
+                ('muted_alert_kinds', django.contrib.postgres.fields.ArrayField(base_field=models.CharField(), default=list, size=None)),
                 ('invited_by', models.ForeignKey(null=True, on_delete=django.db.models.deletion.SET_NULL, related_name='+', to=settings.AUTH_USER_MODEL)),
                 ('user', models.ForeignKey(null=True, on_delete=django.db.models.deletion.CASCADE, related_name='memberships', to=settings.AUTH_USER_MODEL)),
             ],

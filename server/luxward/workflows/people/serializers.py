@@ -5,6 +5,7 @@ from rest_framework import serializers
 from luxward.access.grants.serializers import DoorGrantSerializer
 from luxward.core.fields import EnumField, IdListField
 from luxward.core.pagination import PageSerializer
+from luxward.core.time_windows import DaySegmentSerializer
 from luxward.sites.models import AssignableRole, MembershipStatus, Role
 
 
@@ -40,11 +41,6 @@ class MembershipSerializer(serializers.Serializer[Any]):
 class MembershipPageSerializer(PageSerializer):
     count = serializers.IntegerField(help_text="Matches on all pages.")
     results = MembershipSerializer(many=True)
-
-
-class DaySegmentSerializer(serializers.Serializer[Any]):
-    start_minute = serializers.IntegerField()
-    end_minute = serializers.IntegerField()
 
 
 class AccessDaySerializer(serializers.Serializer[Any]):

@@ -5,6 +5,7 @@ from uuid import UUID
 from django.db.models import Count, Q, QuerySet
 
 from luxward.accounts.models import User
+from luxward.alerts.models import Alert, AlertState
 from luxward.devices.models import Device, DeviceState, Gateway, GatewayStatus
 from luxward.sites.models import Membership, Site
 from luxward.sites.selectors import list_active_memberships
@@ -43,6 +44,7 @@ def list_site_overviews(memberships: QuerySet[Membership]) -> list[SiteOverview]
         "lit_zone_count": _count_by_site(lit_lights.filter(is_managed), "zone_id"),
         "gateway_count": _count_by_site(Gateway.objects.filter(is_managed)),
         "offline_gateway_count": _count_by_site(offline_gateways.filter(is_managed)),
+        "open_alert_count": _count_by_site(Alert.objects.filter(is_managed, state=AlertState.OPEN)),
     }
 
     def build_summary(site: Site) -> dict[str, int]:

@@ -1,11 +1,10 @@
 from typing import Any
 
-from django.utils.timezone import override as override_timezone
 from rest_framework import serializers
 
 from luxward.core.fields import EnumField
 from luxward.sites.models import Role, SiteType
-from luxward.workflows.sites.selectors import SiteOverview
+from luxward.sites.serializers import SiteTimeSerializer
 from luxward.zones.artwork import ZoneArtwork
 
 
@@ -14,9 +13,10 @@ class SiteSummarySerializer(serializers.Serializer[Any]):
     lit_zone_count = serializers.IntegerField()
     gateway_count = serializers.IntegerField()
     offline_gateway_count = serializers.IntegerField()
+    open_alert_count = serializers.IntegerField()
 
 
-class SiteSerializer(serializers.Serializer[Any]):
+class SiteSerializer(SiteTimeSerializer):
     id = serializers.UUIDField(source="site.id")
     name = serializers.CharField(source="site.name")
     type = EnumField(SiteType, source="site.type")
@@ -28,7 +28,3 @@ class SiteSerializer(serializers.Serializer[Any]):
     artwork = EnumField(ZoneArtwork)
     created_at = serializers.DateTimeField(source="site.created_at")
     summary = SiteSummarySerializer(allow_null=True, help_text="Null for an occupant.")
-
-    def to_representation(self, instance: SiteOverview) -> dict[str, Any]:
-        with override_timezone(instance.site.tzinfo):
-            return super().to_representation(instance)

@@ -1,17 +1,7 @@
 import pytest
 
-from tests.factories import AccessGroupFactory, DoorGrantFactory, MembershipFactory
-from tests.helpers import ApiClient, get_error
-
-
-@pytest.fixture
-def manager(site):
-    return MembershipFactory(site=site, role="manager")
-
-
-@pytest.fixture
-def manager_api(manager):
-    return ApiClient(manager.user)
+from tests.factories import AccessGroupFactory, DoorGrantFactory
+from tests.helpers import get_error
 
 
 @pytest.fixture

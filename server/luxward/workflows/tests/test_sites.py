@@ -61,6 +61,7 @@ def test_summary_counts_zones_and_gateways(owner_api, site, gateway):
         "litZoneCount": 1,
         "gatewayCount": 2,
         "offlineGatewayCount": 1,
+        "openAlertCount": 0,
     }
 
 

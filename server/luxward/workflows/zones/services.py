@@ -8,14 +8,13 @@ from django.utils import timezone
 from luxward.automation.evaluation import evaluate_zones
 from luxward.automation.events import publish_zone_deletion
 from luxward.automation.live_zone import LiveZone
-from luxward.commands.lifecycle import cancel_commands
-from luxward.commands.selectors import list_pending_commands
 from luxward.core.models import assign_fields
 from luxward.devices.locks import lock_gateways
 from luxward.devices.selectors import list_installed_devices
-from luxward.devices.services import remove_devices, request_zone_config_refresh
+from luxward.devices.services import request_zone_config_refresh
 from luxward.sites.locks import lock_site
 from luxward.sites.models import Site
+from luxward.workflows.devices.services import remove_locked_devices
 from luxward.zones.locks import lock_zone
 from luxward.zones.services import create_zone
 
@@ -42,8 +41,6 @@ def delete_zone(*, site: Site, zone_id: UUID) -> None:
     site.memberships.filter(zone_id=zone_id).update(zone=None)
     lock_gateways(Q(site=site))
     zone = lock_zone(zone_id)
-    devices = list(list_installed_devices().filter(zone=zone))
-    cancel_commands(list(list_pending_commands().filter(device__in=devices)))
-    remove_devices(devices)
+    remove_locked_devices(list(list_installed_devices().filter(zone=zone)))
     publish_zone_deletion(zone)
     zone.delete()

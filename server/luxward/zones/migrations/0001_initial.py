@@ -1,3 +1,4 @@
+import django.contrib.postgres.fields
 import django.db.models.deletion
 import django.utils.timezone
 import luxward.core.dataclass_field
@@ -29,6 +30,9 @@ class Migration(migrations.Migration):
                 ('setpoint_c', models.FloatField(null=True)),
                 ('aircon_mode', models.CharField(choices=[('cool', 'COOL'), ('heat', 'HEAT'), ('dry', 'DRY'), ('fan', 'FAN'), ('auto', 'AUTO')], default='cool')),
                 ('fan_mode', models.CharField(choices=[('auto', 'AUTO'), ('low', 'LOW'), ('medium', 'MEDIUM'), ('high', 'HIGH')], default='auto')),
+                ('learn_from_occupancy', models.BooleanField(default=False)),
+                ('expected_arrivals', django.contrib.postgres.fields.ArrayField(base_field=models.DateTimeField(), default=list, size=None)),
+                ('arrivals_predicted_at', models.DateTimeField(null=True)),
                 ('memory', luxward.core.dataclass_field.DataclassField(default=luxward_control.zone_state.ZoneMemory, schema=luxward_control.zone_state.ZoneMemory)),
                 ('override_cause', models.CharField(blank=True)),
                 ('override_actor_name', models.CharField(blank=True)),
@@ -37,6 +41,7 @@ class Migration(migrations.Migration):
                 ('status_code', models.CharField(default='no_lights')),
                 ('status_until', models.DateTimeField(null=True)),
                 ('is_eco', models.BooleanField(default=False)),
+                ('is_lit', models.BooleanField(default=False)),
                 ('next_evaluation_at', models.DateTimeField(db_index=True, null=True)),
                 ('revision', models.PositiveBigIntegerField(default=1)),
                 ('updated_at', models.DateTimeField(default=django.utils.timezone.now)),
@@ -54,7 +59,7 @@ class Migration(migrations.Migration):
                 ('name', models.CharField(max_length=60)),
                 ('first_date', models.DateField()),
                 ('last_date', models.DateField()),
-                ('mode', models.CharField(choices=[('off', 'OFF')])),
+                ('mode', models.CharField(choices=[('off', 'OFF'), ('antitheft', 'ANTITHEFT')])),
                 ('revision', models.PositiveIntegerField(default=1)),
                 ('site', models.ForeignKey(on_delete=django.db.models.deletion.CASCADE, related_name='closed_days', to='sites.site')),
                 ('zones', models.ManyToManyField(related_name='closed_days', to='zones.zone')),
@@ -70,9 +75,9 @@ class Migration(migrations.Migration):
                 ('created_at', models.DateTimeField(default=django.utils.timezone.now, editable=False)),
                 ('at', models.DateTimeField()),
                 ('kind', models.CharField(choices=[('mode_changed', 'MODE_CHANGED'), ('mode_resumed', 'MODE_RESUMED'), ('lights_changed', 'LIGHTS_CHANGED')])),
-                ('cause', models.CharField(choices=[('user', 'USER'), ('wall_switch', 'WALL_SWITCH'), ('scene', 'SCENE'), ('schedule', 'SCHEDULE'), ('schedule_end', 'SCHEDULE_END'), ('closed_day', 'CLOSED_DAY'), ('motion', 'MOTION'), ('vacancy', 'VACANCY'), ('constant_lux', 'CONSTANT_LUX'), ('automation', 'AUTOMATION')])),
+                ('cause', models.CharField(choices=[('user', 'USER'), ('wall_switch', 'WALL_SWITCH'), ('scene', 'SCENE'), ('schedule', 'SCHEDULE'), ('schedule_end', 'SCHEDULE_END'), ('closed_day', 'CLOSED_DAY'), ('authorised_entry', 'AUTHORISED_ENTRY'), ('rearming', 'REARMING'), ('intrusion', 'INTRUSION'), ('motion', 'MOTION'), ('vacancy', 'VACANCY'), ('constant_lux', 'CONSTANT_LUX'), ('automation', 'AUTOMATION')])),
                 ('actor_name', models.CharField(blank=True, help_text="The user's or the scene's name.")),
-                ('mode', models.CharField(choices=[('auto', 'AUTO'), ('manual', 'MANUAL'), ('stealth', 'STEALTH'), ('off', 'OFF')], help_text='The mode after the change.')),
+                ('mode', models.CharField(choices=[('auto', 'AUTO'), ('manual', 'MANUAL'), ('stealth', 'STEALTH'), ('antitheft', 'ANTITHEFT'), ('off', 'OFF')], help_text='The mode after the change.')),
                 ('level', models.PositiveSmallIntegerField(null=True)),
                 ('zone', models.ForeignKey(db_index=False, on_delete=django.db.models.deletion.CASCADE, related_name='activity', to='zones.zone')),
             ],

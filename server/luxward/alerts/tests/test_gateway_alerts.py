@@ -1,0 +1,47 @@
+import pytest
+
+from luxward.ingestion.uptime import record_uptime
+from tests.fake_gateway import FakeGateway
+from tests.helpers import run_sweep
+
+
+def test_offline_gateway_raises_one_alert_and_its_devices_none(
+    owner_api, clock, gateway, light, pir
+):
+    clock.jump_to("09:05")
+    run_sweep()
+    run_sweep()
+
+    assert owner_api.list_alerts("kind", "gatewayId") == [("offline", str(gateway.row.id))]
+
+
+@pytest.mark.parametrize("is_heartbeat_first", [True, False])
+def test_heartbeat_and_offline_check_agree_in_either_order(
+    owner_api, clock, gateway, is_heartbeat_first
+):
+    clock.jump_to("09:05")
+    steps = [gateway.send_heartbeat, run_sweep]
+
+    for step in steps if is_heartbeat_first else reversed(steps):
+        step()
+
+    gateway.row.refresh_from_db()
+    assert (gateway.row.status, owner_api.list_alerts("id", state="open")) == ("online", [])
+
+
+def test_only_the_gateway_that_stays_away_after_downtime_alerts(owner_api, clock, zone, events):
+    missing_gateway, *returning_gateways = (FakeGateway(zone, events) for _ in range(50))
+    record_uptime()
+    clock.jump_to("09:09")
+    run_sweep()
+
+    for minute in range(10, 16):
+        clock.jump_to(f"09:{minute}")
+        record_uptime()
+        run_sweep()
+        if minute == 11:
+            for gateway in returning_gateways:
+                gateway.send_heartbeat()
+
+    expected = (str(missing_gateway.row.id), "2027-01-04T09:15:00+08:00")
+    assert owner_api.list_alerts("gatewayId", "at") == [expected]

@@ -1,0 +1,54 @@
+"""The effect of a sensor reading on its device and zone."""
+
+from datetime import datetime
+
+from luxward.alerts.conditions import check_temperature
+from luxward.devices.models import Device
+from luxward.ingestion.batch import Batch
+from luxward.ingestion.security import check_intrusion
+from luxward.ingestion.states import apply_motion_change, apply_state, is_outdated, record_contact
+from luxward.readings.models import Reading
+from luxward_control import messages
+from luxward_control.devices import DeviceType, ReadingKind
+
+
+def apply_reading(batch: Batch, device: Device, reading: messages.Reading, at: datetime) -> None:
+    """Store `reading`, and make it the device's latest unless a newer one is known."""
+    batch.new_readings.append(
+        Reading(device_id=device.id, kind=reading.kind, value=reading.value, at=at)
+    )
+    if not is_outdated(at, device.reading_at):
+        _apply_latest_reading(batch, device, reading, at)
+    if reading.kind is ReadingKind.OCCUPANCY and reading.value:
+        check_intrusion(batch, batch.zones[device.zone_id], at)
+
+
+def _apply_latest_reading(
+    batch: Batch, device: Device, reading: messages.Reading, at: datetime
+) -> None:
+    has_changed = device.last_reading.get(reading.kind) != reading.value
+    device.last_reading[reading.kind] = reading.value
+    device.reading_at = at
+    if has_changed:
+        device.reading_changed_at = at
+    record_contact(device, at)
+    batch.devices_with_new_reading.add(device)
+
+    if not device.is_reported_online and not is_outdated(at, device.state_reported_at):
+        apply_state(batch, device, messages.DeviceState(online=True), at)
+    if has_changed and device.type == DeviceType.PIR:
+        apply_motion_change(batch, device, at)
+    elif device.type == DeviceType.LUX:
+        _apply_lux_reading(batch, device, reading.value)
+    elif device.type == DeviceType.TEMP:
+        batch.conditions += check_temperature(device, at)
+
+
+def _apply_lux_reading(batch: Batch, sensor: Device, lux: float) -> None:
+    zone = batch.zones[sensor.zone_id]
+    if (
+        zone.memory.lux_loop.is_running
+        and zone.lux_settings
+        and not zone.lux_settings.is_met_by(lux)
+    ):
+        batch.zones_to_evaluate.add(zone)

@@ -1,0 +1,33 @@
+from typing import Any
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework import serializers, status
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from luxward.accounts.base_view import AuthenticatedView
+from luxward.core.validation import validate_input
+from luxward.notifications.models import PushToken
+from luxward.notifications.push import get_push_sender
+from luxward.notifications.socket_push import confirm_push
+
+
+class PushTokenInputSerializer(serializers.Serializer[Any]):
+    token = serializers.CharField(max_length=500)
+
+
+class PushTokenView(AuthenticatedView):
+    @extend_schema("registerPushToken", request=PushTokenInputSerializer, responses={204: None})
+    def put(self, request: Request) -> Response:
+        value = validate_input(PushTokenInputSerializer, request.data)["token"]
+        get_push_sender().register(PushToken(session=self.session, value=value))
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class ConfirmPushView(AuthenticatedView):
+    @extend_schema("confirmPush", request=None, responses={204: None})
+    def post(self, request: Request, push_id: UUID) -> Response:
+        """The phone has shown the `push` event, so no e-mail follows."""
+        confirm_push(push_id=push_id, user=self.user)
+        return Response(status=status.HTTP_204_NO_CONTENT)
