@@ -34,7 +34,8 @@ def evaluate_zones(
 ) -> list[LiveZone]:
     """Evaluate, save and publish the locked `zones`, with a constant number of queries.
 
-    The resulting commands become children of `parent`, and then ignore any retry delay.
+    The resulting commands become children of `parent`. They then ignore any retry delay, and
+    an offline device gets a failed one, so that the user learns of it.
     """
     if not zones:
         return []
@@ -59,7 +60,7 @@ def evaluate_zones(
             device = target.device
             if device.retry_at and device.retry_at > now and parent is None:
                 _advance_evaluation(zone, device.retry_at)
-            else:
+            elif device.is_online or parent:
                 commands.append(
                     origin.build_device_command(device, target.action, target.value, parent=parent)
                 )

@@ -32,7 +32,11 @@ def plan_corrections(
         targets += [_build_light_target(light, decision.light_level) for light in lights]
     if decision.aircon:
         units = _list_controllable_devices(live_zone, DeviceType.AIRCON, pending_commands)
-        targets += [_build_aircon_target(unit, decision.aircon) for unit in units]
+        targets += [
+            _build_aircon_target(unit, decision.aircon)
+            for unit in units
+            if unit.id in live_zone.zone.enabled_aircon_ids
+        ]
     return [target for target in targets if _needs_command(target, pending_commands)]
 
 
@@ -44,7 +48,7 @@ def _list_controllable_devices(
     commands = filter(None, (pending_commands.get(device.id) for device in devices))
     if live_zone.zone.due_scene_id or any(command.is_manual for command in commands):
         return []
-    return [device for device in devices if device.is_online]
+    return devices
 
 
 def _build_light_target(light: Device, level: int) -> DeviceTarget:

@@ -31,7 +31,7 @@ def build_zone_settings(zone: Zone) -> ZoneSettings:
     return ZoneSettings(
         vacancy_timeout=zone.vacancy_timeout,
         lux=zone.lux_settings,
-        aircon=zone.aircon_settings if zone.is_aircon_enabled else None,
+        aircon=zone.aircon_settings if zone.enabled_aircon_ids else None,
         expected_arrivals=tuple(zone.expected_arrivals) if zone.learn_from_occupancy else (),
     )
 

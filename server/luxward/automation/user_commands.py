@@ -87,6 +87,7 @@ def _change_mode(zone: Zone, parent: Command) -> None:
 
     kind = ActivityKind.MODE_RESUMED if mode is zone.mode else ActivityKind.MODE_CHANGED
     zone.memory = zone.memory.select_mode(mode, at)
+    zone.due_scene_id = None
     record_activity(
         [build_activity(zone, kind, at=at, cause=parent.cause, actor_name=parent.actor_name)]
     )

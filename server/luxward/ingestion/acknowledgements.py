@@ -53,6 +53,7 @@ def _advance_command(batch: Batch, device: Device, command: Command, ack: Comman
             at=command.created_at,
             cause=command.cause,
             actor_name=command.actor_name,
+            is_single_device=command.is_manual and command.parent_id is None,
         )
         apply_change_to_zone(batch, change)
 

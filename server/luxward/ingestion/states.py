@@ -5,7 +5,7 @@ from datetime import datetime
 from luxward.alerts.conditions import Condition, check_battery
 from luxward.alerts.models import AlertKind
 from luxward.automation.live_zone import LiveZone
-from luxward.automation.manual_changes import adopt_aircon_state
+from luxward.automation.manual_changes import adopt_new_aircon
 from luxward.automation.retries import reset_backoff
 from luxward.automation.rule_inputs import track_occupancy
 from luxward.devices.availability import update_availability
@@ -22,6 +22,7 @@ def apply_state(batch: Batch, device: Device, state: messages.DeviceState, at: d
     zone = batch.zones[device.zone_id]
     state_fields = set(DEVICE_PROFILES[device.type].state_fields)
     values = state.model_dump(mode="json", include=state_fields, exclude_none=True)
+    is_first_report = "on" not in device.last_reading
     changes = dict(values.items() - device.last_reading.items())
     device.last_reading |= values
     if state.battery_percent is not None:
@@ -32,8 +33,8 @@ def apply_state(batch: Batch, device: Device, state: messages.DeviceState, at: d
 
     if changes and state.source is not StateSource.COMMAND:
         device.confirmed_target = None
-    if device.type == DeviceType.AIRCON and zone.setpoint_c is None and values:
-        adopt_aircon_state(zone, values)
+    if device.type == DeviceType.AIRCON and is_first_report and "on" in values:
+        adopt_new_aircon(zone, device)
     if changes and state.source is StateSource.MANUAL:
         change = DeviceChange(device=device, values=changes, at=at, cause=Cause.WALL_SWITCH)
         apply_change_to_zone(batch, change)

@@ -20,6 +20,7 @@ class DeviceChange:
     at: datetime
     cause: str
     actor_name: str = ""
+    is_single_device: bool = False
 
 
 def apply_change_to_zone(batch: Batch, change: DeviceChange) -> None:
@@ -29,7 +30,7 @@ def apply_change_to_zone(batch: Batch, change: DeviceChange) -> None:
 
     if change.cause in MANUAL_CAUSES:
         if is_aircon:
-            adopt_aircon_state(zone, change.values)
+            adopt_aircon_state(zone, change.device, change.values)
         if is_light or (is_aircon and zone.mode.stops_aircon):
             start_override(zone, at=change.at, cause=change.cause, actor_name=change.actor_name)
 
@@ -43,6 +44,7 @@ def apply_change_to_zone(batch: Batch, change: DeviceChange) -> None:
                 at=at,
                 cause=change.cause,
                 actor_name=change.actor_name,
-                level=get_level(change.device),
+                level=None if change.cause == Cause.SCENE else get_level(change.device),
+                device_name=change.device.name if change.is_single_device else "",
             )
         )

@@ -1,27 +1,14 @@
 from collections.abc import Collection
 from datetime import datetime
+from typing import Any
 
 from luxward.zones.models import ActivityKind, Zone, ZoneActivity
 
 
 def build_activity(
-    zone: Zone,
-    kind: ActivityKind,
-    *,
-    at: datetime,
-    cause: str,
-    actor_name: str = "",
-    level: int | None = None,
+    zone: Zone, kind: ActivityKind, *, at: datetime, cause: str, **details: Any
 ) -> ZoneActivity:
-    return ZoneActivity(
-        zone=zone,
-        kind=kind,
-        at=at,
-        cause=cause,
-        actor_name=actor_name,
-        mode=zone.mode,
-        level=level,
-    )
+    return ZoneActivity(zone=zone, kind=kind, at=at, cause=cause, mode=zone.mode, **details)
 
 
 def record_activity(entries: Collection[ZoneActivity]) -> None:

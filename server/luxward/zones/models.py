@@ -61,7 +61,9 @@ class Zone(BaseModel):
     lux_target = models.PositiveSmallIntegerField(null=True)
     daylight_harvest = models.BooleanField(default=True)
 
-    is_aircon_enabled = models.BooleanField(default=False)
+    enabled_aircon_ids = ArrayField(
+        models.UUIDField(), default=list, help_text="Units that were last switched on by hand."
+    )
     setpoint_c = models.FloatField(null=True)
     aircon_mode = models.CharField(choices=list_choices(AirconMode), default=AirconMode.COOL.value)
     fan_mode = models.CharField(choices=list_choices(FanMode), default=FanMode.AUTO.value)
@@ -112,6 +114,7 @@ class ZoneActivity(BaseModel):
     actor_name = models.CharField(blank=True, help_text="The user's or the scene's name.")
     mode = models.CharField(choices=list_choices(ZoneMode), help_text="The mode after the change.")
     level = models.PositiveSmallIntegerField(null=True)
+    device_name = models.CharField(blank=True, help_text="Set if only one light was addressed.")
 
     class Meta:
         # The lights of one change confirm separately, and this keeps one entry for all of them.

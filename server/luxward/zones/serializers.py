@@ -27,7 +27,10 @@ class ZoneActivitySerializer(serializers.Serializer[Any]):
     cause = EnumField(Cause)
     actor_name = OptionalTextField(help_text="The user's or the scene's name.")
     mode = EnumField(ZoneMode, help_text="The mode after the change.")
-    level = serializers.IntegerField(allow_null=True, help_text="For `lights_changed`. 0 is off.")
+    level = serializers.IntegerField(
+        allow_null=True, help_text="0 is off. Null for a mode or a scene."
+    )
+    device_name = OptionalTextField(help_text="Set if only one light was addressed.")
 
 
 class ZoneActivityPageSerializer(PageSerializer):

@@ -52,3 +52,10 @@ def test_schedule_start_and_end_are_logged(owner_api, clock, zone, list_activity
     clock.advance_to("11:00")
 
     assert list_activity("cause", "mode") == [("schedule", "stealth"), ("schedule_end", "auto")]
+
+
+def test_command_to_one_light_names_it(owner_api, gateway, light, list_activity):
+    owner_api.send_command(light, "off")
+    gateway.execute_commands()
+
+    assert list_activity("deviceName", "level") == [("Pendant", 0)]

@@ -110,3 +110,17 @@ def test_remote_control_during_eco_changes_only_what_it_set(
 @pytest.mark.parametrize("setpoint", [15.5, 31])
 def test_setpoint_outside_16_to_30_is_refused(owner_api, zone, unit, setpoint):
     assert owner_api.send_command(zone, "setpoint", setpointC=setpoint).status_code == 400
+
+
+def test_stopping_one_unit_leaves_the_other_automated(
+    owner_api, gateway, get_unit_state, vacate_zone
+):
+    other_unit = gateway.add_device("aircon")
+    gateway.send_state(other_unit, on=True, setpointC=24)
+    owner_api.send_command(other_unit, "off")
+    gateway.execute_commands()
+
+    vacate_zone()
+
+    assert get_unit_state()["setpointC"] == 26
+    assert owner_api.get_device(other_unit)["lastReading"]["on"] is False

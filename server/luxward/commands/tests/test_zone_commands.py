@@ -75,3 +75,11 @@ def test_query_count_is_the_same_for_2_and_200_lights(owner_api, zone, gateway, 
         gateway.add_device("light")
 
     assert count_queries(dim_zone) == expected_count
+
+
+def test_mode_command_names_an_offline_light(owner_api, zone, gateway, light):
+    gateway.send_state(light, online=False)
+
+    [result] = owner_api.send_command(zone, "mode", mode="stealth").json()["results"]
+
+    assert (result["deviceName"], result["error"]) == ("Pendant", "device_offline")

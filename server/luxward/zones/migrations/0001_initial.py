@@ -26,7 +26,7 @@ class Migration(migrations.Migration):
                 ('vacancy_timeout_min', models.PositiveSmallIntegerField(default=10)),
                 ('lux_target', models.PositiveSmallIntegerField(null=True)),
                 ('daylight_harvest', models.BooleanField(default=True)),
-                ('is_aircon_enabled', models.BooleanField(default=False)),
+                ('enabled_aircon_ids', django.contrib.postgres.fields.ArrayField(base_field=models.UUIDField(), default=list, help_text='Units that were last switched on by hand.', size=None)),
                 ('setpoint_c', models.FloatField(null=True)),
                 ('aircon_mode', models.CharField(choices=[('cool', 'COOL'), ('heat', 'HEAT'), ('dry', 'DRY'), ('fan', 'FAN'), ('auto', 'AUTO')], default='cool')),
                 ('fan_mode', models.CharField(choices=[('auto', 'AUTO'), ('low', 'LOW'), ('medium', 'MEDIUM'), ('high', 'HIGH')], default='auto')),
@@ -79,6 +79,7 @@ class Migration(migrations.Migration):
                 ('actor_name', models.CharField(blank=True, help_text="The user's or the scene's name.")),
                 ('mode', models.CharField(choices=[('auto', 'AUTO'), ('manual', 'MANUAL'), ('stealth', 'STEALTH'), ('antitheft', 'ANTITHEFT'), ('off', 'OFF')], help_text='The mode after the change.')),
                 ('level', models.PositiveSmallIntegerField(null=True)),
+                ('device_name', models.CharField(blank=True, help_text='Set if only one light was addressed.')),
                 ('zone', models.ForeignKey(db_index=False, on_delete=django.db.models.deletion.CASCADE, related_name='activity', to='zones.zone')),
             ],
             options={

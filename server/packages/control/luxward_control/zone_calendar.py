@@ -97,7 +97,8 @@ def _list_periods_by_priority(calendar: Calendar, now: datetime) -> list[Period]
         start = get_day_start(closure.first_day, timezone)
         end = get_day_start(closure.last_day + ONE_DAY, timezone)
         periods.append(Period(closure, closure.first_day, Interval(start, end)))
-    for day in list_days(now.astimezone(timezone).date() - ONE_DAY, LOOKAHEAD_DAY_COUNT):
+    # A second week, since daylight saving can skip the only occurrence in the first.
+    for day in list_days(now.astimezone(timezone).date() - ONE_DAY, LOOKAHEAD_DAY_COUNT + 7):
         for schedule in calendar.schedules:
             if occurrence := schedule.window.get_occurrence(day, timezone):
                 periods.append(Period(schedule, day, occurrence))

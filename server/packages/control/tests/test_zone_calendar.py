@@ -72,3 +72,13 @@ def test_period_changes_at_the_next_boundary_and_not_before(start, minute_offset
     after, _ = advance_calendar(calendar, position, position.next_boundary_at)
 
     assert before.period_key == position.period_key != after.period_key
+
+
+def test_next_boundary_follows_an_occurrence_that_daylight_saving_skips():
+    calendar = build_calendar("Europe/Berlin", TimeWindow(frozenset({0}), time(2), time(3)))
+
+    position, _ = advance_calendar(
+        calendar, CalendarPosition(), datetime(2027, 3, 21, 2, tzinfo=UTC)
+    )
+
+    assert position.next_boundary_at == datetime(2027, 4, 4, tzinfo=UTC)
