@@ -4323,11 +4323,17 @@ components:
           type:
           - integer
           - 'null'
-          description: For `lights_changed`. 0 is off.
+          description: 0 is off. Null for a mode or a scene.
+        deviceName:
+          type:
+          - string
+          - 'null'
+          description: Set if only one light was addressed.
       required:
       - actorName
       - at
       - cause
+      - deviceName
       - id
       - kind
       - level
