@@ -6,17 +6,21 @@ import sys
 from collections.abc import Collection, Iterator, Sequence
 
 from dev.simulator.client import SimulatorClient, SimulatorError, format_path
-from dev.simulator.devices import SENSOR_PROFILES
+from dev.simulator.devices import INITIAL_STATES, SENSOR_PROFILES
 from dev.simulator.schemas import DEFAULT_PORT, AccessKind, Behaviour, DeviceSummary, GatewaySummary
 from luxward_control.devices import DeviceType
 
 SENSOR_TYPES = {str(sensor.kind): device_type for device_type, sensor in SENSOR_PROFILES.items()}
+BATTERY_TYPES = [
+    device_type for device_type, state in INITIAL_STATES.items() if state.battery_percent
+]
 TARGET_COMMANDS = {
     "show": "print the serial and state of a device, or of a room's devices",
     "motion": "trigger a room's motion sensor",
     "reading": "set a sensor's reading",
     "switch": "set lights to a level at the wall switch",
     "door": "use a card or a key at a door, or force it open",
+    "battery": "set the battery level of a sensor or a door lock",
     "offline": "take devices off the network",
     "online": "bring devices back",
     "gateway": "make a gateway acknowledge, stay silent or disconnect",
@@ -34,6 +38,7 @@ def build_parser() -> argparse.ArgumentParser:
     commands["reading"].add_argument("kind", type=str.lower, choices=SENSOR_TYPES)
     commands["reading"].add_argument("value", type=parse_number)
     commands["switch"].add_argument("level", type=parse_number, help="0 (off) to 100")
+    commands["battery"].add_argument("percent", type=parse_number, help="0 to 100")
     commands["door"].add_argument("kind", type=str.lower, choices=list(map(str, AccessKind)))
     commands["gateway"].add_argument("behaviour", type=str.lower, choices=list(map(str, Behaviour)))
     return parser
@@ -68,6 +73,8 @@ def run_command(client: SimulatorClient, options: argparse.Namespace) -> Iterato
             yield from post_to_devices([DeviceType.LIGHT], "state", {"level": options.level})
         case "door":
             yield from post_to_devices([DeviceType.DOOR], "access", {"kind": options.kind})
+        case "battery":
+            yield from post_to_devices(BATTERY_TYPES, "state", {"batteryPercent": options.percent})
         case "offline" | "online":
             state = {"online": options.command == "online"}
             yield from post_to_devices(list(DeviceType), "state", state)

@@ -1,6 +1,8 @@
 """One simulated device: its state, the actions that it accepts and its latest reading."""
 
+import time
 from collections.abc import Mapping
+from datetime import timedelta
 from typing import NamedTuple
 
 from dev.simulator.layout import DeviceLayout
@@ -36,7 +38,7 @@ INITIAL_STATES = {
     DeviceType.METER: DeviceState(online=True),
     DeviceType.CAMERA: DeviceState(online=True),
 }
-RESTORED_FIELDS = {"on", "level", "setpoint_c", "aircon_mode", "fan_mode"}
+RESTORED_FIELDS = {"on", "level", "setpoint_c", "aircon_mode", "fan_mode", "battery_percent"}
 
 
 class SimulatedDevice:
@@ -47,6 +49,7 @@ class SimulatedDevice:
         self.state = INITIAL_STATES[layout.type]
         self.reading: Reading | None = None
         self.counter_kwh = 0.0
+        self._reading_monotonic_time = 0.0
         self._reading_age = 0.0
         self._hold_seconds = 0.0
         if layout.is_initially_on:
@@ -90,12 +93,14 @@ class SimulatedDevice:
             raise DeviceOfflineError(f"device {self.address.serial} is offline")
 
     def get_snapshot(self) -> list[DeviceEvent]:
+        """The reading keeps its age, so that motion from before arming is not an intrusion."""
         events = [DeviceEvent(self.address, self.state)]
         if self.reading and self.state.online:
-            events.append(DeviceEvent(self.address, self.reading))
+            age = timedelta(seconds=time.monotonic() - self._reading_monotonic_time)
+            events.append(DeviceEvent(self.address, self.reading, age))
         return events
 
-    def hold_reading(self, reading: Reading, hold_seconds: float) -> None:
+    def hold_reading(self, reading: Reading, hold_seconds: float, age_seconds: float = 0) -> None:
         """Make the sensor show `reading`, and ignore its room for `hold_seconds`."""
         self.require_online()
         if self.sensor is None or self.sensor.kind is not reading.kind:
@@ -103,6 +108,7 @@ class SimulatedDevice:
         if reading.kind is ReadingKind.KWH:
             self.counter_kwh = reading.value
         self._set_reading(reading, hold_seconds)
+        self._reading_monotonic_time -= age_seconds
 
     def sample_value(self, value: float, elapsed_seconds: float) -> DeviceEvent | None:
         """Return an event if the sensor would report the measured `value` now."""
@@ -118,5 +124,6 @@ class SimulatedDevice:
 
     def _set_reading(self, reading: Reading, hold_seconds: float) -> None:
         self.reading = reading
+        self._reading_monotonic_time = time.monotonic()
         self._reading_age = 0
         self._hold_seconds = hold_seconds

@@ -101,7 +101,8 @@ class SimulatedDriver:
 
     def set_reading(self, device: SimulatedDevice, reading: Reading, age: timedelta) -> None:
         is_still = self.get_room(device).layout.is_still
-        device.hold_reading(reading, math.inf if is_still else READING_HOLD_SECONDS)
+        hold_seconds = math.inf if is_still else READING_HOLD_SECONDS
+        device.hold_reading(reading, hold_seconds, age.total_seconds())
         self._publish_events([DeviceEvent(device.address, reading, age)])
 
     def set_state(
@@ -112,6 +113,9 @@ class SimulatedDriver:
             if getattr(device.state, field_name) is None:
                 raise DeviceError(f"a {device.layout.type} device has no {field_name} state")
         state = device.update_state(changes).model_copy(update={"source": source})
+        if not state.online and device.layout.type is DeviceType.PIR:
+            # The server discards an offline sensor's motion, so the sensor samples again on return.
+            device.reading = None
         _, *readings = device.get_snapshot()
         self._publish_events([DeviceEvent(device.address, state), *readings])
 

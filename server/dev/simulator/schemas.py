@@ -52,6 +52,7 @@ class StateChange(RequestBody):
     online: bool | None = None
     on: bool | None = None
     level: Percent | None = None
+    battery_percent: Percent | None = None
     source: StateSource | None = None
 
     def get_source(self) -> StateSource | None:

@@ -1,4 +1,4 @@
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 
 import aiohttp
 import pytest
@@ -179,3 +179,20 @@ async def test_unknown_serial_is_not_found(send_request):
     response = await send_request("GET", "/devices/AB12", expected_status=404)
 
     assert response == {"error": "no device has the serial AB12"}
+
+
+async def test_motion_reported_again_after_a_reconnect_keeps_its_time(
+    send_request, server, devices, set_behaviour, simulator, gateway
+):
+    started_at = datetime.now(UTC)
+    reading = {"kind": "occupancy", "value": 1, "ageSeconds": 600}
+    await send_request("POST", f"/devices/{devices['pir'].serial}/readings", reading)
+    await wait_until(lambda: server.list_contents(devices["pir"], "reading"))
+    await set_behaviour("disconnect")
+    await wait_until(lambda: not simulator.gateways[gateway["serial"]].is_connected)
+
+    await set_behaviour("acknowledge")
+    await wait_until(lambda: len(server.list_contents(devices["pir"], "reading")) == 2)
+
+    timestamps = [event["at"] for event in server.events if "reading" in event]
+    assert datetime.fromisoformat(timestamps[-1]) < started_at

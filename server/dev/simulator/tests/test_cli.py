@@ -93,3 +93,9 @@ def test_says_how_to_start_a_stopped_simulator(monkeypatch, capsys):
         assert main(["list"]) == 1
 
     assert "Start it with `npm run dev`" in capsys.readouterr().err
+
+
+async def test_battery_sets_the_charge(run_cli):
+    output = await run_cli("battery", "corridor/motion sensor", "12%")
+
+    assert "batteryPercent=12" in output.out
