@@ -59,8 +59,7 @@ export function buildApiCommand(stack: Stack): Command {
 
 export function buildCeleryCommands(stack: Stack): Command[] {
   return Object.entries({
-    // Mail delivery can occupy a thread for long, so the deadline sweep needs others.
-    worker: '--pool threads --concurrency 4 --without-mingle',
+    worker: '--pool threads --without-mingle',
     beat: `--schedule ../${getStateDirectory(stack)}/beat`,
   }).map(([name, options]) =>
     buildServerCommand(stack, name, `celery --app config --quiet ${name} ${options}`),

@@ -9,6 +9,7 @@ SECRET_KEY = "development-only"
 ALLOWED_HOSTS = ["*"]
 PUBLIC_URL = env.str("PUBLIC_URL", default="http://localhost:8000")
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
+ROOT_URLCONF = "dev.urls"
 
 # The browser preview is served from another port than the API.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]

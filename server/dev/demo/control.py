@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from datetime import time
 
 from dev.demo.description import DemoSite
-from dev.demo.people import DELIVERY_HOURS, EVERY_DAY, SATURDAY_MORNING, WEEKDAYS
+from dev.demo.people import ALWAYS, DELIVERY_HOURS, EVERY_DAY, SATURDAY_MORNING, WEEKDAYS
 from dev.demo.sites import GREEN_BASKET, HARBOUR_POINT, RIVERSIDE
 from luxward.scenes.models import SceneIcon
 from luxward_control.modes import ZoneMode
@@ -84,6 +84,7 @@ HARBOUR_POINT_CONTROL = DemoControl(
         DemoSchedule(("Open office", "Corridor"), AFTER_WORK, ZoneMode.STEALTH),
         DemoSchedule(("Corridor", "Reception"), NIGHT, ZoneMode.STEALTH),
         DemoSchedule(("Meeting room",), NIGHT, ZoneMode.OFF),
+        DemoSchedule(("Records room",), ALWAYS, ZoneMode.ANTITHEFT),
         DemoSchedule(("Open office",), SATURDAY_MORNING, scene_name="Cleaning", enabled=False),
     ),
     closed_days=(
@@ -107,6 +108,7 @@ GREEN_BASKET_CONTROL = DemoControl(
     schedules=(
         DemoSchedule(SALES_FLOOR, TRADING_HOURS, ZoneMode.AUTO),
         DemoSchedule(SALES_FLOOR, NIGHT, ZoneMode.STEALTH),
+        DemoSchedule(("Cash office",), NIGHT, ZoneMode.ANTITHEFT),
         DemoSchedule(("Loading bay",), DELIVERY_HOURS, scene_name="Delivery"),
     ),
     closed_days=(DemoClosedDay("Floor refit", SALES_FLOOR, day_offset=19, day_count=2),),

@@ -28,6 +28,7 @@ class DemoGrant:
     window: TimeWindow
     valid_day_count: int | None = None
     """Counted from the day of seeding. None has no validity dates."""
+    disarm_zone_names: tuple[str, ...] = ()
 
 
 @dataclass(frozen=True)
@@ -60,7 +61,7 @@ HARBOUR_POINT_ACCESS = DemoAccess(
     site=HARBOUR_POINT,
     grants_by_group={
         "Staff": (DemoGrant("Main entrance", ALWAYS),),
-        "Cleaners": (DemoGrant("Main entrance", NIGHT_SHIFT),),
+        "Cleaners": (DemoGrant("Main entrance", NIGHT_SHIFT, disarm_zone_names=("Records room",)),),
     },
     members=(
         DemoMember("Minh Nguyen", role=Role.MANAGER),

@@ -5,12 +5,25 @@ from django.db import transaction
 from dev.demo.seed_access_log import seed_access_log
 from dev.demo.seed_accounts import seed_accounts
 from dev.demo.seed_activity import seed_activity
+from dev.demo.seed_alerts import seed_alerts
+from dev.demo.seed_cameras import seed_cameras
 from dev.demo.seed_control import seed_control
+from dev.demo.seed_occupancy import seed_occupancy
 from dev.demo.seed_people import seed_people
 from dev.demo.seed_sites import seed_sites
 from luxward.accounts.models import User
 
-SEED_STEPS = (seed_accounts, seed_sites, seed_people, seed_access_log, seed_control, seed_activity)
+SEED_STEPS = (
+    seed_accounts,
+    seed_sites,
+    seed_people,
+    seed_access_log,
+    seed_control,
+    seed_activity,
+    seed_cameras,
+    seed_alerts,
+    seed_occupancy,
+)
 
 
 @transaction.atomic

@@ -64,6 +64,9 @@ def _seed_grants(holder: AccessGroup | Membership, grants: Iterable[DemoGrant]) 
     today = timezone.localdate(timezone=site.tzinfo)
     for grant in grants:
         fields = get_window_fields(grant.window)
+        fields["disarm_zone_ids"] = [
+            site.zones.get(name=name).id for name in grant.disarm_zone_names
+        ]
         if grant.valid_day_count:
             last_day = today + ONE_DAY * (grant.valid_day_count - 1)
             fields |= {"valid_from": today, "valid_until": last_day}

@@ -112,6 +112,13 @@ HARBOUR_POINT = DemoSite(
                 *SENSORS,
             ),
         ),
+        # Zones with an Anti-theft schedule have no occupancy pattern, which would raise intrusions.
+        DemoZone(
+            name="Records room",
+            artwork="warehouse",
+            vacancy_timeout_min=1,
+            devices=(*build_lights("Aisle lights", power_kw=0.08), *SENSORS),
+        ),
     ),
 )
 
@@ -162,6 +169,11 @@ GREEN_BASKET = DemoSite(
                 AIRCON_METER,
                 *SENSORS,
             ),
+        ),
+        DemoZone(
+            name="Cash office",
+            artwork="office",
+            devices=(*build_lights("Desk lights", power_kw=0.06), *SENSORS),
         ),
     ),
 )

@@ -1,15 +1,8 @@
-import pytest
 from django.utils import timezone
 
-from dev.demo.seed import seed_demo_data
 from luxward.scenes.selectors import list_recent_runs
 from luxward.sites.models import Site
 from luxward.zones.models import Zone, ZoneActivity
-
-
-@pytest.fixture(autouse=True)
-def demo_data(db):
-    seed_demo_data()
 
 
 def test_no_schedule_scene_or_closed_day_addresses_the_store_room():

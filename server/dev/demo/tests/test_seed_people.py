@@ -1,17 +1,10 @@
-import pytest
 from django.utils import timezone
 
-from dev.demo.seed import seed_demo_data
 from luxward.access.doors.selectors import list_permitted_doors
 from luxward.access.models import AccessEvent
 from luxward.accounts.models import User
 from luxward.sites.models import Membership
 from luxward.workflows.invitations.acceptance import get_open_invitation
-
-
-@pytest.fixture(autouse=True)
-def demo_data(db):
-    seed_demo_data()
 
 
 def test_only_the_three_logins_have_a_password():

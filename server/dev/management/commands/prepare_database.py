@@ -3,6 +3,7 @@ from typing import Any
 from django.core.management import call_command
 from django.core.management.base import BaseCommand, CommandParser
 
+from dev.cameras import update_stream_urls
 from dev.database import connect_to_redis, create_database, drop_database
 from dev.demo.seed import seed_demo_data
 
@@ -24,3 +25,4 @@ class Command(BaseCommand):
         call_command("migrate", verbosity=0)
         if not options["no_seed"] and seed_demo_data():
             self.stdout.write("Added the demo sites.")
+        update_stream_urls()
