@@ -57,6 +57,8 @@
       --color-secondary-surface: #eee8ff;
       --color-danger: #c62828;
       --color-danger-surface: #fde7e7;
+      --color-alarm: #d92d20;
+      --color-on-alarm: #ffffff;
       --color-glow-left: #ddf6c4;
       --color-glow-right: #d6f0fa;
       --color-lit: #ffe9b0;
@@ -96,6 +98,8 @@
       --color-secondary-surface: #291f4a;
       --color-danger: #ff8a80;
       --color-danger-surface: #40191a;
+      --color-alarm: #d92d20;
+      --color-on-alarm: #ffffff;
       --color-glow-left: #2a3a13;
       --color-glow-right: #10241f;
       --color-lit: #54400f;

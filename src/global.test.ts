@@ -6,7 +6,7 @@ const SURFACES = ['background', 'card', 'raised', 'fill', 'glow-left', 'glow-rig
 const TONES = ['success', 'warning', 'info', 'secondary', 'danger'];
 
 const TEXT_PAIRS = [
-  ...[...SURFACES, 'success-surface'].flatMap((surface) => [
+  ...[...SURFACES, 'success-surface', 'warning-surface', 'danger-surface'].flatMap((surface) => [
     ['foreground', surface],
     ['muted', surface],
   ]),
@@ -18,6 +18,7 @@ const TEXT_PAIRS = [
   ['foreground', 'lit'],
   ['foreground', 'fill-strong'],
   ['inverse', 'foreground'],
+  ['on-alarm', 'alarm'],
   ['on-primary', 'primary'],
   ['on-dimmer', 'dimmer-start'],
   ['on-dimmer', 'dimmer-end'],

@@ -1,10 +1,13 @@
 import { accessRoutes } from './features/access';
+import { alertRoutes } from './features/alerts';
 import { authRoutes, buildUser } from './features/auth';
 import { commandRoutes } from './features/commands';
 import { deviceRoutes } from './features/devices';
 import { grantRoutes } from './features/grants';
 import { groupRoutes } from './features/groups';
 import { invitationRoutes } from './features/invitations';
+import { notificationRoutes } from './features/notifications';
+import { occupancyRoutes } from './features/occupancy';
 import { peopleRoutes } from './features/people';
 import { sceneRoutes } from './features/scenes';
 import { scheduleRoutes } from './features/schedules';
@@ -25,6 +28,9 @@ export const routes: Routes = {
   ...peopleRoutes,
   ...sceneRoutes,
   ...scheduleRoutes,
+  ...alertRoutes,
+  ...notificationRoutes,
+  ...occupancyRoutes,
 };
 
 export function buildDefaultData(): FakeData {
@@ -44,6 +50,7 @@ export function buildDefaultData(): FakeData {
     scenes: [],
     schedules: [],
     closedDays: [],
+    alerts: [],
   };
 }
 

@@ -1,6 +1,7 @@
 import type {
   AccessEvent,
   AccessGroup,
+  Alert,
   ClosedDay,
   Command,
   Device,
@@ -38,6 +39,7 @@ export type FakeData = {
   scenes: Scene[];
   schedules: Schedule[];
   closedDays: ClosedDay[];
+  alerts: Alert[];
 };
 
 export type FakeRequest<Id extends OperationId> = {

@@ -8,6 +8,7 @@ import errorTranslations from '@/translations/en/errors.json';
 type ErrorCode = keyof typeof errorTranslations.codes;
 
 const SECONDS_PER_MINUTE = 60;
+const PERMISSION_ERROR_CODES = ['access_revoked', 'manager_required', 'not_found'] as const;
 
 export function getErrorStatus(error: unknown): number | undefined {
   return isAxiosError(error) ? error.response?.status : undefined;
@@ -38,6 +39,11 @@ export function getErrorParams(error: unknown): Record<string, string> {
 
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return getErrorDetails(error).some((detail) => detail.code === code);
+}
+
+/** Returns whether the requested resource is forbidden to the user or does not exist. */
+export function isPermissionError(error: unknown): boolean {
+  return PERMISSION_ERROR_CODES.some((code) => hasErrorCode(error, code));
 }
 
 function isErrorCode(code: string): code is ErrorCode {

@@ -4,7 +4,8 @@ import { watchPermissions } from '@/api/cache';
 import { isServerError } from '@/api/errors';
 
 const STALE_TIME_MS = 30_000;
-const COMMAND_GC_TIME_MS = 60_000;
+/** For the queries that socket events create, one for each entity. */
+const ENTITY_GC_TIME_MS = 60_000;
 const MAX_RETRY_COUNT = 1;
 // By default an infinite query refetches every loaded page in sequence. `pages` is an option of
 // `fetchInfiniteQuery` that the hook honours but does not declare, hence the separate object.
@@ -27,7 +28,8 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
-  queryClient.setQueryDefaults([{ _id: 'getCommand' }], { gcTime: COMMAND_GC_TIME_MS });
+  queryClient.setQueryDefaults([{ _id: 'getCommand' }], { gcTime: ENTITY_GC_TIME_MS });
+  queryClient.setQueryDefaults([{ _id: 'getAlert' }], { gcTime: ENTITY_GC_TIME_MS });
   watchPermissions(queryClient);
   return queryClient;
 }

@@ -3,11 +3,13 @@ import { io } from 'socket.io-client';
 import type {
   AccessEvent,
   AccessUpdateEvent,
+  Alert,
   Command,
   DeviceStateEvent,
   DoorState,
   Gateway,
   MembershipUpdateEvent,
+  PushEvent,
   ReadingEvent,
   SceneUpdateEvent,
   ScheduleUpdateEvent,
@@ -18,11 +20,13 @@ import type {
 export type ServerEvents = {
   'access:event': AccessEvent;
   'access:update': AccessUpdateEvent;
+  alert: Alert;
   'command:update': Command;
   'device:state': DeviceStateEvent;
   'door:state': DoorState;
   'gateway:status': Gateway;
   'membership:update': MembershipUpdateEvent;
+  push: PushEvent;
   reading: ReadingEvent;
   'scene:update': SceneUpdateEvent;
   'schedule:update': ScheduleUpdateEvent;

@@ -8,6 +8,7 @@ import {
   invalidateSite,
   removeZone,
   storeAccessEvent,
+  storeAlert,
   storeCommand,
   storeDevices,
   storeDoor,
@@ -17,6 +18,7 @@ import {
   storeUnlockOutcome,
   storeZones,
 } from '@/api/cache';
+import { emitPush } from '@/api/push-events';
 import type { ServerEvents } from '@/api/socket';
 
 type EventHandlers = {
@@ -26,6 +28,7 @@ type EventHandlers = {
 const EVENT_HANDLERS: EventHandlers = {
   'access:event': storeAccessEvent,
   'access:update': (queryClient, { siteId }) => invalidateAccessQueries(queryClient, siteId),
+  alert: storeAlert,
   'command:update': (queryClient, command) => {
     storeCommand(queryClient, command);
     storeSceneRun(queryClient, command);
@@ -35,6 +38,7 @@ const EVENT_HANDLERS: EventHandlers = {
   'door:state': storeDoor,
   'gateway:status': storeGateway,
   'membership:update': (queryClient, { siteId }) => invalidateSite(queryClient, siteId),
+  push: (_queryClient, push) => emitPush(push),
   reading: storeReadings,
   'scene:update': (queryClient, { siteId }) => invalidateScenes(queryClient, siteId),
   'schedule:update': (queryClient, { siteId }) => invalidateSchedules(queryClient, siteId),

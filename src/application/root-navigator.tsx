@@ -3,14 +3,19 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { renderManagerLayout, renderMemberLayout } from '@/application/site-guard';
 import { SiteHome } from '@/application/site-home';
 import { AccessHistoryScreen } from '@/features/access/screens/access-history-screen';
+import { AlertDetailScreen } from '@/features/alerts/screens/alert-detail-screen';
 import { AccountScreen } from '@/features/auth/screens/account-screen';
 import { SignInScreen } from '@/features/auth/screens/sign-in-screen';
 import { SignUpScreen } from '@/features/auth/screens/sign-up-screen';
 import { useIsSignedIn } from '@/features/auth/session-store';
+import { CamerasScreen } from '@/features/cameras/screens/cameras-screen';
+import { CameraViewScreen } from '@/features/cameras/screens/camera-view-screen';
 import { AddDeviceScreen } from '@/features/devices/screens/add-device-screen';
 import { AddGatewayScreen } from '@/features/devices/screens/add-gateway-screen';
 import { GroupScreen } from '@/features/groups/screens/group-screen';
 import { JoinSiteScreen } from '@/features/invitations/screens/join-site-screen';
+import { NotificationSettingsScreen } from '@/features/notifications/screens/notification-settings-screen';
+import { ZoneOccupancyScreen } from '@/features/occupancy/screens/zone-occupancy-screen';
 import { PersonScreen } from '@/features/people/screens/person-screen';
 import { SceneEditorScreen } from '@/features/scenes/screens/scene-editor-screen';
 import { ScenesScreen } from '@/features/scenes/screens/scenes-screen';
@@ -74,6 +79,23 @@ export function RootNavigator() {
             name="AccessHistory"
             component={AccessHistoryScreen}
             layout={renderMemberLayout}
+          />
+          <Stack.Screen name="AlertDetail" component={AlertDetailScreen} />
+          <Stack.Screen name="Cameras" component={CamerasScreen} layout={renderManagerLayout} />
+          <Stack.Screen
+            name="NotificationSettings"
+            component={NotificationSettingsScreen}
+            layout={renderManagerLayout}
+          />
+          <Stack.Screen
+            name="ZoneOccupancy"
+            component={ZoneOccupancyScreen}
+            layout={renderManagerLayout}
+          />
+          <Stack.Screen
+            name="CameraView"
+            component={CameraViewScreen}
+            layout={renderManagerLayout}
           />
         </>
       ) : (

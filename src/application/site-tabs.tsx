@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { FloatingTabBar, type IconName } from '@/components/ui';
 import { AccessScreen } from '@/features/access/screens/access-screen';
+import { useOpenAlertCount } from '@/features/alerts/hooks/use-alerts';
+import { AlertsScreen } from '@/features/alerts/screens/alerts-screen';
 import { SettingsScreen } from '@/features/settings/screens/settings-screen';
 import { ZoneListScreen } from '@/features/zones/screens/zone-list-screen';
 import type { SiteTabParamList } from '@/lib/navigation';
@@ -12,11 +14,13 @@ const Tabs = createBottomTabNavigator<SiteTabParamList>();
 const TAB_ICONS: Record<keyof SiteTabParamList, IconName> = {
   Zones: 'view-grid-outline',
   Access: 'door-closed-lock',
+  Alerts: 'bell-outline',
   Settings: 'cog-outline',
 };
 
 export function SiteTabs({ siteId }: { siteId: string }) {
   const { t } = useTranslation();
+  const openAlertCount = useOpenAlertCount(siteId);
 
   return (
     <Tabs.Navigator
@@ -34,6 +38,17 @@ export function SiteTabs({ siteId }: { siteId: string }) {
         component={AccessScreen}
         initialParams={{ siteId }}
         options={{ title: t('access.title') }}
+      />
+      <Tabs.Screen
+        name="Alerts"
+        component={AlertsScreen}
+        initialParams={{ siteId }}
+        options={{
+          title: t('alerts.title'),
+          tabBarBadge: openAlertCount,
+          tabBarAccessibilityLabel:
+            openAlertCount > 0 ? t('alerts.tabLabel', { count: openAlertCount }) : undefined,
+        }}
       />
       <Tabs.Screen
         name="Settings"

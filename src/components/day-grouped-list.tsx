@@ -6,12 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getPaginationProps } from '@/components/pagination';
-import { ListItemFrame, SectionHeader, useContentPadding } from '@/components/ui';
+import {
+  AUTOSCROLL_OFFSET,
+  ListItemFrame,
+  SectionHeader,
+  useContentPadding,
+} from '@/components/ui';
 import { addDays, formatDate, formatWeekday, getWeekday } from '@/lib/time';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
-
-/** Within this offset a new entry scrolls into view. Beyond it the visible rows keep their position. */
-const AUTOSCROLL_OFFSET = 80;
 
 /** `at` is an ISO 8601 timestamp in site time. */
 type DatedEntry = { id: string; at: string };

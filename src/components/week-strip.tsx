@@ -5,10 +5,14 @@ import { cn } from 'tailwind-variants';
 
 import { Text } from '@/components/ui';
 import { formatWeekday, getSiteMinute, getWeekday, useNowSelector, useSiteToday } from '@/lib/time';
-import { formatClockTime, MINUTES_PER_DAY } from '@/lib/time-window';
+import {
+  formatClockTime,
+  getDayPercentage,
+  HOUR_AXIS_LABELS,
+  MINUTES_PER_DAY,
+} from '@/lib/time-window';
 
 const DAY_LABEL_WIDTH = 36;
-const AXIS_LABELS = ['00', '06', '12', '18', '24'];
 const SEGMENT_COLORS = {
   neutral: 'bg-muted/60',
   success: 'bg-chart-lime',
@@ -29,10 +33,6 @@ export type Segment = {
 };
 
 type Day = { date: string; segments: readonly Segment[] };
-
-function getDayPercentage(minutes: number): `${number}%` {
-  return `${(minutes / MINUTES_PER_DAY) * 100}%`;
-}
 
 function describeSegment({ startMinute, endMinute, label }: Segment, t: TFunction): string {
   const times =
@@ -123,7 +123,7 @@ export function WeekStrip({ days, utcOffsetMinutes, hasLegend }: WeekStripProps)
         />
       ))}
       <View aria-hidden className="flex-row justify-between" style={{ marginLeft: labelWidth }}>
-        {AXIS_LABELS.map((label) => (
+        {HOUR_AXIS_LABELS.map((label) => (
           <Text key={label} variant="micro" color="muted" isTabular>
             {label}
           </Text>

@@ -2,9 +2,12 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { DeviceType } from '@/api/generated';
+
 export type SiteTabParamList = {
   Zones: { siteId: string };
   Access: { siteId: string };
+  Alerts: { siteId: string };
   Settings: { siteId: string };
 };
 
@@ -18,15 +21,20 @@ export type RootStackParamList = {
   SiteHome: { siteId: string; screen?: keyof SiteTabParamList };
   ZoneDetail: { siteId: string; zoneId: string };
   ZoneActivity: { siteId: string; zoneId: string };
+  ZoneOccupancy: { siteId: string; zoneId: string };
   Schedules: { siteId: string; zoneId: string };
   ClosedDays: { siteId: string };
   Scenes: { siteId: string; zoneId?: string };
   SceneEditor: { siteId: string; sceneId?: string; zoneId?: string };
   AddGateway: { siteId: string };
-  AddDevice: { siteId: string; zoneId?: string };
+  AddDevice: { siteId: string; zoneId?: string; type?: DeviceType };
   Person: { siteId: string; membershipId: string };
   Group: { siteId: string; groupId: string };
   AccessHistory: { siteId: string; userId?: string; deviceId?: string };
+  AlertDetail: { alertId: string };
+  Cameras: { siteId: string; zoneId?: string };
+  CameraView: { siteId: string; deviceId: string };
+  NotificationSettings: { siteId: string };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

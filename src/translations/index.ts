@@ -1,6 +1,8 @@
 import access from './en/access.json';
+import alerts from './en/alerts.json';
 import auth from './en/auth.json';
 import automation from './en/automation.json';
+import cameras from './en/cameras.json';
 import climate from './en/climate.json';
 import commands from './en/commands.json';
 import common from './en/common.json';
@@ -10,6 +12,8 @@ import grants from './en/grants.json';
 import groups from './en/groups.json';
 import history from './en/history.json';
 import invitations from './en/invitations.json';
+import notifications from './en/notifications.json';
+import occupancy from './en/occupancy.json';
 import occupant from './en/occupant.json';
 import people from './en/people.json';
 import scenes from './en/scenes.json';
@@ -23,8 +27,10 @@ export const resources = {
   en: {
     translation: {
       access,
+      alerts,
       auth,
       automation,
+      cameras,
       climate,
       commands,
       common,
@@ -34,6 +40,8 @@ export const resources = {
       groups,
       history,
       invitations,
+      notifications,
+      occupancy,
       occupant,
       people,
       scenes,

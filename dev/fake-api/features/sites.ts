@@ -15,7 +15,13 @@ export function buildSite(overrides: Partial<Site> = {}): Site {
     role: 'owner',
     artwork: 'office',
     createdAt: TIMESTAMP,
-    summary: { zoneCount: 0, litZoneCount: 0, gatewayCount: 0, offlineGatewayCount: 0 },
+    summary: {
+      zoneCount: 0,
+      litZoneCount: 0,
+      gatewayCount: 0,
+      offlineGatewayCount: 0,
+      openAlertCount: 0,
+    },
     ...overrides,
   };
 }

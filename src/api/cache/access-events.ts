@@ -10,6 +10,7 @@ import type {
   ExportAccessEventsData,
 } from '@/api/generated';
 import { listAccessEventsQueryKey } from '@/api/generated/@tanstack/react-query.gen';
+import { insertByTime } from '@/api/pages';
 
 export type AccessLogFilters = NonNullable<ExportAccessEventsData['query']>;
 
@@ -30,22 +31,6 @@ function matchesFilters(event: AccessEvent, filters: AccessLogFilters): boolean 
     date <= lastDate &&
     fields.every((field) => !filters[field] || filters[field] === event[field])
   );
-}
-
-/** Inserts `event` in time order, unless it is present or belongs to a page that is not loaded. */
-function insertEvent(pages: AccessEventPage[], event: AccessEvent): AccessEventPage[] {
-  if (pages.some(({ results }) => results.some(({ id }) => id === event.id))) {
-    return pages;
-  }
-  const isOlder = ({ at }: AccessEvent) => Date.parse(at) <= Date.parse(event.at);
-  const targetPage = pages.find((page) => page.nextCursor === null || page.results.some(isOlder));
-  return pages.map((page) => {
-    if (page !== targetPage) {
-      return page;
-    }
-    const newerEvents = page.results.filter((other) => !isOlder(other));
-    return { ...page, results: [...newerEvents, event, ...page.results.filter(isOlder)] };
-  });
 }
 
 function updateLogs(
@@ -75,7 +60,7 @@ function updateLogs(
 
 export function storeAccessEvent(queryClient: QueryClient, event: AccessEvent): void {
   updateLogs(queryClient, event.siteId, (pages, filters) =>
-    matchesFilters(event, filters) ? insertEvent(pages, event) : pages,
+    matchesFilters(event, filters) ? insertByTime(pages, event) : pages,
   );
   if (event.result !== 'denied' && event.commandId === null) {
     storeDoorOpening(queryClient, event, { result: event.result, at: event.at });

@@ -1,4 +1,5 @@
 export * from '@/api/cache/access-events';
+export * from '@/api/cache/alerts';
 export * from '@/api/cache/commands';
 export * from '@/api/cache/devices';
 export * from '@/api/cache/doors';

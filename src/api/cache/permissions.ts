@@ -1,6 +1,6 @@
 import { matchQuery, type Query, type QueryClient } from '@tanstack/react-query';
 
-import { hasErrorCode } from '@/api/errors';
+import { isPermissionError } from '@/api/errors';
 import type { Site } from '@/api/generated';
 import {
   listAccessGroupsQueryKey,
@@ -11,19 +11,19 @@ import {
   listSitesQueryKey,
 } from '@/api/generated/@tanstack/react-query.gen';
 
-const PERMISSION_ERROR_CODES = ['access_revoked', 'manager_required', 'not_found'] as const;
-// These keys hold no site id, so they match the queries of every site.
 const MEMBERSHIP_DETAIL_KEY = [{ _id: 'getMembership' }];
-const ZONE_DETAIL_KEY = [{ _id: 'getZone' }];
-const ZONE_ACTIVITY_KEY = [{ _id: 'listZoneActivity' }];
+// These keys hold no site id, so they match the queries of every site.
+const UNSCOPED_KEYS = [
+  MEMBERSHIP_DETAIL_KEY,
+  [{ _id: 'getAlert' }],
+  [{ _id: 'getZone' }],
+  [{ _id: 'getZoneSuggestions' }],
+  [{ _id: 'getZoneTimeline' }],
+  [{ _id: 'listZoneActivity' }],
+];
 
 function isSiteQuery(query: Query, siteId: string): boolean {
-  const queryKeys = [
-    [{ path: { siteId } }],
-    MEMBERSHIP_DETAIL_KEY,
-    ZONE_DETAIL_KEY,
-    ZONE_ACTIVITY_KEY,
-  ];
+  const queryKeys = [[{ path: { siteId } }], [{ query: { siteId } }], ...UNSCOPED_KEYS];
   return queryKeys.some((queryKey) => matchQuery({ queryKey }, query));
 }
 
@@ -81,7 +81,7 @@ export function watchPermissions(queryClient: QueryClient): void {
   }
 
   function handleError(error: unknown): void {
-    if (PERMISSION_ERROR_CODES.some((code) => hasErrorCode(error, code))) {
+    if (isPermissionError(error)) {
       void queryClient.invalidateQueries({ queryKey: listSitesQueryKey() });
     }
   }

@@ -13,6 +13,7 @@ const buttonVariants = tv({
       primary: 'bg-primary',
       secondary: 'bg-fill',
       card: 'bg-card',
+      inverse: 'bg-foreground',
       danger: 'bg-danger-surface',
       ghost: '',
     },
@@ -25,6 +26,7 @@ const CONTENT_COLORS = {
   primary: 'on-primary',
   secondary: 'foreground',
   card: 'foreground',
+  inverse: 'inverse',
   danger: 'danger',
   ghost: 'muted',
 } as const;

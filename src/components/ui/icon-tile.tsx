@@ -2,10 +2,18 @@ import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
 import { Icon, type IconName } from './icon';
-import { type Tone, TONES } from './tones';
+import { TONES } from './tones';
 
-export function IconTile({ icon, tone = 'neutral' }: { icon: IconName; tone?: Tone }) {
-  const { color, surface } = TONES[tone];
+const TILE_TONES = {
+  ...TONES,
+  caution: { color: 'on-dimmer', surface: 'bg-dimmer-end' },
+  alarm: { color: 'on-alarm', surface: 'bg-alarm' },
+} as const;
+
+type IconTileProps = { icon: IconName; tone?: keyof typeof TILE_TONES };
+
+export function IconTile({ icon, tone = 'neutral' }: IconTileProps) {
+  const { color, surface } = TILE_TONES[tone];
 
   return (
     <View className={cn('size-10 items-center justify-center rounded-[13px]', surface)}>

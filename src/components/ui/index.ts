@@ -23,13 +23,19 @@ export { Icon, type IconName } from './icon';
 export { IconButton } from './icon-button';
 export { IconTile } from './icon-tile';
 export { LargeTitleHeader } from './large-title-header';
-export { TRANSITION_DURATION_MS, useBottomInset, useContentPadding } from './layout';
+export {
+  AUTOSCROLL_OFFSET,
+  TRANSITION_DURATION_MS,
+  useBottomInset,
+  useContentPadding,
+} from './layout';
 export { ListGroup } from './list-group';
 export { ListItemFrame } from './list-item-frame';
 export { ListRow } from './list-row';
 export { Logo } from './logo';
 export type { Option } from './option-row';
 export { OptionSheet } from './option-sheet';
+export { PickerRow } from './picker-row';
 export { PickerSheet } from './picker-sheet';
 export { PowerButton } from './power-button';
 export { Screen } from './screen';

@@ -6,6 +6,8 @@ export const GUTTER = 16;
 export const GAP = 12;
 export const TAB_BAR_HEIGHT = 66;
 export const TRANSITION_DURATION_MS = 250;
+/** Within this offset a new entry scrolls into view. Beyond it the visible rows keep their position. */
+export const AUTOSCROLL_OFFSET = 80;
 
 /** Returns the distance from the screen's bottom edge at which pinned content ends. */
 export function useBottomInset(): number {

@@ -22,6 +22,7 @@ const textVariants = tv({
       inverse: 'text-inverse',
       'on-primary': 'text-on-primary',
       'on-dimmer': 'text-on-dimmer',
+      'on-alarm': 'text-on-alarm',
       success: 'text-success',
       warning: 'text-warning',
       info: 'text-info',

@@ -23,6 +23,8 @@ export type ThemeColor =
   | 'secondary-surface'
   | 'danger'
   | 'danger-surface'
+  | 'alarm'
+  | 'on-alarm'
   | 'glow-left'
   | 'glow-right'
   | 'lit'

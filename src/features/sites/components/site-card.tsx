@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import type { Site, SiteSummary } from '@/api/generated';
 import { Card, Text, ZoneArtwork } from '@/components/ui';
-import { GatewayHealthBadge } from '@/features/sites/components/gateway-health-badge';
+import { SiteStatusBadges } from '@/features/sites/components/site-status-badges';
 import { useIsOnline } from '@/lib/connection';
 
 const ARTWORK_WIDTH_RATIO = 0.38;
@@ -50,7 +50,7 @@ export function SiteCard({ site, onPress }: { site: Site; onPress: () => void })
         {summary && (
           <View className="items-start gap-4">
             <LitZoneCount summary={summary} />
-            <GatewayHealthBadge summary={summary} />
+            <SiteStatusBadges summary={summary} />
           </View>
         )}
       </View>

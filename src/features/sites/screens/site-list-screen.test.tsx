@@ -5,7 +5,13 @@ import { pressButton } from '@/lib/input-test-utils';
 import { renderApp } from '@/lib/test-utils';
 import { buildApiError, buildSite } from '@dev/fake-api';
 
-const summary = { zoneCount: 6, litZoneCount: 4, gatewayCount: 1, offlineGatewayCount: 0 };
+const summary = {
+  zoneCount: 6,
+  litZoneCount: 4,
+  gatewayCount: 1,
+  offlineGatewayCount: 0,
+  openAlertCount: 0,
+};
 const site = buildSite({ summary });
 
 const renderSites = (sites, options) => renderApp({ data: { sites }, ...options });
@@ -19,13 +25,20 @@ test('a card shows the type, the role and the lit zones', async () => {
 
 test.each([
   [0, 0, 'No gateway yet'],
-  [1, 0, 'Gateway online'],
+  [1, 0, 'All clear'],
   [2, 1, 'Gateway offline'],
   [3, 2, '2 gateways offline'],
 ])('%i gateways with %i offline show "%s"', async (gatewayCount, offlineGatewayCount, label) => {
   await renderSites([buildSite({ summary: { ...summary, gatewayCount, offlineGatewayCount } })]);
 
   expect(await screen.findByText(label)).toBeOnTheScreen();
+});
+
+test('open alerts replace "All clear" with their count', async () => {
+  await renderSites([buildSite({ summary: { ...summary, openAlertCount: 2 } })]);
+
+  expect(await screen.findByText('2 alerts')).toBeOnTheScreen();
+  expect(screen.queryByText('All clear')).not.toBeOnTheScreen();
 });
 
 test("an occupant's card has no summary", async () => {

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { Alert } from '@/api/generated';
+import { IconTile, ListGroup, ListRow, SectionHeader } from '@/components/ui';
+import { useZoneCameras } from '@/features/cameras/hooks/use-cameras';
+import { useZones } from '@/features/zones/hooks/use-zones';
+
+export function AlertLinks({ alert }: { alert: Alert }) {
+  const { siteId, zoneId, deviceId, gatewayId, kind } = alert;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const zone = useZones(siteId).data?.find(({ id }) => id === zoneId);
+  const { data: cameras = [] } = useZoneCameras(siteId, zoneId);
+  const hasDoorLog = kind === 'door_forced' || kind === 'intrusion';
+
+  function openDoorLog() {
+    const doorId = kind === 'door_forced' ? deviceId : null;
+    navigation.navigate('AccessHistory', { siteId, deviceId: doorId ?? undefined });
+  }
+
+  function openSettings() {
+    navigation.navigate('SiteHome', { siteId, screen: 'Settings' }, { pop: true });
+  }
+
+  if (!zone && !hasDoorLog && !gatewayId) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader title={t('alerts.detail.links')} />
+      <ListGroup>
+        {zone && (
+          <ListRow
+            leading={<IconTile icon="view-grid-outline" tone="success" />}
+            title={zone.name}
+            subtitle={t('alerts.detail.zone')}
+            onPress={() => navigation.navigate('ZoneDetail', { siteId, zoneId: zone.id })}
+          />
+        )}
+        {cameras.map((camera) => (
+          <ListRow
+            key={camera.id}
+            leading={<IconTile icon="cctv" tone="info" />}
+            title={camera.name}
+            subtitle={t('alerts.detail.liveView')}
+            onPress={() => navigation.navigate('CameraView', { siteId, deviceId: camera.id })}
+          />
+        ))}
+        {hasDoorLog && (
+          <ListRow
+            leading={<IconTile icon="door-closed-lock" tone="secondary" />}
+            title={t('alerts.detail.doorLog')}
+            onPress={openDoorLog}
+          />
+        )}
+        {gatewayId && (
+          <ListRow
+            leading={<IconTile icon="router-wireless" />}
+            title={t('alerts.detail.gateway')}
+            onPress={openSettings}
+          />
+        )}
+      </ListGroup>
+    </>
+  );
+}
