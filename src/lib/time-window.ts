@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import { formatWeekday } from '@/lib/time';
+import { formatWeekday, MINUTES_PER_HOUR } from '@/lib/time';
 
 /** A weekly window on the site's wall clock. It includes `from` and excludes `to` (both HH:mm). */
 export type TimeWindow = {
@@ -12,10 +12,10 @@ export type TimeWindow = {
   endsNextDay: boolean;
 };
 
-const MINUTES_PER_HOUR = 60;
 const MIN_DAY_RANGE_LENGTH = 3;
 
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+export const HOUR_AXIS_LABELS = ['00', '06', '12', '18', '24'];
 export const MIDNIGHT = '00:00';
 /** In display order. */
 export const WEEK_DAYS = [1, 2, 3, 4, 5, 6, 0];
@@ -38,6 +38,10 @@ export function formatClockTime(minuteOfDay: number): string {
   return [Math.floor(minuteOfDay / MINUTES_PER_HOUR), minuteOfDay % MINUTES_PER_HOUR]
     .map((part) => String(part).padStart(2, '0'))
     .join(':');
+}
+
+export function getDayPercentage(minutes: number): `${number}%` {
+  return `${(minutes / MINUTES_PER_DAY) * 100}%`;
 }
 
 function isAllDay({ from, to }: TimeWindow): boolean {

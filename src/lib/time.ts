@@ -5,9 +5,11 @@ import { useState, useSyncExternalStore } from 'react';
 
 dayjs.extend(utc);
 
+export const MINUTES_PER_HOUR = 60;
+
 const SECOND_MS = 1000;
 const MINUTE_MS = 60 * SECOND_MS;
-const HOUR_MS = 60 * MINUTE_MS;
+const HOUR_MS = MINUTES_PER_HOUR * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
 const DATE_FORMAT = 'YYYY-MM-DD';
 const WEEKDAY_FORMATS = { narrow: 'dd', short: 'ddd', long: 'dddd' };
@@ -55,6 +57,18 @@ export function addDays(date: string, dayCount: number): string {
   return dayjs.utc(date).add(dayCount, 'day').format(DATE_FORMAT);
 }
 
+/** Returns "Today", "Yesterday" or "Monday, 6 Feb" for an ISO 8601 `date`. */
+export function formatRelativeDay(date: string, today: string, t: TFunction): string {
+  if (date === today) {
+    return t('time.today');
+  }
+  if (date === addDays(today, -1)) {
+    return t('time.yesterday');
+  }
+  const weekday = formatWeekday(getWeekday(date), 'long');
+  return t('time.weekdayAndDate', { weekday, date: formatDate(date, today, t) });
+}
+
 /** Returns "19:00", "Mon 19:00" or "6 Feb 19:00", by the distance of `timestamp` from `today`. */
 export function formatUpcomingTime(timestamp: string, today: string, t: TFunction): string {
   const date = formatSiteTime(timestamp, 'YYYY-MM-DD');
@@ -84,8 +98,13 @@ function formatDuration(durationMs: number, t: TFunction): string {
   if (durationMs >= DAY_MS) {
     return t('time.days', { count: Math.floor(durationMs / DAY_MS) });
   }
-  const hours = Math.floor(durationMs / HOUR_MS);
-  const minutes = Math.floor((durationMs % HOUR_MS) / MINUTE_MS);
+  return formatMinutes(Math.floor(durationMs / MINUTE_MS), t);
+}
+
+/** Returns "0 min", "2 h" or "24 h 30 min". */
+export function formatMinutes(totalMinutes: number, t: TFunction): string {
+  const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
+  const minutes = totalMinutes % MINUTES_PER_HOUR;
   if (hours === 0) {
     return t('time.minutes', { minutes });
   }

@@ -18,6 +18,7 @@ export function buildGrant(overrides: Partial<DoorGrant> = {}): DoorGrant {
     validFrom: null,
     validUntil: null,
     validOnClosedDays: true,
+    disarmZoneIds: [],
     ...overrides,
   };
 }

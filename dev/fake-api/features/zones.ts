@@ -17,6 +17,8 @@ export function buildZone(overrides: Partial<Zone> = {}): Zone {
     mode: 'auto',
     luxTarget: null,
     daylightHarvest: true,
+    learnFromOccupancy: false,
+    disarmedAt: null,
     setpointC: 24,
     airconMode: 'cool',
     fanMode: 'auto',
@@ -45,6 +47,7 @@ export function buildZoneActivity(overrides: Partial<ZoneActivity> = {}): ZoneAc
     actorName: 'Minh Tran',
     mode: 'auto',
     level: null,
+    deviceName: null,
     ...overrides,
   };
 }

@@ -17,6 +17,7 @@ export function createGrantSchema(utcOffsetMinutes: number, t: TFunction) {
         validFrom: z.string().nullable(),
         validUntil: z.string().nullable(),
         validOnClosedDays: z.boolean(),
+        disarmZoneIds: z.array(z.string()),
       })
       // The "today" preset has no date fields, so its expiry is reported on the end time.
       .refine((values) => values.preset !== 'today' || !isExpired(values), {

@@ -7,7 +7,7 @@ import { ZONE_MODES } from '@/features/zones/zone-modes';
 import { createTimeWindowSchema } from '@/lib/time-window';
 
 export const TARGET_TYPES = ['mode', 'scene'] as const;
-export const CLOSED_MODES: ClosedMode[] = ['off'];
+export const CLOSED_MODES: ClosedMode[] = ['off', 'antitheft'];
 
 export function createScheduleSchema(t: TFunction) {
   return createTimeWindowSchema(t)

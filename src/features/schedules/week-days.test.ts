@@ -59,3 +59,17 @@ it('replaces schedules only on the dates of a closed day', () => {
   ]);
   expect(week[1].segments).toMatchObject([{ startMinute: 0, endMinute: 360, label: 'Auto' }]);
 });
+
+it('keeps only Anti-theft schedules on a closed day', () => {
+  const schedules = [
+    buildSchedule({ days: [0] }),
+    buildSchedule({ ...OVERNIGHT, days: [6, 0], targetMode: 'antitheft' }),
+  ];
+  const closedDays = [buildClosedDay({ firstDate: SUNDAY, lastDate: SUNDAY })];
+
+  expect(buildWeek({ schedules, closedDays })[6].segments).toMatchObject([
+    { startMinute: 0, endMinute: 360, label: 'Anti-theft' },
+    { startMinute: 360, endMinute: 1320, tone: 'closed' },
+    { startMinute: 1320, endMinute: 1440, label: 'Anti-theft' },
+  ]);
+});

@@ -18,3 +18,11 @@ const PREDICATES: Record<ZoneFilter, (zone: Zone) => boolean> = {
 export function filterZones(zones: Zone[], filter: ZoneFilter): Zone[] {
   return zones.filter(PREDICATES[filter]);
 }
+
+/** Returns `zoneIds` unchanged while `zones` has not loaded. */
+export function omitDeletedZoneIds(
+  zoneIds: string[],
+  zones: readonly Zone[] | undefined,
+): string[] {
+  return zones ? zoneIds.filter((zoneId) => zones.some(({ id }) => id === zoneId)) : zoneIds;
+}

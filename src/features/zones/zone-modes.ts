@@ -9,6 +9,7 @@ export const MODE_APPEARANCES: Record<ZoneMode, { icon: IconName; tone: Tone }> 
   auto: { icon: 'brightness-auto', tone: 'success' },
   manual: { icon: 'gesture-tap', tone: 'warning' },
   stealth: { icon: 'weather-night', tone: 'secondary' },
+  antitheft: { icon: 'shield-lock-outline', tone: 'info' },
   off: { icon: 'power', tone: 'neutral' },
 };
 

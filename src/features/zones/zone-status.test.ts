@@ -18,6 +18,8 @@ it.each([
   ['vacant', 'Off until someone comes in'],
   ['standby', 'At 30% until someone comes in'],
   ['sensors_offline', 'Lit while sensors are offline'],
+  ['armed', 'Armed'],
+  ['intrusion', 'Lit by an intrusion'],
   ['manual', 'Set by hand'],
   ['off', 'Off until the mode changes'],
 ])('describes code %s without an end time', (code, expectedText) => {
@@ -29,6 +31,7 @@ it.each([
   ['vacancy_countdown', '2027-03-05T14:05', 'Lights due off at 14:05'],
   ['standby_countdown', '2027-03-05T14:24', 'Dims to 30% in 4 min'],
   ['standby_countdown', '2027-03-05T14:05', 'Due to dim at 14:05'],
+  ['armed', '2027-03-05T18:00', 'Armed until 18:00'],
   ['manual', '2027-03-05T19:00', 'Set by hand until 19:00'],
   ['off', '2027-03-08T08:00', 'Off until Mon 08:00'],
   ['off', '2027-03-11T08:00', 'Off until Thu 08:00'],
@@ -63,4 +66,15 @@ it.each([
   const until = '2027-03-05T19:00:00+08:00';
 
   expect(describeStatus({ code: 'override', until, cause, actorName })).toBe(expectedText);
+});
+
+it.each([
+  [{ occupancy: 'occupied' }, 'Disarmed by an entry at 14:00'],
+  [{ occupancySince: '2027-03-05T14:15:00+08:00' }, 'Disarmed · re-arms in 25 min'],
+  [{ occupancySince: '2027-03-05T09:00:00+08:00' }, 'Disarmed · re-arms in 10 min'],
+  [{ calendar: { nextBoundaryAt: '2027-03-05T14:25:00+08:00' } }, 'Disarmed by an entry at 14:00'],
+])('describes a disarmed zone with %j', (overrides, expectedText) => {
+  const zone = { disarmedAt: '2027-03-05T14:00:00+08:00', occupancy: 'empty', ...overrides };
+
+  expect(describeStatus({ code: 'vacant' }, zone)).toBe(expectedText);
 });

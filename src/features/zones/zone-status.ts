@@ -2,13 +2,38 @@ import type { TFunction } from 'i18next';
 
 import type { Zone, ZoneStatus } from '@/api/generated';
 import { isZoneLit } from '@/features/zones/zone-filters';
-import { formatRemainingTime, formatUpcomingTime } from '@/lib/time';
+import { formatRemainingTime, formatSiteTime, formatUpcomingTime } from '@/lib/time';
 
 /** `now` is in epoch milliseconds, and `today` is the site's ISO 8601 date. */
 type SiteClock = { now: number; today: string };
 
+const REARM_DELAY_MS = 30 * 60_000;
+
 export function getOverrideCause({ cause }: ZoneStatus): 'user' | 'scene' | 'wall_switch' {
   return cause === 'user' || cause === 'scene' ? cause : 'wall_switch';
+}
+
+/** Returns epoch milliseconds, or null unless the zone is vacant and no boundary comes first. */
+function findRearmTime(zone: Zone, disarmedAt: string): number | null {
+  if (zone.occupancy === 'occupied' || zone.occupancy === 'unknown') {
+    return null;
+  }
+  const vacantSince = Math.max(
+    Date.parse(disarmedAt),
+    Date.parse(zone.occupancySince ?? disarmedAt),
+  );
+  const rearmTime = vacantSince + REARM_DELAY_MS;
+  const { nextBoundaryAt } = zone.calendar;
+  return nextBoundaryAt && Date.parse(nextBoundaryAt) <= rearmTime ? null : rearmTime;
+}
+
+function describeDisarmedZone(zone: Zone, disarmedAt: string, now: number, t: TFunction): string {
+  const rearmTime = findRearmTime(zone, disarmedAt);
+  if (rearmTime === null || rearmTime <= now) {
+    return t('zones.status.disarmed', { time: formatSiteTime(disarmedAt) });
+  }
+  const duration = formatRemainingTime(new Date(rearmTime).toISOString(), now, t);
+  return t('zones.status.rearmCountdown', { duration });
 }
 
 /** Returns why a zone's lights are in their current state. */
@@ -16,6 +41,9 @@ export function describeZoneStatus(zone: Zone, { now, today }: SiteClock, t: TFu
   const { code, until, actorName } = zone.status;
   const time = until && formatUpcomingTime(until, today, t);
 
+  if (zone.disarmedAt && code !== 'override') {
+    return describeDisarmedZone(zone, zone.disarmedAt, now, t);
+  }
   switch (code) {
     case 'override':
       return t(`zones.status.override.${getOverrideCause(zone.status)}`, { name: actorName, time });
@@ -28,6 +56,7 @@ export function describeZoneStatus(zone: Zone, { now, today }: SiteClock, t: TFu
       return until && now < Date.parse(until)
         ? t(`zones.status.${code}`, { duration: formatRemainingTime(until, now, t) })
         : t(`zones.status.elapsed.${code}`, { time });
+    case 'armed':
     case 'manual':
     case 'off': {
       const key = code === 'off' && zone.calendar.closedDayId ? 'closedDay' : code;

@@ -7,7 +7,10 @@ import { useUpdateZone } from '@/features/zones/hooks/use-zone-mutations';
 import { useIsOnline } from '@/lib/connection';
 import { playErrorHaptic } from '@/lib/haptics';
 
-type AutomationSettings = Pick<Zone, 'luxTarget' | 'daylightHarvest' | 'vacancyTimeoutMin'>;
+type AutomationSettings = Pick<
+  Zone,
+  'luxTarget' | 'daylightHarvest' | 'vacancyTimeoutMin' | 'learnFromOccupancy'
+>;
 
 /**
  * Saves a zone's automation settings. `settings` includes the unsaved changes until their request

@@ -6,6 +6,8 @@ import { Badge, IconTile, ListGroup, ListRow } from '@/components/ui';
 import { GrantSheet } from '@/features/grants/components/grant-sheet';
 import { formatGrantTerms, getGrantStatus, type GrantHolder } from '@/features/grants/grant-terms';
 import { useSiteClock } from '@/features/sites/hooks/use-site-clock';
+import { useZones } from '@/features/zones/hooks/use-zones';
+import { omitDeletedZoneIds } from '@/features/zones/zone-filters';
 import { useNowSelector } from '@/lib/time';
 import { useEditorState } from '@/lib/use-editor-state';
 
@@ -23,13 +25,17 @@ function GrantRow({ siteId, grant, isInherited, onPress }: GrantRowProps) {
   const { today, utcOffsetMinutes } = useSiteClock(siteId);
   const status = useNowSelector((now) => getGrantStatus(grant, utcOffsetMinutes, now));
   const tone = STATUS_TONES[status];
-  const termsText = formatGrantTerms(grant, today, t);
-  const groupText = t('grants.list.throughGroup', { name: grant.groupName });
+  const disarmZoneCount = omitDeletedZoneIds(grant.disarmZoneIds, useZones(siteId).data).length;
+  const subtitleParts = [
+    formatGrantTerms(grant, today, t),
+    disarmZoneCount > 0 && t('grants.disarm.summary', { count: disarmZoneCount }),
+    isInherited && t('grants.list.throughGroup', { name: grant.groupName }),
+  ];
 
   return (
     <ListRow
       title={grant.doorName}
-      subtitle={isInherited ? `${termsText} · ${groupText}` : termsText}
+      subtitle={subtitleParts.filter(Boolean).join(' · ')}
       leading={<IconTile icon="door" tone={tone} />}
       trailing={
         status === 'valid' ? undefined : <Badge label={t(`grants.list.${status}`)} tone={tone} />

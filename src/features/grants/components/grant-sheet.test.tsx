@@ -54,6 +54,7 @@ it('creates grants for the selected doors, and counts them on the button', async
     ...ALWAYS_WINDOW,
     membershipId: 'rosa',
     deviceIds: [DOORS[0].id, DOORS[2].id],
+    disarmZoneIds: [],
     validFrom: null,
     validUntil: null,
     validOnClosedDays: true,

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { DateField } from '@/components/date-field';
 import { TIME_WINDOW_FIELD_NAMES, TimeWindowFields } from '@/components/time-window-fields';
 import { Banner, getErrorText, SegmentedControl, SwitchRow } from '@/components/ui';
+import { DisarmZonesField } from '@/features/grants/components/disarm-zones-field';
 import type { GrantForm } from '@/features/grants/hooks/use-grant-form';
 import { applyPreset, isMondayToFriday, type Preset, PRESETS } from '@/features/grants/presets';
 import { useSiteClock } from '@/features/sites/hooks/use-site-clock';
@@ -98,6 +99,16 @@ export function GrantTermsFields({ form, siteId }: { form: GrantForm; siteId: st
             description={t('grants.form.validOnClosedDaysHint')}
             isOn={state.value}
             onChange={handleChange}
+          />
+        )}
+      </form.Field>
+      <form.Field name="disarmZoneIds">
+        {({ state, handleChange }) => (
+          <DisarmZonesField
+            siteId={siteId}
+            zoneIds={state.value}
+            onChange={handleChange}
+            error={getErrorText(state.meta)}
           />
         )}
       </form.Field>

@@ -9,6 +9,8 @@ import { useGrantMutations } from '@/features/grants/hooks/use-grants';
 import { findPreset, UNLIMITED_TERMS } from '@/features/grants/presets';
 import { createGrantSchema, type GrantFormValues } from '@/features/grants/schema';
 import { useSiteClock } from '@/features/sites/hooks/use-site-clock';
+import { useZones } from '@/features/zones/hooks/use-zones';
+import { omitDeletedZoneIds } from '@/features/zones/zone-filters';
 
 type GrantFormOptions = {
   siteId: string;
@@ -23,11 +25,12 @@ function buildDefaultValues({ grant, doors }: GrantFormOptions, today: string): 
     return {
       ...pickGrantTerms(grant),
       deviceIds: [grant.deviceId],
+      disarmZoneIds: grant.disarmZoneIds,
       preset: findPreset(grant, today),
     };
   }
   const deviceIds = doors.length === 1 ? doors.map((door) => door.id) : [];
-  return { ...UNLIMITED_TERMS, deviceIds, preset: 'always' };
+  return { ...UNLIMITED_TERMS, deviceIds, disarmZoneIds: [], preset: 'always' };
 }
 
 export function useGrantForm(options: GrantFormOptions) {
@@ -35,9 +38,11 @@ export function useGrantForm(options: GrantFormOptions) {
   const { t } = useTranslation();
   const { today, utcOffsetMinutes } = useSiteClock(siteId);
   const { createGrants, updateGrant } = useGrantMutations(siteId);
+  const { data: zones } = useZones(siteId);
 
   async function saveGrants({ deviceIds, ...values }: GrantFormValues) {
-    const terms = pickGrantTerms(values);
+    const disarmZoneIds = omitDeletedZoneIds(values.disarmZoneIds, zones);
+    const terms = { ...pickGrantTerms(values), disarmZoneIds };
     if (grant) {
       await updateGrant.mutateAsync({ path: { grantId: grant.id }, body: terms });
       showToast({ title: t('grants.form.updated') });

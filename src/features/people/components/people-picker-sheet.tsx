@@ -10,11 +10,11 @@ import {
   SheetModal,
   toggleValue,
   useBottomInset,
+  PickerRow,
 } from '@/components/ui';
 import { MutationFooter } from '@/features/people/components/mutation-footer';
 import { PersonAvatar } from '@/features/people/components/person-avatar';
 import { PickerList } from '@/features/people/components/picker-list';
-import { PickerRow } from '@/features/people/components/picker-row';
 
 type PeoplePickerSheetProps = {
   siteId: string;

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Membership } from '@/api/generated';
-import { IconTile, SegmentedControl, SheetHeader, SheetModal } from '@/components/ui';
+import { IconTile, SegmentedControl, SheetHeader, SheetModal, PickerRow } from '@/components/ui';
 import { PersonAvatar } from '@/features/people/components/person-avatar';
 import { PickerList } from '@/features/people/components/picker-list';
-import { PickerRow } from '@/features/people/components/picker-row';
 
 const STATUSES = ['active', 'revoked'] as const;
 

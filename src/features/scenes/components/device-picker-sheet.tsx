@@ -14,8 +14,8 @@ import {
   SheetModal,
   Text,
   useBottomInset,
+  PickerRow,
 } from '@/components/ui';
-import { PickerRow } from '@/features/people/components/picker-row';
 import {
   captureSettings,
   removeSettings,

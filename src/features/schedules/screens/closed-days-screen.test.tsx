@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pickDateTime, pressButton, toggleCheckbox } from '@/lib/input-test-utils';
+import {
+  fillField,
+  pickDateTime,
+  pressButton,
+  selectOption,
+  toggleCheckbox,
+} from '@/lib/input-test-utils';
 import { renderScreen } from '@/lib/test-utils';
 import { buildClosedDay, buildZone, SITE_ID } from '@dev/fake-api';
 
@@ -94,4 +100,14 @@ it('deletes a closed day after confirmation', async () => {
   await pressButton('Delete closed days');
 
   expect(await screen.findByText('No closed days')).toBeOnTheScreen();
+});
+
+it('sets the mode of a closed day to Anti-theft', async () => {
+  await renderClosedDays([{ ...CLOSED_DAY }]);
+
+  await pressButton(/Lunar New Year/);
+  await selectOption('Anti-theft');
+  await pressButton('Save');
+
+  expect(await screen.findByText(/· Anti-theft ·/)).toBeOnTheScreen();
 });

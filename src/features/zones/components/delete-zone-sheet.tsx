@@ -1,13 +1,11 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/errors';
 import type { Device, Zone } from '@/api/generated';
-import { ConfirmSheet } from '@/components/ui';
+import { MutationConfirmSheet } from '@/components/mutation-confirm-sheet';
 import { formatDeviceNames } from '@/features/commands/device-names';
 import { useZoneDevices } from '@/features/devices/hooks/use-devices';
 import { useDeleteZone } from '@/features/zones/hooks/use-zone-mutations';
-import { useIsOnline } from '@/lib/connection';
 
 const MAX_NAMED_DEVICE_COUNT = 12;
 
@@ -29,26 +27,18 @@ type DeleteZoneSheetProps = { zone: Zone; isOpen: boolean; onClose: () => void }
 
 export function DeleteZoneSheet({ zone, isOpen, onClose }: DeleteZoneSheetProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const { data: devices } = useZoneDevices(zone.siteId, zone.id);
   const deleteZone = useDeleteZone(zone.siteId);
 
-  function closeSheet() {
-    deleteZone.reset();
-    onClose();
-  }
-
   return (
-    <ConfirmSheet
+    <MutationConfirmSheet
       isOpen={isOpen}
-      onClose={closeSheet}
+      onClose={onClose}
       title={t('zones.delete.title', { name: zone.name })}
       message={describeDeletion(zone, devices, t)}
       confirmLabel={t('zones.delete.confirm')}
       onConfirm={() => deleteZone.mutate({ path: { zoneId: zone.id } })}
-      isLoading={deleteZone.isPending}
-      isDisabled={!isOnline}
-      error={deleteZone.isError ? getErrorMessage(deleteZone.error) : undefined}
+      mutation={deleteZone}
     />
   );
 }

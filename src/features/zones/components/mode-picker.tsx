@@ -53,7 +53,7 @@ export function ModePicker<Mode extends ZoneMode>({
         disabled={isDisabled}
         onPress={() => selectMode(mode)}
         className={cn(
-          'min-h-14.5 flex-1 items-center justify-center gap-0.5 rounded-[18px] py-1.5 active:opacity-70',
+          'min-h-14.5 shrink grow items-center justify-center gap-0.5 rounded-[18px] py-1.5 active:opacity-70',
           isSelected && surface,
           isDisabled && 'opacity-70',
         )}
@@ -61,7 +61,13 @@ export function ModePicker<Mode extends ZoneMode>({
         <View className="h-6 justify-center">
           {isBusy ? <Spinner /> : <Icon name={icon} size={22} color={textColor} />}
         </View>
-        <Text variant="captionStrong" color={textColor} numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant="captionStrong"
+          color={textColor}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="min-w-9 text-center"
+        >
           {t(`zones.modes.${modeKey}`)}
         </Text>
       </Pressable>

@@ -28,6 +28,7 @@ it.each([
   ['Auto', 'auto', 'Lights on with motion, off when empty'],
   ['Manual', 'manual', 'Everything stays as you set it'],
   ['Stealth', 'stealth', 'Full light with motion, 30% when empty'],
+  ['Anti-theft', 'antitheft', 'Motion lights the zone and alerts managers'],
   ['Off', 'off', 'Lights and air-con stay off'],
 ])('sends and explains %s', async (name, mode, explanation) => {
   const { api } = await selectMode(name);

@@ -8,9 +8,18 @@ import { describeActivityCause, describeActivityChange } from '@/features/zones/
 import { MODE_APPEARANCES } from '@/features/zones/zone-modes';
 import { formatSiteTime } from '@/lib/time';
 
-function getAppearance({ kind, mode, level }: ZoneActivity): { icon: IconName; tone: Tone } {
+function getAppearance({ kind, cause, mode, level }: ZoneActivity): { icon: IconName; tone: Tone } {
+  if (cause === 'intrusion') {
+    return { icon: 'shield-alert-outline', tone: 'danger' };
+  }
+  if (cause === 'authorised_entry') {
+    return { icon: 'shield-lock-open-outline', tone: 'info' };
+  }
   if (kind !== 'lights_changed') {
     return MODE_APPEARANCES[mode];
+  }
+  if (level === null) {
+    return { icon: 'palette-outline', tone: 'secondary' };
   }
   return level
     ? { icon: 'lightbulb-on', tone: 'warning' }

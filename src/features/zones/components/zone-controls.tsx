@@ -4,10 +4,13 @@ import { useSharedValue } from 'react-native-reanimated';
 import type { Zone } from '@/api/generated';
 import { ConstantLightCard } from '@/features/automation/components/constant-light-card';
 import { VacancyTimeoutCard } from '@/features/automation/components/vacancy-timeout-card';
+import { CamerasShortcut } from '@/features/cameras/components/cameras-shortcut';
 import { AirconCard } from '@/features/climate/components/aircon-card';
+import { OccupancyShortcut } from '@/features/occupancy/components/occupancy-shortcut';
 import { ScenesShortcut } from '@/features/scenes/components/scenes-shortcut';
 import { SchedulesShortcut } from '@/features/schedules/components/schedules-shortcut';
 import { AddLightCard } from '@/features/zones/components/add-light-card';
+import { AntitheftNotice } from '@/features/zones/components/antitheft-notice';
 import { LightsCard } from '@/features/zones/components/lights-card';
 import { ModeSelector } from '@/features/zones/components/mode-selector';
 import { ZoneActivityLink } from '@/features/zones/components/zone-activity-link';
@@ -21,6 +24,7 @@ export function ZoneControls({ zone }: { zone: Zone }) {
     <>
       <ZoneHero zone={zone} level={hasLights ? displayedLevel : 0} />
       <ModeSelector zone={zone} />
+      <AntitheftNotice zone={zone} />
       {hasLights ? (
         <LightsCard zone={zone} displayedLevel={displayedLevel} />
       ) : (
@@ -34,6 +38,8 @@ export function ZoneControls({ zone }: { zone: Zone }) {
           <ScenesShortcut zone={zone} />
         </View>
       </View>
+      <CamerasShortcut zone={zone} />
+      <OccupancyShortcut zone={zone} />
       <AirconCard zone={zone} />
       <ConstantLightCard zone={zone} />
       <VacancyTimeoutCard zone={zone} />
