@@ -8,6 +8,7 @@ import type {
 } from '@/platform';
 
 import { BrowserDateTimePicker } from './browser-date-time-picker';
+import { browserNotifications } from './browser-notifications';
 import { BrowserQrScanner } from './browser-qr-scanner';
 
 const TOKEN_KEY = 'session-token';
@@ -65,6 +66,7 @@ function openSystemSettings(): void {
 export const browserAdapters: Adapters = {
   tokenStorage,
   location,
+  notifications: browserNotifications,
   openSystemSettings,
   QrScanner: BrowserQrScanner,
   DateTimePicker: BrowserDateTimePicker,

@@ -9,13 +9,17 @@ import type {
   QrScannerProps,
 } from '@/platform';
 
+import { type FakeNotificationOptions, FakeNotifications } from './fake-notifications';
+
 export type FakeAdapterOptions = {
   token?: string | null;
   position?: PositionResult;
   cameraStatus?: CameraStatus;
+  notifications?: FakeNotificationOptions;
 };
 
 export type FakeAdapters = Adapters & {
+  notifications: FakeNotifications;
   /** Reports `text` as a scanned QR code to every mounted scanner. */
   scanQrCode: (text: string) => void;
   isTorchOn: () => boolean;
@@ -43,6 +47,7 @@ export function createFakeAdapters({
   token = null,
   position = { status: 'unavailable' },
   cameraStatus = 'ready',
+  notifications,
 }: FakeAdapterOptions = {}): FakeAdapters {
   let storedToken = token;
   const mountedScanners = new Set<QrScannerProps>();
@@ -80,6 +85,7 @@ export function createFakeAdapters({
       },
     },
     emitPosition: (result) => positionListeners.forEach((listener) => listener(result)),
+    notifications: new FakeNotifications(notifications),
     DateTimePicker: FakeDateTimePicker,
     shareText: jest.fn().mockResolvedValue(undefined),
     shareFile: jest.fn().mockResolvedValue(undefined),

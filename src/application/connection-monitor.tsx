@@ -4,10 +4,10 @@ import { useEffect } from 'react';
 
 import { isNetworkError, isServerError } from '@/api/errors';
 import type { OpenSocket } from '@/api/socket';
-import { useIsForeground } from '@/application/use-is-foreground';
 import { useSocket } from '@/application/use-socket';
 import { useSessionStore } from '@/features/auth/session-store';
 import { useConnectionStore, useIsOnline } from '@/lib/connection';
+import { useIsForeground } from '@/platform';
 
 const RETRY_INTERVAL_MS = 5000;
 

@@ -12,6 +12,7 @@ import { useUniwind } from 'uniwind';
 
 import { SheetHost, ToastHost, useThemeColor } from '@/components/ui';
 import { useIsSignedIn } from '@/features/auth/session-store';
+import { PushReceiver } from '@/features/notifications/components/push-receiver';
 import { getInitialRouteName, type RootStackParamList } from '@/lib/navigation';
 
 type NavigationRootProps = ComponentProps<typeof NavigationContainer<RootStackParamList>> & {
@@ -45,12 +46,15 @@ function useNavigationTheme(): Theme {
 export function NavigationRoot({ isLinkingEnabled, children, ...props }: NavigationRootProps) {
   const theme = useNavigationTheme();
   const linking = useLinkingOptions(isLinkingEnabled);
+  const isSignedIn = useIsSignedIn();
 
   return (
     <NavigationContainer theme={theme} linking={linking} onReady={hideSplashScreen} {...props}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
       <SheetHost>{children}</SheetHost>
       <ToastHost />
+      {/* Follows `children`, so that the navigator is ready for a tap that launched the app. */}
+      {isSignedIn && <PushReceiver />}
     </NavigationContainer>
   );
 }

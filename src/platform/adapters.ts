@@ -40,10 +40,28 @@ export type DateTimePickerProps = {
 
 export type SharedFile = { fileName: string; mimeType: string; content: string };
 
+/** `requestable`: the system dialog can be shown. `refused`: only the system settings can grant it. */
+export type NotificationPermission = 'requestable' | 'granted' | 'refused';
+
+export type LocalNotification = { id: string; title: string; body: string; alertId: string | null };
+
+export type NotificationsAdapter = {
+  getPermission: () => Promise<NotificationPermission>;
+  requestPermission: () => Promise<NotificationPermission>;
+  /** Presents `notification` immediately. Returns false if the permission prevents that. */
+  showNotification: (notification: LocalNotification) => Promise<boolean>;
+  /**
+   * Reports the `alertId` of each tapped notification once, including a tap that launched the app.
+   * Returns an unsubscribe function.
+   */
+  subscribeToTaps: (listener: (alertId: string) => void) => () => void;
+};
+
 /** The phone capabilities that an entry point injects into the app. */
 export type Adapters = {
   tokenStorage: TokenStorage;
   location: LocationAdapter;
+  notifications: NotificationsAdapter;
   /** Opens the app's page in the system settings, where a refused permission can be granted. */
   openSystemSettings: () => void;
   /** Requests the camera permission on mount, and fills its parent with the preview. */

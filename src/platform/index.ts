@@ -1,2 +1,3 @@
 export type * from './adapters';
 export { AdaptersProvider, useAdapters } from './adapters-provider';
+export { useIsForeground } from './use-is-foreground';

@@ -4,6 +4,7 @@ import type { Adapters } from '@/platform';
 
 import { DateTimePicker } from './date-time-picker';
 import { location } from './location';
+import { notifications } from './notifications';
 import { QrScanner } from './qr-scanner';
 import { shareFile, shareText } from './sharing';
 import { tokenStorage } from './token-storage';
@@ -11,6 +12,7 @@ import { tokenStorage } from './token-storage';
 export const nativeAdapters: Adapters = {
   tokenStorage,
   location,
+  notifications,
   openSystemSettings: () => void Linking.openSettings(),
   QrScanner,
   DateTimePicker,

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 import { pressButton } from '@/lib/input-test-utils';
@@ -68,4 +68,18 @@ test('Add gateway is disabled offline', async () => {
   await socket.disconnect();
 
   expect(addButton).toBeDisabled();
+});
+
+test.each([
+  ['Notifications', 'NotificationSettings'],
+  ['Closed days', 'ClosedDays'],
+])('the row "%s" opens %s', async (title, expectedRouteName) => {
+  const { navigation } = await renderApp({ route });
+
+  await userEvent.press(await screen.findByText(title));
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: expectedRouteName,
+    params: { siteId: SITE_ID },
+  });
 });

@@ -40,6 +40,18 @@ export function SettingsScreen({ navigation, route }: SiteTabProps<'Settings'>) 
         <GatewaySection siteId={siteId} />
         <SectionHeader title={t('settings.preferences')} />
         <ListGroup>
+          <ListRow
+            leading={<IconTile icon="bell-outline" tone="danger" />}
+            title={t('notifications.title')}
+            subtitle={t('settings.notificationsHint')}
+            onPress={() => navigation.navigate('NotificationSettings', { siteId })}
+          />
+          <ListRow
+            leading={<IconTile icon="calendar-remove-outline" tone="warning" />}
+            title={t('schedules.closedDays.title')}
+            subtitle={t('settings.closedDaysHint')}
+            onPress={() => navigation.navigate('ClosedDays', { siteId })}
+          />
           <PositioningRow />
           <ListRow
             leading={<IconTile icon="account-outline" tone="secondary" />}
