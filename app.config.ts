@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'com.luxward.app';
 
@@ -24,6 +25,17 @@ function getThemeColors(name: string): { light?: string; dark?: string } {
   return { light, dark };
 }
 
+/**
+ * Lets Android play http camera streams. Android has no exception for media alone, and camera hosts
+ * are unknown at build time. `parseApiUrl` still restricts a release build's API to https.
+ */
+const withCleartextTraffic: ConfigPlugin = (baseConfig) =>
+  withAndroidManifest(baseConfig, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    application.$['android:usesCleartextTraffic'] = 'true';
+    return manifestConfig;
+  });
+
 const background = getThemeColors('background');
 
 const config: ExpoConfig = {
@@ -34,7 +46,17 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    infoPlist: {
+      // Outside the local network, only the video player may use http.
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoadsForMedia: true,
+        NSAllowsLocalNetworking: true,
+      },
+      NSLocalNetworkUsageDescription: 'Luxward uses the local network to show your cameras live.',
+    },
+  },
   android: {
     package: APPLICATION_ID,
     blockedPermissions: [
@@ -89,7 +111,8 @@ const config: ExpoConfig = {
       },
     ],
     'expo-localization',
+    ['expo-notifications', { icon: './assets/adaptive-icon.png' }],
   ],
 };
 
-export default config;
+export default withCleartextTraffic(config);

@@ -30,6 +30,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('./bottom-sheet-modal'),
 }));
 
+jest.mock('expo-video', () => require('./expo-video'));
+
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 // FlashList renders no rows without a layout. Its own jestSetup.js is unusable in 2.0.2: it

@@ -7,6 +7,7 @@ import { getSerialKind, normalizeSerial } from '@/features/devices/serials';
 import { createNameSchema } from '@/features/sites/name-schema';
 
 const STREAM_URL_PATTERN = /^https?:\/\/\S+$/i;
+const RTSP_URL_PATTERN = /^rtsps?:/i;
 
 const serialSchema = z.string().overwrite(normalizeSerial);
 
@@ -49,9 +50,13 @@ export function createDeviceSchema(t: TFunction) {
       gatewayId: z.string(),
       streamUrl: z.string().trim(),
     })
-    .refine(({ type, streamUrl }) => type !== 'camera' || STREAM_URL_PATTERN.test(streamUrl), {
-      path: ['streamUrl'],
-      error: t('errors.codes.invalid_stream_url'),
+    .superRefine(({ type, streamUrl }, context) => {
+      if (type === 'camera' && !STREAM_URL_PATTERN.test(streamUrl)) {
+        const message = RTSP_URL_PATTERN.test(streamUrl)
+          ? t('devices.form.rtspUnsupported')
+          : t('errors.codes.invalid_stream_url');
+        context.addIssue({ code: 'custom', path: ['streamUrl'], message });
+      }
     })
     .transform(({ streamUrl, ...device }) =>
       device.type === 'camera' ? { ...device, streamUrl } : device,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Device, Gateway } from '@/api/generated';
+import type { Device, DeviceType, Gateway } from '@/api/generated';
 import { DeviceImage } from '@/components/ui';
 import { DeviceFormSheet } from '@/features/devices/components/device-form-sheet';
 import { EnrollmentResultSheet } from '@/features/devices/components/enrollment-result-sheet';
@@ -11,6 +11,7 @@ import { useEnrollment } from '@/features/devices/hooks/use-enrollment';
 type DeviceEnrollmentProps = {
   siteId: string;
   zoneId?: string;
+  type?: DeviceType;
   camera: Camera;
   devices: Device[];
   gateways: Gateway[];

@@ -75,6 +75,7 @@ export function DeviceFields({ form, siteId, gateways }: DeviceFieldsProps) {
             <field.TextField
               label={t('devices.form.streamUrl')}
               placeholder={t('devices.form.streamUrlPlaceholder')}
+              hint={t('devices.form.streamUrlHint')}
               keyboardType="url"
               autoCapitalize="none"
               autoCorrect={false}

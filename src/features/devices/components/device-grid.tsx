@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
+import type { Device } from '@/api/generated';
 import { QueryView } from '@/components/query-view';
 import {
   Card,
@@ -17,7 +18,6 @@ import {
 import { DeviceControlSheet } from '@/features/devices/components/device-control-sheet';
 import { DeviceTile } from '@/features/devices/components/device-tile';
 import { useZoneDevices } from '@/features/devices/hooks/use-devices';
-import { useCanManageSite } from '@/features/sites/hooks/use-site';
 import { useIsOnline } from '@/lib/connection';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 
@@ -52,22 +52,27 @@ function EmptyDeviceGrid() {
   );
 }
 
-/**
- * A screen's scrolling content: `header`, then a zone's devices in a virtualised grid. For an
- * occupant it renders only `header`.
- */
+/** A screen's scrolling content: `header`, then a zone's devices in a virtualised grid. */
 export function DeviceGrid({ siteId, zoneId, header }: DeviceGridProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const contentPadding = useContentPadding();
   const refreshProps = usePullToRefresh();
-  const canManageSite = useCanManageSite(siteId);
   const devicesQuery = useZoneDevices(siteId, zoneId);
   // `deviceId` outlives `isOpen`, so that the sheet keeps its content while it closes.
   const [sheet, setSheet] = useState<{ deviceId?: string; isOpen: boolean }>({ isOpen: false });
   const selectedDevice = devicesQuery.data?.find((device) => device.id === sheet.deviceId);
-  const openDevice = useCallback((deviceId: string) => setSheet({ deviceId, isOpen: true }), []);
+  const openDevice = useCallback(
+    ({ id: deviceId, type }: Device) => {
+      if (type === 'camera') {
+        navigation.navigate('CameraView', { siteId, deviceId });
+      } else {
+        setSheet({ deviceId, isOpen: true });
+      }
+    },
+    [navigation, siteId],
+  );
 
   const addAction = {
     label: t('devices.device.add'),
@@ -90,17 +95,13 @@ export function DeviceGrid({ siteId, zoneId, header }: DeviceGridProps) {
         ListHeaderComponent={
           <View className="gap-3 pb-3">
             {header}
-            {canManageSite && (
-              <SectionHeader size="large" title={t('devices.title')} action={addAction} />
-            )}
+            <SectionHeader size="large" title={t('devices.title')} action={addAction} />
           </View>
         }
         ListEmptyComponent={
-          canManageSite ? (
-            <QueryView query={devicesQuery} skeleton={<DeviceGridSkeleton />}>
-              {() => <EmptyDeviceGrid />}
-            </QueryView>
-          ) : null
+          <QueryView query={devicesQuery} skeleton={<DeviceGridSkeleton />}>
+            {() => <EmptyDeviceGrid />}
+          </QueryView>
         }
         // Anchoring to a tile would move the header's controls whenever its height changes.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -32,20 +32,21 @@ function TileContent({ device }: { device: Device }) {
   );
 }
 
-type DeviceTileProps = { device: Device; onOpen: (deviceId: string) => void };
+type DeviceTileProps = { device: Device; onOpen: (device: Device) => void };
 
 export const DeviceTile = memo(function DeviceTile({ device, onOpen }: DeviceTileProps) {
   const { t } = useTranslation();
   const { TileControl, ControlPanel } = DEVICE_TYPE_REGISTRY[device.type];
+  const isCamera = device.type === 'camera';
   const isOnline = device.state === 'online';
 
   return (
     <Card role="listitem" variant={isOnline ? 'tile' : 'dashed'} className="min-h-33 grow p-0">
-      {ControlPanel ? (
+      {ControlPanel || isCamera ? (
         <Pressable
           role="button"
-          accessibilityHint={t('devices.openControlsHint')}
-          onPress={() => onOpen(device.id)}
+          accessibilityHint={t(isCamera ? 'devices.openLiveViewHint' : 'devices.openControlsHint')}
+          onPress={() => onOpen(device)}
           className="grow active:opacity-70"
         >
           <TileContent device={device} />

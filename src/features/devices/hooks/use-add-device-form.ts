@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { storeDevices } from '@/api/cache';
 import { setServerErrors } from '@/api/errors';
-import type { Device, Gateway } from '@/api/generated';
+import type { Device, DeviceType, Gateway } from '@/api/generated';
 import { addDeviceMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useAppForm } from '@/components/ui';
 import { createDeviceSchema, type DeviceFormValues } from '@/features/devices/schemas';
@@ -14,6 +14,7 @@ import { suggestDeviceName, suggestGatewayId } from '@/features/devices/suggesti
 export type AddDeviceFormOptions = {
   siteId: string;
   zoneId?: string;
+  type?: DeviceType;
   scannedSerial: string | null;
   devices: Device[];
   gateways: Gateway[];
@@ -23,6 +24,7 @@ export type AddDeviceFormOptions = {
 export function useAddDeviceForm({
   siteId,
   zoneId = '',
+  type = 'light',
   scannedSerial,
   devices,
   gateways,
@@ -37,8 +39,8 @@ export function useAddDeviceForm({
   // Computed once, so that live events do not change the values of an open form.
   const [defaultValues] = useState<DeviceFormValues>(() => ({
     serial: scannedSerial ?? '',
-    type: 'light',
-    name: suggestDeviceName({ type: 'light', zoneId }, devices, t),
+    type,
+    name: suggestDeviceName({ type, zoneId }, devices, t),
     zoneId,
     gatewayId: suggestGatewayId(zoneId, devices, gateways),
     streamUrl: '',

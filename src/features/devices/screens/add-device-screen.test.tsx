@@ -103,6 +103,32 @@ describe('form', () => {
     expect(await submitForm(api)).toMatchObject({ streamUrl: 'https://example.com/live.m3u8' });
   });
 
+  it('accepts an http stream address when opened for a camera', async () => {
+    const cameraRoute = { ...route, params: { ...route.params, type: 'camera' } };
+    const { api, adapters } = await renderScanner({ route: cameraRoute, data: siteData });
+    await scanQrCode(adapters, SERIAL);
+    await screen.findByText(office.name);
+
+    await fillField('Stream address', 'http://camera.example.com/live.m3u8');
+
+    expect(await submitForm(api)).toMatchObject({
+      type: 'camera',
+      name: 'Camera 1',
+      streamUrl: 'http://camera.example.com/live.m3u8',
+    });
+  });
+
+  it('explains why an RTSP stream address is rejected', async () => {
+    const { api } = await renderScannedForm();
+    await selectOption('Camera');
+    await fillField('Stream address', 'RTSP://camera.example.com/live');
+
+    await pressButton('Add device');
+
+    expect(await screen.findByText(/can't play RTSP. Enter the http/)).toBeOnTheScreen();
+    expect(api.getRequests('addDevice')).toEqual([]);
+  });
+
   it('drops an invalid stream address when the type is no longer a camera', async () => {
     const { api } = await renderScannedForm();
     await selectOption('Camera');

@@ -12,7 +12,7 @@ import type { RootScreenProps } from '@/lib/navigation';
 
 export function AddDeviceScreen({ navigation, route }: RootScreenProps<'AddDevice'>) {
   const { t } = useTranslation();
-  const { siteId, zoneId } = route.params;
+  const { siteId, zoneId, type } = route.params;
   const isOnline = useIsOnline();
   const camera = useCamera();
   const gatewaysQuery = useGateways(siteId);
@@ -40,6 +40,7 @@ export function AddDeviceScreen({ navigation, route }: RootScreenProps<'AddDevic
                 <DeviceEnrollment
                   siteId={siteId}
                   zoneId={zoneId}
+                  type={type}
                   camera={camera}
                   devices={devices}
                   gateways={gateways}

@@ -1,0 +1,79 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+
+import { ListSkeleton } from '@/components/list-skeleton';
+import { OfflineBanner } from '@/components/offline-banner';
+import { QueryView } from '@/components/query-view';
+import {
+  DeviceImage,
+  EmptyState,
+  IconButton,
+  ListItemFrame,
+  Screen,
+  ScreenHeader,
+  useContentPadding,
+} from '@/components/ui';
+import { CameraRow } from '@/features/cameras/components/camera-row';
+import { useZoneCameras } from '@/features/cameras/hooks/use-cameras';
+import { useSite } from '@/features/sites/hooks/use-site';
+import { useZones } from '@/features/zones/hooks/use-zones';
+import { useIsOnline } from '@/lib/connection';
+import type { RootScreenProps } from '@/lib/navigation';
+import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
+
+export function CamerasScreen({ navigation, route }: RootScreenProps<'Cameras'>) {
+  const { t } = useTranslation();
+  const { siteId, zoneId } = route.params;
+  const isOnline = useIsOnline();
+  const contentPadding = useContentPadding();
+  const refreshProps = usePullToRefresh();
+  const { data: site } = useSite(siteId);
+  const zone = useZones(siteId).data?.find(({ id }) => id === zoneId);
+  const camerasQuery = useZoneCameras(siteId, zoneId);
+  const cameras = camerasQuery.data ?? [];
+
+  const addAction = {
+    label: t('cameras.add'),
+    icon: 'plus',
+    isDisabled: !isOnline,
+    onPress: () => navigation.navigate('AddDevice', { siteId, zoneId, type: 'camera' }),
+  } as const;
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('cameras.title')}
+        subtitle={(zone ?? site)?.name}
+        onBack={navigation.goBack}
+        action={cameras.length > 0 && <IconButton {...addAction} />}
+      />
+      <FlashList
+        data={cameras}
+        keyExtractor={(camera) => camera.id}
+        renderItem={({ item, index }) => (
+          <ListItemFrame isFirst={index === 0} isLast={index === cameras.length - 1}>
+            <CameraRow
+              camera={item}
+              onPress={() => navigation.navigate('CameraView', { siteId, deviceId: item.id })}
+            />
+          </ListItemFrame>
+        )}
+        ListHeaderComponent={<OfflineBanner className="mb-3" />}
+        ListEmptyComponent={
+          <QueryView query={camerasQuery} skeleton={<ListSkeleton rowCount={3} />}>
+            {() => (
+              <EmptyState
+                artwork={<DeviceImage type="camera" size={160} />}
+                title={t('cameras.empty.title')}
+                message={t('cameras.empty.message')}
+                action={addAction}
+              />
+            )}
+          </QueryView>
+        }
+        contentContainerStyle={contentPadding}
+        {...refreshProps}
+      />
+    </Screen>
+  );
+}
