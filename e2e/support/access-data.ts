@@ -11,7 +11,7 @@ import type { Client } from '@/api/generated/client';
 
 import { type Account, createTestAccount } from './test-data';
 
-export type Occupant = Account & { displayName: string; membershipId: string };
+export type Member = Account & { displayName: string; membershipId: string };
 
 type TimeWindow = Pick<DoorGrant, 'days' | 'from' | 'to' | 'endsNextDay'>;
 
@@ -22,13 +22,17 @@ export const ALWAYS: TimeWindow = {
   endsNextDay: true,
 };
 
-export async function addOccupant(client: Client, site: Site): Promise<Occupant> {
+export async function addMember(
+  client: Client,
+  site: Site,
+  role: 'manager' | 'occupant',
+): Promise<Member> {
   const displayName = 'Rosa Santos';
   const account = await createTestAccount(displayName);
   const { data: invitation } = await createInvitation({
     client,
     path: { siteId: site.id },
-    body: { email: account.email, role: 'occupant' },
+    body: { email: account.email, role },
     throwOnError: true,
   });
   const body = { inviteCode: invitation.inviteCode ?? '' };

@@ -52,6 +52,11 @@ export class AppPage {
     await this.page.getByRole('radio', { name: segment, exact: true }).click();
   }
 
+  async openAlerts(site: Site): Promise<void> {
+    await this.getCard(site.name).click();
+    await this.page.getByRole('tab', { name: 'Alerts' }).click();
+  }
+
   async scanQrCode(content: string): Promise<void> {
     const scanner = this.getField('Simulated QR code');
     await scanner.fill(content);

@@ -3,7 +3,7 @@ import { type Page, test as baseTest } from '@playwright/test';
 import type { Device, Site, Zone } from '@/api/generated';
 import type { Client } from '@/api/generated/client';
 
-import { addOccupant, type Occupant } from './access-data';
+import { addMember, type Member } from './access-data';
 import { AppPage } from './app-page';
 import { SchedulesPage } from './schedules-page';
 import {
@@ -28,7 +28,7 @@ type Fixtures = {
   motionSensor: Device;
   aircon: Device;
   door: Device;
-  occupant: Occupant;
+  occupant: Member;
   app: AppPage;
   zoneDetail: ZoneDetailPage;
   schedules: SchedulesPage;
@@ -62,7 +62,7 @@ export const test = baseTest.extend<Fixtures>({
     use(await addOnlineDevice(client, { gateway, zone, type: 'aircon', name: 'Wall unit' })),
   door: async ({ client, gateway, zone }, use) =>
     use(await addOnlineDevice(client, { gateway, zone, type: 'door', name: 'Front door' })),
-  occupant: async ({ client, site }, use) => use(await addOccupant(client, site)),
+  occupant: async ({ client, site }, use) => use(await addMember(client, site, 'occupant')),
   app: ({ page }, use) => runWithApp(page, use),
   zoneDetail: ({ page }, use) => use(new ZoneDetailPage(page)),
   schedules: ({ page, app }, use) => use(new SchedulesPage(page, app)),
