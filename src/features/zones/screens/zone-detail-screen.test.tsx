@@ -95,7 +95,7 @@ it('shows the banner and disables every control while offline', async () => {
   for (const control of screen.getAllByRole(/button|switch|radio$|adjustable/, {
     disabled: false,
   })) {
-    expect(control).toHaveAccessibleName(/Back|Schedules|Scenes|Activity/);
+    expect(control).toHaveAccessibleName(/Back|Schedules|Scenes|Occupancy|Activity/);
   }
 });
 
