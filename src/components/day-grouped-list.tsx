@@ -1,6 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { TFunction } from 'i18next';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +11,7 @@ import {
   SectionHeader,
   useContentPadding,
 } from '@/components/ui';
-import { addDays, formatDate, formatWeekday, getWeekday } from '@/lib/time';
+import { formatRelativeDay } from '@/lib/time';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 
 /** `at` is an ISO 8601 timestamp in site time. */
@@ -29,19 +28,6 @@ function buildListItems<Entry extends DatedEntry>(entries: Entry[]): ListItem<En
     const isLast = !entries[index + 1]?.at.startsWith(date);
     const item: ListItem<Entry> = { type: 'entry', key: entry.id, entry, isFirst, isLast };
     return isFirst ? [{ type: 'day', key: date, date }, item] : [item];
-  });
-}
-
-function formatDayTitle(date: string, today: string, t: TFunction): string {
-  if (date === today) {
-    return t('history.today');
-  }
-  if (date === addDays(today, -1)) {
-    return t('history.yesterday');
-  }
-  return t('history.day', {
-    weekday: formatWeekday(getWeekday(date), 'long'),
-    date: formatDate(date, today, t),
   });
 }
 
@@ -79,7 +65,7 @@ export function DayGroupedList<Entry extends DatedEntry>({
 
     return item.type === 'day' ? (
       <View aria-hidden={isSticky} className={isSticky ? 'bg-background px-4 py-2.5' : 'py-2.5'}>
-        <SectionHeader title={formatDayTitle(item.date, today, t)} />
+        <SectionHeader title={formatRelativeDay(item.date, today, t)} />
       </View>
     ) : (
       <ListItemFrame isFirst={item.isFirst} isLast={item.isLast}>
