@@ -10,7 +10,6 @@ import devices from './en/devices.json';
 import errors from './en/errors.json';
 import grants from './en/grants.json';
 import groups from './en/groups.json';
-import history from './en/history.json';
 import invitations from './en/invitations.json';
 import notifications from './en/notifications.json';
 import occupancy from './en/occupancy.json';
@@ -38,7 +37,6 @@ export const resources = {
       errors,
       grants,
       groups,
-      history,
       invitations,
       notifications,
       occupancy,

@@ -36,7 +36,7 @@ function formatRunTime({ createdAt }: Command, today: string, t: TFunction): str
     return formatSiteTime(createdAt);
   }
   return createdAt.startsWith(addDays(today, -1))
-    ? t('history.yesterday')
+    ? t('time.yesterday')
     : formatDate(createdAt, today, t);
 }
 
