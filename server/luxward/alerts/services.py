@@ -71,6 +71,7 @@ def _update_alert(alert: Alert, condition: Condition) -> None:
     is_new_episode = condition.episode_started_at and alert.last_at < condition.episode_started_at
     if not condition.is_present:
         alert.is_current, alert.state, alert.cleared_at = False, AlertState.CLEARED, condition.at
+        alert.push_due_at = None
     elif is_new_episode or condition.kind is AlertKind.DOOR_FORCED:
         alert.is_current = False
     else:

@@ -17,7 +17,7 @@ from luxward.ingestion.acknowledgements import apply_ack
 from luxward.ingestion.batch import load_batch
 from luxward.ingestion.messages import ReceivedMessage, ReceivedReport
 from luxward.ingestion.reports import apply_report
-from luxward.occupancy.models import ZoneTransition
+from luxward.occupancy.history import store_reported_transitions
 from luxward.readings.models import Reading
 from luxward.zones.activity import record_activity
 
@@ -44,7 +44,7 @@ def ingest_messages(messages: Sequence[ReceivedMessage]) -> IngestResult:
     save_devices(batch.devices_with_new_state | batch.devices_with_new_reading)
     save_locked_rows(Command, batch.changed_commands)
     record_activity(batch.new_activity)
-    ZoneTransition.objects.bulk_create(batch.new_transitions)
+    store_reported_transitions(batch.new_transitions, batch.now)
     save_locked_rows(Gateway, batch.gateways.values())
 
     # Events leave in this order: commands to gateways, new state, and last the settled commands,

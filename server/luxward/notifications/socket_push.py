@@ -1,6 +1,6 @@
 """The default `PushSender`, which needs no vendor."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Iterable
 from datetime import timedelta
 from typing import Any
 from uuid import UUID, uuid4
@@ -33,7 +33,7 @@ class SocketPushSender(PushSender):
     def send(
         self, user_ids: Collection[UUID], title: str, body: str, alert_id: UUID | None = None
     ) -> None:
-        push_id = uuid4()
+        push_id = alert_id or uuid4()
         event = PushEventSerializer(
             {"id": push_id, "title": title, "body": body, "alert_id": alert_id}
         )
@@ -56,8 +56,8 @@ class SocketPushSender(PushSender):
         queue_mail(messages)
 
 
-def confirm_push(*, push_id: UUID, user: User) -> None:
-    cancel_mail([_get_mail_key(push_id, user)])
+def cancel_push_mail(*, push_ids: Iterable[UUID], user: User) -> None:
+    cancel_mail(_get_mail_key(push_id, user) for push_id in push_ids)
 
 
 def _get_mail_key(push_id: UUID, user: User) -> str:

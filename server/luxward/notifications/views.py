@@ -10,7 +10,7 @@ from luxward.accounts.base_view import AuthenticatedView
 from luxward.core.validation import validate_input
 from luxward.notifications.models import PushToken
 from luxward.notifications.push import get_push_sender
-from luxward.notifications.socket_push import confirm_push
+from luxward.notifications.socket_push import cancel_push_mail
 
 
 class PushTokenInputSerializer(serializers.Serializer[Any]):
@@ -29,5 +29,5 @@ class ConfirmPushView(AuthenticatedView):
     @extend_schema("confirmPush", request=None, responses={204: None})
     def post(self, request: Request, push_id: UUID) -> Response:
         """The phone has shown the `push` event, so no e-mail follows."""
-        confirm_push(push_id=push_id, user=self.user)
+        cancel_push_mail(push_ids=[push_id], user=self.user)
         return Response(status=status.HTTP_204_NO_CONTENT)

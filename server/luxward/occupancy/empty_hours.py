@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 from datetime import time, timedelta, tzinfo
-from itertools import takewhile
+from itertools import product, takewhile
 
 from luxward_control.time_windows import Interval, TimeWindow, get_day_index
 
@@ -11,9 +11,13 @@ MARGIN = timedelta(minutes=30)
 ALL_DAYS = frozenset(range(7))
 
 
-def find_empty_windows(occupied: Iterable[Interval], timezone: tzinfo) -> list[TimeWindow]:
+def find_empty_windows(
+    occupied: Iterable[Interval], empty: Iterable[Interval], timezone: tzinfo
+) -> list[TimeWindow]:
     """Return the longest window that was empty every day, and the rest of the unused weekdays."""
     used_hours = {key for interval in occupied for key in _list_hours(interval, timezone)}
+    observed_hours = {key for interval in empty for key in _list_hours(interval, timezone)}
+    used_hours |= set(product(ALL_DAYS, range(24))) - observed_hours
     unused_days = ALL_DAYS - {day for day, _ in used_hours}
     start_hour, hour_count = _find_longest_free_run({hour for _, hour in used_hours})
     if hour_count < MIN_HOUR_COUNT or unused_days == ALL_DAYS:

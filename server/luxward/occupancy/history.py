@@ -1,13 +1,17 @@
 """Writing and reading the times at which a zone was occupied or lit."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from itertools import pairwise
 
+from django.db.models import Q
+
+from luxward.core.collections import group_by
 from luxward.occupancy.models import Signal, ZoneTransition
 from luxward.zones.models import Zone
 from luxward_control.occupancy import Occupancy, OccupancyStatus
 from luxward_control.time_windows import Interval
 
+MIN_BACKLOG_AGE = timedelta(minutes=1)
 OCCUPANCY_VALUES = {OccupancyStatus.OCCUPIED: True, OccupancyStatus.EMPTY: False}
 
 
@@ -19,6 +23,17 @@ def list_occupancy_transitions(
     if value == OCCUPANCY_VALUES.get(previous.status):
         return []
     return [ZoneTransition(zone=zone, signal=Signal.OCCUPIED, value=value, at=at)]
+
+
+def store_reported_transitions(transitions: list[ZoneTransition], now: datetime) -> None:
+    """A backlog shows what happened during an outage, so that time is no longer unknown."""
+    late_transitions = [item for item in transitions if item.at < now - MIN_BACKLOG_AGE]
+    is_superseded = Q()
+    for zone_id, items in group_by(late_transitions, lambda item: item.zone_id).items():
+        is_superseded |= Q(zone_id=zone_id, at__gt=items[0].at)
+    if is_superseded:
+        ZoneTransition.objects.filter(is_superseded, signal=Signal.OCCUPIED, value=None).delete()
+    ZoneTransition.objects.bulk_create(transitions)
 
 
 def load_intervals(zone: Zone, signal: Signal, span: Interval) -> dict[bool | None, list[Interval]]:

@@ -61,7 +61,7 @@ def build_suggestions(zone: Zone) -> Suggestions:
     scheduled_windows = [schedule.window for schedule in zone.schedules.filter(enabled=True)]
     empty_windows = [
         window
-        for window in find_empty_windows(occupied, zone.site.tzinfo)
+        for window in find_empty_windows(occupied, intervals[False], zone.site.tzinfo)
         if all(find_overlap_day(window, other) is None for other in scheduled_windows)
     ]
     return Suggestions(history_days, options, empty_windows)

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.factories import DoorGrantFactory, ZoneFactory
+from tests.helpers import parse_site_time
 
 
 @pytest.fixture
@@ -105,3 +106,17 @@ def test_grant_cannot_name_another_sites_zone(owner_api, grant):
     response = owner_api.patch(f"/door-grants/{grant.id}", {"disarmZoneIds": [ZoneFactory().id]})
 
     assert response.status_code == 404
+
+
+def test_motion_between_unlock_and_ack_is_no_intrusion(
+    owner_api, occupant, occupant_api, clock, zone, gateway, pir, door
+):
+    owner_api.send_command(zone, "mode", mode="antitheft")
+    DoorGrantFactory(device=door, membership=occupant, disarm_zone_ids=[zone.id])
+    clock.advance_to("09:01")
+    unlock = occupant_api.open_door(door).json()
+    clock.advance_by(seconds=3)
+    gateway.send_acks([unlock])
+    gateway.send_reading(pir, 1, parse_site_time("09:01:02"))
+
+    assert owner_api.list_alerts("kind") == []

@@ -102,3 +102,19 @@ def test_limits_in_reverse_order_are_refused(owner_api, thermometer):
     response = owner_api.patch(f"/devices/{thermometer.id}", {"minTempC": 40})
 
     assert get_error(response) == (400, "temp_range_too_narrow", "maxTempC")
+
+
+def test_alert_that_cleared_before_its_push_sends_none(gateway, light, send_pushes):
+    gateway.send_report(
+        *[gateway.build_event(light, state={"online": bool(index % 2)}) for index in range(10)]
+    )
+
+    assert len(send_pushes()) == 0
+
+
+def test_rename_is_not_a_repeat(owner_api, gateway):
+    sensor = gateway.add_device("temp")
+    gateway.send_reading(sensor, 40)
+
+    assert owner_api.patch(f"/devices/{sensor.id}", {"name": "Fridge"}).status_code == 200
+    assert owner_api.list_alerts("count") == [1]

@@ -86,3 +86,17 @@ def test_antitheft_schedule_runs_on_a_closed_day(owner_api, clock, zone):
     clock.advance_to("22:00")
 
     assert owner_api.get_zone(zone)["mode"] == "antitheft"
+
+
+def test_motion_after_rearming_is_a_new_alert(owner_api, clock, zone, gateway, pir, send_pushes):
+    owner_api.send_command(zone, "mode", mode="antitheft")
+    gateway.send_reading(pir, 1)
+    clock.advance_to("09:01")
+    owner_api.send_command(zone, "mode", mode="auto")
+    clock.advance_to("21:58")
+    gateway.send_reading(pir, 0)
+    owner_api.send_command(zone, "mode", mode="antitheft")
+    clock.advance_to("22:05")
+    gateway.send_reading(pir, 1)
+
+    assert len(send_pushes()) == 2

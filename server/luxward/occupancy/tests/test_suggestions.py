@@ -1,4 +1,7 @@
+from datetime import timedelta
+
 import pytest
+from django.utils import timezone
 
 TWO_WEEKS = range(1, 15)
 WEEKDAY_OFFSETS = [offset for offset in TWO_WEEKS if offset % 7 not in (1, 2)]
@@ -52,3 +55,12 @@ def test_applied_windows_are_no_longer_suggested(owner_api, zone, record_visits,
         owner_api.post(f"/zones/{zone.id}/schedules", window | {"targetMode": "off"})
 
     assert get_suggestions()["emptyWindows"] == []
+
+
+def test_unobserved_hours_are_not_suggested(owner_api, zone):
+    for day in range(1, 28):
+        start = timezone.now() - timedelta(days=day)
+        zone.transitions.create(signal="occupied", value=True, at=start)
+        zone.transitions.create(signal="occupied", value=None, at=start + timedelta(hours=9))
+
+    assert owner_api.get(f"/zones/{zone.id}/suggestions").json()["emptyWindows"] == []

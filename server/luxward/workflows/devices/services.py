@@ -37,7 +37,8 @@ def update_device(
         message = _("The highest temperature must be at least 2 °C above the lowest.")
         raise FieldError("max_temp_c", "temp_range_too_narrow", message)
 
-    apply_conditions(check_temperature(device, timezone.now()))
+    if settings:
+        apply_conditions(check_temperature(device, timezone.now()))
     save_devices([device])
     publish_devices([device])
     return device

@@ -14,6 +14,7 @@ from luxward.commands.models import CommandAction, CommandStatus
 from luxward.commands.selectors import list_pending_commands
 from luxward.core.selectors import get_objects_or_404
 from luxward.notifications.mail import cancel_mail
+from luxward.notifications.socket_push import cancel_push_mail
 from luxward.sites.events import publish_rights_change
 from luxward.sites.models import Membership, MembershipStatus, Role
 from luxward.sites.permissions import OwnerRequiredError
@@ -83,11 +84,12 @@ def _mark_revoked(memberships: Collection[Membership]) -> None:
 
 
 def _cancel_pending_actions(membership: Membership) -> None:
-    """Cancel the member's open invitations, and their unlocks that no gateway has picked up."""
+    """Cancel the member's open invitations, unsent alert mail and undelivered unlocks."""
     user, site = membership.user, membership.site
     if user is None:
         return
     _mark_revoked(list(site.memberships.filter(status=MembershipStatus.INVITED, invited_by=user)))
+    cancel_push_mail(push_ids=site.alerts.values_list("id", flat=True), user=user)
     unlocks = list_pending_commands().filter(
         site=site, issued_by=user, action=CommandAction.OPEN_DOOR, status=CommandStatus.QUEUED
     )

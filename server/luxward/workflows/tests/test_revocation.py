@@ -1,7 +1,9 @@
 import pytest
 
+from luxward.alerts.tasks import send_due_pushes
+from luxward.notifications.tasks import send_due_mail
 from tests.factories import AccessGroupFactory, DoorGrantFactory
-from tests.helpers import get_error
+from tests.helpers import get_error, run_commit_hooks
 
 
 @pytest.fixture
@@ -97,3 +99,17 @@ def test_ownership_cannot_go_to_an_invitation(owner_api, site):
     response = owner_api.post(f"/memberships/{invitation['id']}/transfer-ownership")
 
     assert get_error(response) == (400, "invalid_new_owner", None)
+
+
+def test_revocation_cancels_the_fallback_mail(
+    owner_api, manager, manager_api, clock, gateway, light, mailoutbox
+):
+    manager_api.put("/me/push-token", {"token": "phone-2"})
+    gateway.send_state(light, online=False)
+    with run_commit_hooks():
+        send_due_pushes()
+    owner_api.post(f"/memberships/{manager.id}/revoke")
+    clock.advance_by(seconds=15)
+    send_due_mail()
+
+    assert [manager.email] not in [mail.to for mail in mailoutbox]
