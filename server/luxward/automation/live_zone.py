@@ -12,6 +12,7 @@ from luxward.readings.averages import average_last_readings
 from luxward.zones.models import Zone
 from luxward_control.devices import DeviceType, ReadingKind
 from luxward_control.occupancy import OccupancyStatus
+from luxward_control.rearming import find_rearm_time
 from luxward_control.zone_state import FULL_LEVEL
 
 
@@ -70,6 +71,10 @@ class LiveZone:
             OccupancyStatus.OCCUPIED: occupancy.presence_started_at,
             OccupancyStatus.EMPTY: occupancy.motion_ended_at,
         }.get(occupancy.status)
+
+    @property
+    def rearm_at(self) -> datetime | None:
+        return find_rearm_time(self.zone.memory)
 
     @property
     def device_count(self) -> int:

@@ -56,6 +56,7 @@ class ZoneSerializer(serializers.Serializer[Any]):
         allow_null=True,
         help_text="Set from an authorised entry until the zone re-arms.",
     )
+    rearm_at = serializers.DateTimeField(allow_null=True, help_text="Null while occupied.")
     setpoint_c = serializers.FloatField(source="zone.aircon_settings.setpoint_c")
     aircon_mode = EnumField(AirconMode, source="zone.aircon_mode")
     fan_mode = EnumField(FanMode, source="zone.fan_mode")

@@ -15,6 +15,7 @@ from luxward_control.time_windows import (
     Interval,
     TimeWindow,
     find_overlap_day,
+    merge_intervals,
     sum_durations,
 )
 
@@ -69,8 +70,10 @@ def build_suggestions(zone: Zone) -> Suggestions:
 
 def _replay_timeout(occupied: list[Interval], timeout_min: int, end: datetime) -> TimeoutOption:
     samples: list[MotionSample] = []
-    for interval in occupied:
+    timeout = timedelta(minutes=timeout_min)
+    # A pause within the timeout switches nothing, and most pauses are that short.
+    for interval in merge_intervals(occupied, max_gap=timeout):
         samples += [(interval.start, (True,)), (interval.end, (False,))]
-    result = replay_motion(samples, timedelta(minutes=timeout_min), end)
+    result = replay_motion(samples, timeout, end)
     lit_hours = round(result.lit_duration / timedelta(hours=1), 1)
     return TimeoutOption(timeout_min, lit_hours, result.retrigger_count)

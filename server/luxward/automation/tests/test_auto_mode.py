@@ -88,6 +88,14 @@ def test_stuck_sensor_that_goes_offline_starts_the_timeout(clock, gateway, pir):
     assert gateway.execute_commands() == [OFF]
 
 
+def test_stuck_sensor_that_goes_offline_raises_one_alert(owner_api, gateway, pir):
+    gateway.send_reading(pir, 1)
+
+    gateway.send_state(pir, online=False)
+
+    assert owner_api.list_alerts("kind") == ["offline"]
+
+
 def test_returning_sensor_does_not_repeat_its_old_motion(owner_api, zone, gateway, pir):
     gateway.send_reading(pir, 1)
     gateway.send_state(pir, online=False)

@@ -85,11 +85,13 @@ def resolve_wall_time(day: date, clock_time: time, timezone: tzinfo) -> datetime
     return instants[bisect_left(wall_times, wall_time)]
 
 
-def merge_intervals(intervals: Iterable[Interval]) -> list[Interval]:
-    """Return `intervals` in order, with those that overlap or touch joined."""
+def merge_intervals(
+    intervals: Iterable[Interval], max_gap: timedelta = timedelta()
+) -> list[Interval]:
+    """Return `intervals` in order, joining those that are at most `max_gap` apart."""
     merged: list[Interval] = []
     for interval in sorted(intervals):
-        if merged and interval.start <= merged[-1].end:
+        if merged and interval.start <= merged[-1].end + max_gap:
             merged[-1] = Interval(merged[-1].start, max(merged[-1].end, interval.end))
         else:
             merged.append(interval)
