@@ -945,7 +945,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PatchedSiteInput'
+              $ref: '#/components/schemas/PatchedSiteChanges'
       security:
       - tokenAuth: []
       responses:
@@ -1400,6 +1400,102 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /sites/{siteId}/energy:
+    get:
+      operationId: getEnergy
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: 'Any day of the period. Default: today.'
+      - in: query
+        name: meterId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: period
+        schema:
+          enum:
+          - day
+          - week
+          - month
+          type: string
+          default: day
+          minLength: 1
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EnergyReport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sites/{siteId}/energy/export:
+    get:
+      operationId: exportEnergy
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: 'Any day of the period. Default: today.'
+      - in: query
+        name: meterId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: period
+        schema:
+          enum:
+          - day
+          - week
+          - month
+          type: string
+          default: day
+          minLength: 1
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /sites/{siteId}/gateways:
     get:
       operationId: listGateways
@@ -1654,6 +1750,54 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/NotificationPreferences'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sites/{siteId}/occupancy-heatmap:
+    get:
+      operationId: getOccupancyHeatmap
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: 'Any day of the period. Default: today.'
+      - in: query
+        name: period
+        schema:
+          enum:
+          - day
+          - week
+          - month
+          type: string
+          default: day
+          minLength: 1
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: zoneId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - sites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OccupancyHeatmap'
           description: ''
         4XX:
           description: The request was refused.
@@ -2369,6 +2513,11 @@ components:
       enum:
       - manager
       - occupant
+      type: string
+    BaselineOrigin:
+      enum:
+      - entered
+      - measured
       type: string
     Cause:
       enum:
@@ -3098,6 +3247,196 @@ components:
       - end
       - endsNextDay
       - start
+    EnergyBaseline:
+      type: object
+      properties:
+        kwhPerDay:
+          type:
+          - number
+          - 'null'
+          format: double
+        origin:
+          oneOf:
+          - $ref: '#/components/schemas/BaselineOrigin'
+          - $ref: '#/components/schemas/NullEnum'
+        measuredDayCount:
+          type: integer
+        requiredDayCount:
+          type: integer
+        isMeasuring:
+          type: boolean
+          description: There is none yet, and all zones are Manual.
+      required:
+      - isMeasuring
+      - kwhPerDay
+      - measuredDayCount
+      - origin
+      - requiredDayCount
+    EnergyPoint:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+        kwh:
+          type:
+          - number
+          - 'null'
+          format: double
+        isPartial:
+          type: boolean
+        baselineKwh:
+          type:
+          - number
+          - 'null'
+          format: double
+          description: Set for a day that counts towards the savings.
+      required:
+      - baselineKwh
+      - isPartial
+      - kwh
+      - start
+    EnergyPolicy:
+      type: object
+      properties:
+        baselineKwhPerDay:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 10000000
+          minimum: 0.1
+        tariffPerKwh:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 1000000
+          minimum: 0
+        currency:
+          description: ISO 4217.
+          oneOf:
+          - type: string
+            pattern: ^[A-Za-z]{3}$
+          - type: string
+            maxLength: 0
+        subMeterIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Meters that the site's total leaves out.
+        maxLightLevel:
+          type: integer
+          maximum: 100
+          minimum: 30
+        minCoolingSetpointC:
+          type: number
+          format: double
+          maximum: 30
+          minimum: 16
+        maxHeatingSetpointC:
+          type: number
+          format: double
+          maximum: 30
+          minimum: 16
+      required:
+      - baselineKwhPerDay
+      - currency
+      - maxHeatingSetpointC
+      - maxLightLevel
+      - minCoolingSetpointC
+      - subMeterIds
+      - tariffPerKwh
+    EnergyReport:
+      type: object
+      properties:
+        firstDate:
+          type: string
+          format: date
+        lastDate:
+          type: string
+          format: date
+        previousDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        nextDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        isSoFar:
+          type: boolean
+          description: The period includes today.
+        actualKwh:
+          type:
+          - number
+          - 'null'
+          format: double
+          description: All measured use.
+        comparedKwh:
+          type:
+          - number
+          - 'null'
+          format: double
+          description: Use on the days that count towards the savings.
+        comparedDayCount:
+          type: integer
+        baselineKwh:
+          type:
+          - number
+          - 'null'
+          format: double
+          description: The baseline of those days.
+        savedKwh:
+          type:
+          - number
+          - 'null'
+          format: double
+        savingsPercent:
+          type:
+          - number
+          - 'null'
+          format: double
+        savedAmount:
+          type:
+          - number
+          - 'null'
+          format: double
+        currency:
+          type:
+          - string
+          - 'null'
+        baseline:
+          $ref: '#/components/schemas/EnergyBaseline'
+        series:
+          type: array
+          items:
+            $ref: '#/components/schemas/EnergyPoint'
+          description: Hours of a day, otherwise days.
+        meters:
+          type: array
+          items:
+            $ref: '#/components/schemas/MeterUse'
+      required:
+      - actualKwh
+      - baseline
+      - baselineKwh
+      - comparedDayCount
+      - comparedKwh
+      - currency
+      - firstDate
+      - isSoFar
+      - lastDate
+      - meters
+      - nextDate
+      - previousDate
+      - savedAmount
+      - savedKwh
+      - savingsPercent
+      - series
     ErrorDetail:
       type: object
       properties:
@@ -3510,6 +3849,33 @@ components:
           format: uuid
       required:
       - siteId
+    MeterUse:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        isSubMeter:
+          type: boolean
+        kwh:
+          type:
+          - number
+          - 'null'
+          format: double
+        sharePercent:
+          type:
+          - number
+          - 'null'
+          format: double
+          description: Of the main meters' total.
+      required:
+      - id
+      - isSubMeter
+      - kwh
+      - name
+      - sharePercent
     NotificationPreferences:
       type: object
       properties:
@@ -3522,6 +3888,22 @@ components:
       - mutedAlertKinds
     NullEnum:
       type: 'null'
+    OccupancyHeatmap:
+      type: object
+      properties:
+        shares:
+          type: array
+          items:
+            type: array
+            items:
+              type:
+              - number
+              - 'null'
+              format: double
+          description: '7 weekdays from Sunday, each with 24 hours: the share of time
+            occupied, 0 to 1.'
+      required:
+      - shares
     OccupancyStatus:
       enum:
       - occupied
@@ -3678,7 +4060,7 @@ components:
           format: uuid
         enabled:
           type: boolean
-    PatchedSiteInput:
+    PatchedSiteChanges:
       type: object
       properties:
         lat:
@@ -3704,6 +4086,47 @@ components:
           type: string
           description: IANA name.
           maxLength: 64
+        baselineKwhPerDay:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 10000000
+          minimum: 0.1
+        tariffPerKwh:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 1000000
+          minimum: 0
+        currency:
+          description: ISO 4217.
+          oneOf:
+          - type: string
+            pattern: ^[A-Za-z]{3}$
+          - type: string
+            maxLength: 0
+        subMeterIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Meters that the site's total leaves out.
+        maxLightLevel:
+          type: integer
+          maximum: 100
+          minimum: 30
+        minCoolingSetpointC:
+          type: number
+          format: double
+          maximum: 30
+          minimum: 16
+        maxHeatingSetpointC:
+          type: number
+          format: double
+          maximum: 30
+          minimum: 16
     PatchedZoneInput:
       type: object
       properties:
@@ -4040,9 +4463,15 @@ components:
           - $ref: '#/components/schemas/SiteSummary'
           - type: 'null'
           description: Null for an occupant.
+        energyPolicy:
+          oneOf:
+          - $ref: '#/components/schemas/EnergyPolicy'
+          - type: 'null'
+          description: Null for an occupant.
       required:
       - artwork
       - createdAt
+      - energyPolicy
       - id
       - lat
       - lng
@@ -4095,11 +4524,17 @@ components:
           type: integer
         openAlertCount:
           type: integer
+        todayKwh:
+          type:
+          - number
+          - 'null'
+          format: double
       required:
       - gatewayCount
       - litZoneCount
       - offlineGatewayCount
       - openAlertCount
+      - todayKwh
       - zoneCount
     SiteType:
       enum:

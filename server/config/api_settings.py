@@ -55,6 +55,7 @@ SPECTACULAR_SETTINGS = {
         "SceneIcon": "luxward.scenes.models.SceneIcon",
         "AlertKind": "luxward.alerts.models.AlertKind",
         "AlertState": "luxward.alerts.models.AlertState",
+        "BaselineOrigin": "luxward.energy.baseline.BaselineOrigin",
         "AirconMode": "luxward_control.devices.AirconMode",
         "CommandAction": "luxward.commands.models.CommandAction",
         "CommandError": "luxward.commands.models.CommandError",

@@ -30,6 +30,7 @@ INSTALLED_APPS = [
     "luxward.occupancy",
     "luxward.access",
     "luxward.scenes",
+    "luxward.energy",
     "luxward.schedules",
     "luxward.automation",
     "luxward.ingestion",
@@ -98,16 +99,18 @@ CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:"}
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
-CELERY_BEAT_SCHEDULE = {
-    task: {"task": task, "schedule": 1.0, "options": {"expires": 5}}
-    for task in (
-        "luxward.workflows.tasks.sweep_deadlines",
-        "luxward.alerts.tasks.send_due_pushes",
-        "luxward.notifications.tasks.send_due_mail",
-    )
+TASK_INTERVAL_SECONDS = {
+    "luxward.workflows.tasks.sweep_deadlines": 1,
+    "luxward.alerts.tasks.send_due_pushes": 1,
+    "luxward.notifications.tasks.send_due_mail": 2,
+    "luxward.energy.tasks.roll_up_buckets": 60,
 }
-# One process each for a slow SMTP server and a slow push sender, and one for the sweep.
-CELERY_WORKER_CONCURRENCY = 3
+CELERY_BEAT_SCHEDULE = {
+    task: {"task": task, "schedule": seconds, "options": {"expires": 5 * seconds}}
+    for task, seconds in TASK_INTERVAL_SECONDS.items()
+}
+# With one process for each task, a slow SMTP server or rollup cannot delay the sweep.
+CELERY_WORKER_CONCURRENCY = len(TASK_INTERVAL_SECONDS)
 
 LOGGING = {
     "version": 1,

@@ -11,6 +11,7 @@ urlpatterns = [
     path("", include("luxward.alerts.urls")),
     path("", include("luxward.notifications.urls")),
     path("", include("luxward.occupancy.urls")),
+    path("", include("luxward.energy.urls")),
     path("", include("luxward.automation.urls")),
     path("", include("luxward.workflows.urls")),
 ]

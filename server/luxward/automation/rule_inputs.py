@@ -30,6 +30,7 @@ def build_zone_state(live_zone: LiveZone, calendar: Calendar | None) -> ZoneStat
 def build_zone_settings(zone: Zone) -> ZoneSettings:
     return ZoneSettings(
         vacancy_timeout=zone.vacancy_timeout,
+        max_light_level=zone.site.max_light_level,
         lux=zone.lux_settings,
         aircon=zone.aircon_settings if zone.enabled_aircon_ids else None,
         expected_arrivals=tuple(zone.expected_arrivals) if zone.learn_from_occupancy else (),

@@ -16,6 +16,7 @@ from luxward.commands.idempotency import is_repeated_command
 from luxward.commands.lifecycle import report_progress
 from luxward.commands.models import Command, CommandAction
 from luxward.commands.origin import CommandOrigin
+from luxward.core.errors import FieldError
 from luxward.devices.locks import lock_device
 from luxward.devices.models import DeviceState
 from luxward.devices.registry import validate_action
@@ -23,6 +24,7 @@ from luxward.devices.selectors import list_installed_devices
 from luxward.devices.services import request_zone_config_refresh
 from luxward.scenes.models import Scene
 from luxward.scenes.runs import match_scene_zones, run_scene
+from luxward.sites.models import Site
 from luxward.zones.activity import build_activity, record_activity
 from luxward.zones.locks import lock_zone, lock_zones
 from luxward.zones.models import ActivityKind, Zone
@@ -47,6 +49,7 @@ class CommandRequest:
 def send_device_command(device_id: UUID, request: CommandRequest) -> None:
     device = lock_device(device_id)
     validate_action(device.type, request.action)
+    _validate_setpoint(device.site, request.value, device.last_reading.get("aircon_mode", ""))
     origin = CommandOrigin.from_user(request.user)
     command = origin.build_device_command(device, request.action, request.value, id=request.id)
     if not is_repeated_command(command):
@@ -100,6 +103,7 @@ def _build_children(zone: Zone, parent: Command, origin: CommandOrigin) -> list[
     is_setpoint = parent.action == CommandAction.SETPOINT
     device_type = value.pop("device_type", DeviceType.AIRCON if is_setpoint else DeviceType.LIGHT)
     validate_action(device_type, parent.action)
+    _validate_setpoint(zone.site, value, zone.aircon_mode)
     devices = list_installed_devices().filter(zone=zone, type=device_type)
     children = [
         origin.build_device_command(device, parent.action, value, parent=parent)
@@ -108,3 +112,13 @@ def _build_children(zone: Zone, parent: Command, origin: CommandOrigin) -> list[
     if not children:
         raise NoDevicesError
     return children
+
+
+def _validate_setpoint(site: Site, value: dict[str, Any], present_aircon_mode: str) -> None:
+    if "setpoint_c" not in value:
+        return
+    limit = site.limit_setpoint(value["setpoint_c"], value.get("aircon_mode", present_aircon_mode))
+    if limit != value["setpoint_c"]:
+        params = {"limit": f"{limit:g}"}
+        message = _("The site's energy policy limits the setpoint to %(limit)s °C.") % params
+        raise FieldError("value.setpoint_c", "setpoint_outside_policy", message, params)

@@ -1,13 +1,18 @@
 """Serializer fields shared by every app."""
 
 import math
+import re
 from datetime import date
 from enum import StrEnum
 from typing import Any
 
+from django.utils.translation import gettext as _
 from rest_framework import serializers
 
 from luxward.core.models import MAX_NAME_LENGTH, list_choices
+
+# "1,250" is 1250 to some people and 1.25 to others.
+AMBIGUOUS_NUMBER = re.compile(r"[1-9]\d{0,2},\d{3}")
 
 
 class EnumField(serializers.ChoiceField):
@@ -42,6 +47,9 @@ class NumberField(serializers.FloatField):
 
     def to_internal_value(self, data: Any) -> float:
         if isinstance(data, str):
+            if AMBIGUOUS_NUMBER.fullmatch(data.strip()) and (self.max_value or math.inf) >= 1000:
+                message = _("Write the number without a thousands separator.")
+                raise serializers.ValidationError(message, code="ambiguous_number")
             data = data.replace(",", ".")
         number = super().to_internal_value(data)
         if not math.isfinite(number):

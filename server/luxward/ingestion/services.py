@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
 from django.db import transaction
@@ -13,13 +14,15 @@ from luxward.core.models import save_locked_rows
 from luxward.devices.events import publish_devices
 from luxward.devices.models import Gateway
 from luxward.devices.services import save_devices
+from luxward.energy.rollup import request_late_rollups
 from luxward.ingestion.acknowledgements import apply_ack
-from luxward.ingestion.batch import load_batch
+from luxward.ingestion.batch import Batch, load_batch
 from luxward.ingestion.messages import ReceivedMessage, ReceivedReport
 from luxward.ingestion.reports import apply_report
 from luxward.occupancy.history import store_reported_transitions
 from luxward.readings.models import Reading
 from luxward.zones.activity import record_activity
+from luxward_control.devices import ReadingKind
 
 
 @dataclass(frozen=True)
@@ -43,6 +46,7 @@ def ingest_messages(messages: Sequence[ReceivedMessage]) -> IngestResult:
     Reading.objects.bulk_create(batch.new_readings)
     save_devices(batch.devices_with_new_state | batch.devices_with_new_reading)
     save_locked_rows(Command, batch.changed_commands)
+    request_late_rollups(_list_bucket_changes(batch), batch.now)
     record_activity(batch.new_activity)
     store_reported_transitions(batch.new_transitions, batch.now)
     save_locked_rows(Gateway, batch.gateways.values())
@@ -59,3 +63,11 @@ def ingest_messages(messages: Sequence[ReceivedMessage]) -> IngestResult:
         last_sequences={id: gateway.last_sequence for id, gateway in batch.gateways.items()},
         read_device_ids={device.id for device in batch.devices_with_new_reading},
     )
+
+
+def _list_bucket_changes(batch: Batch) -> list[tuple[UUID, datetime]]:
+    meter_readings = [reading for reading in batch.new_readings if reading.kind == ReadingKind.KWH]
+    return [
+        *((batch.devices[reading.device_id].site_id, reading.at) for reading in meter_readings),
+        *((transition.zone.site_id, transition.at) for transition in batch.new_transitions),
+    ]

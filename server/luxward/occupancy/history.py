@@ -2,8 +2,9 @@
 
 from datetime import datetime, timedelta
 from itertools import pairwise
+from uuid import UUID
 
-from django.db.models import Q
+from django.db.models import OuterRef, Q, QuerySet, Subquery
 
 from luxward.core.collections import group_by
 from luxward.occupancy.models import Signal, ZoneTransition
@@ -12,6 +13,9 @@ from luxward_control.occupancy import Occupancy, OccupancyStatus
 from luxward_control.time_windows import Interval
 
 MIN_BACKLOG_AGE = timedelta(minutes=1)
+SignalIntervals = dict[bool | None, list[Interval]]
+"""The parts of a span in which a signal was true, false and unknown."""
+
 OCCUPANCY_VALUES = {OccupancyStatus.OCCUPIED: True, OccupancyStatus.EMPTY: False}
 
 
@@ -36,14 +40,25 @@ def store_reported_transitions(transitions: list[ZoneTransition], now: datetime)
     ZoneTransition.objects.bulk_create(transitions)
 
 
-def load_intervals(zone: Zone, signal: Signal, span: Interval) -> dict[bool | None, list[Interval]]:
-    """Return the parts of `span` in which `signal` was true, false and unknown."""
-    transitions = zone.transitions.filter(signal=signal).order_by("at", "id")
-    first_value = transitions.filter(at__lte=span.start).values_list("value", flat=True).last()
-    later = transitions.filter(at__gt=span.start, at__lt=span.end).values_list("at", "value")
+def load_intervals(zone: Zone, signal: Signal, span: Interval) -> SignalIntervals:
+    return load_intervals_by_zone(Zone.objects.filter(id=zone.id), signal, span)[zone.id]
 
-    intervals: dict[bool | None, list[Interval]] = {True: [], False: [], None: []}
-    for (start, value), (end, _) in pairwise([(span.start, first_value), *later, (span.end, None)]):
-        if start <= end:
-            intervals[value].append(Interval(start, end))
-    return intervals
+
+def load_intervals_by_zone(
+    zones: QuerySet[Zone], signal: Signal, span: Interval
+) -> dict[UUID, SignalIntervals]:
+    transitions = ZoneTransition.objects.filter(signal=signal).order_by("at", "id")
+    earlier = transitions.filter(zone=OuterRef("id"), at__lte=span.start).reverse()
+    first_values = dict(zones.values_list("id", Subquery(earlier.values("value")[:1])))
+    later = transitions.filter(zone_id__in=first_values, at__gt=span.start, at__lt=span.end)
+    rows_by_zone = group_by(later.values_list("zone_id", "at", "value"), lambda row: row[0])
+
+    intervals_by_zone = {}
+    for zone_id, first_value in first_values.items():
+        changes = [(span.start, first_value), *(row[1:] for row in rows_by_zone[zone_id])]
+        intervals: SignalIntervals = {True: [], False: [], None: []}
+        for (start, value), (end, _) in pairwise([*changes, (span.end, None)]):
+            if start <= end:
+                intervals[value].append(Interval(start, end))
+        intervals_by_zone[zone_id] = intervals
+    return intervals_by_zone

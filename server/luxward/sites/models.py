@@ -7,6 +7,8 @@ from django.utils import timezone
 
 from luxward.accounts.models import User
 from luxward.core.models import MAX_NAME_LENGTH, BaseModel, list_choices
+from luxward_control.aircon import MAX_SETPOINT_C, MIN_SETPOINT_C
+from luxward_control.devices import AirconMode
 
 
 class SiteType(StrEnum):
@@ -45,6 +47,21 @@ class Site(BaseModel):
     timezone = models.CharField(help_text="IANA name.")
     lat = models.FloatField(null=True)
     lng = models.FloatField(null=True)
+
+    baseline_kwh_per_day = models.FloatField(null=True)
+    tariff_per_kwh = models.FloatField(null=True)
+    currency = models.CharField(blank=True, help_text="ISO 4217 code.")
+    sub_meter_ids = ArrayField(models.UUIDField(), default=list)
+    max_light_level = models.PositiveSmallIntegerField(default=100)
+    min_cooling_setpoint_c = models.FloatField(default=MIN_SETPOINT_C)
+    max_heating_setpoint_c = models.FloatField(default=MAX_SETPOINT_C)
+    rolled_up_at = models.DateTimeField(null=True)
+
+    def limit_setpoint(self, setpoint_c: float, aircon_mode: str) -> float:
+        """Return the nearest setpoint that the energy policy allows in `aircon_mode`."""
+        if aircon_mode == AirconMode.HEAT:
+            return min(setpoint_c, self.max_heating_setpoint_c)
+        return max(setpoint_c, self.min_cooling_setpoint_c)
 
     @property
     def tzinfo(self) -> ZoneInfo:

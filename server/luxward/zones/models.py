@@ -100,7 +100,9 @@ class Zone(BaseModel):
 
     @property
     def aircon_settings(self) -> AirconSettings:
-        setpoint_c = self.setpoint_c or DEFAULT_SETPOINT_C
+        setpoint_c = self.site.limit_setpoint(
+            self.setpoint_c or DEFAULT_SETPOINT_C, self.aircon_mode
+        )
         return AirconSettings(setpoint_c, AirconMode(self.aircon_mode), FanMode(self.fan_mode))
 
 
@@ -117,6 +119,11 @@ class ZoneActivity(BaseModel):
     device_name = models.CharField(blank=True, help_text="Set if only one light was addressed.")
 
     class Meta:
+        indexes = [
+            models.Index(
+                name="mode_change", fields=["zone", "at"], condition=models.Q(kind="mode_changed")
+            )
+        ]
         # The lights of one change confirm separately, and this keeps one entry for all of them.
         constraints = [
             models.UniqueConstraint(fields=["zone", "at", "kind", "cause"], name="unique_activity")

@@ -111,4 +111,8 @@ ROUTES = [
     ("PUT /sites/{site}/notification-preferences", MANAGERS, {"mutedAlertKinds": []}),
     ("PUT /me/push-token", SIGNED_IN, {"token": "phone"}),
     (f"POST /pushes/{uuid4()}/confirm", SIGNED_IN, None),
+    # Energy
+    ("GET /sites/{site}/energy", MANAGERS, None),
+    ("GET /sites/{site}/energy/export", MANAGERS, None),
+    ("GET /sites/{site}/occupancy-heatmap", MANAGERS, None),
 ]

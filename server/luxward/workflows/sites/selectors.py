@@ -7,7 +7,8 @@ from django.db.models import Count, Q, QuerySet
 from luxward.accounts.models import User
 from luxward.alerts.models import Alert, AlertState
 from luxward.devices.models import Device, DeviceState, Gateway, GatewayStatus
-from luxward.sites.models import Membership, Site
+from luxward.energy.selectors import get_today_kwh_by_site
+from luxward.sites.models import Membership, Role, Site
 from luxward.sites.selectors import list_active_memberships
 from luxward.sites.timezones import get_utc_offset_minutes
 from luxward.zones.artwork import get_default_artwork
@@ -21,7 +22,11 @@ class SiteOverview:
 
     site: Site
     role: str
-    summary: dict[str, int] | None
+    summary: dict[str, float | None] | None
+
+    @property
+    def energy_policy(self) -> Site | None:
+        return None if self.role == Role.OCCUPANT else self.site
 
     @property
     def artwork(self) -> str:
@@ -47,8 +52,11 @@ def list_site_overviews(memberships: QuerySet[Membership]) -> list[SiteOverview]
         "open_alert_count": _count_by_site(Alert.objects.filter(is_managed, state=AlertState.OPEN)),
     }
 
-    def build_summary(site: Site) -> dict[str, int]:
-        return {name: by_site.get(site.id, 0) for name, by_site in counts.items()}
+    today_kwh = get_today_kwh_by_site([row.site for row in rows if row.can_manage])
+
+    def build_summary(site: Site) -> dict[str, float | None]:
+        site_counts = {name: by_site.get(site.id, 0) for name, by_site in counts.items()}
+        return {"today_kwh": today_kwh.get(site.id), **site_counts}
 
     return [
         SiteOverview(row.site, row.role, build_summary(row.site) if row.can_manage else None)

@@ -3,8 +3,9 @@ from typing import Any
 from rest_framework import serializers
 
 from luxward.core.fields import EnumField
+from luxward.energy.serializers import FigureField
 from luxward.sites.models import Role, SiteType
-from luxward.sites.serializers import SiteTimeSerializer
+from luxward.sites.serializers import EnergyPolicySerializer, SiteTimeSerializer
 from luxward.zones.artwork import ZoneArtwork
 
 
@@ -14,6 +15,7 @@ class SiteSummarySerializer(serializers.Serializer[Any]):
     gateway_count = serializers.IntegerField()
     offline_gateway_count = serializers.IntegerField()
     open_alert_count = serializers.IntegerField()
+    today_kwh = FigureField()
 
 
 class SiteSerializer(SiteTimeSerializer):
@@ -28,3 +30,4 @@ class SiteSerializer(SiteTimeSerializer):
     artwork = EnumField(ZoneArtwork)
     created_at = serializers.DateTimeField(source="site.created_at")
     summary = SiteSummarySerializer(allow_null=True, help_text="Null for an occupant.")
+    energy_policy = EnergyPolicySerializer(allow_null=True, help_text="Null for an occupant.")

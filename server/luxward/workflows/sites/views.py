@@ -9,7 +9,7 @@ from luxward.accounts.base_view import AuthenticatedView
 from luxward.core.validation import validate_input
 from luxward.sites.permissions import require_owner
 from luxward.sites.selectors import list_active_memberships
-from luxward.sites.serializers import SiteInputSerializer
+from luxward.sites.serializers import SiteChangesSerializer, SiteInputSerializer
 from luxward.sites.services import create_site
 from luxward.workflows.sites.selectors import get_site_overview, list_site_overviews
 from luxward.workflows.sites.serializers import SiteSerializer
@@ -30,9 +30,9 @@ class SiteListView(AuthenticatedView):
 
 
 class SiteDetailView(AuthenticatedView):
-    @extend_schema("updateSite", request=SiteInputSerializer, responses=SiteSerializer)
+    @extend_schema("updateSite", request=SiteChangesSerializer, responses=SiteSerializer)
     def patch(self, request: Request, site_id: UUID) -> Response:
         require_owner(self.user, site_id)
-        changes = validate_input(SiteInputSerializer, request.data, partial=True)
+        changes = validate_input(SiteChangesSerializer, request.data, partial=True)
         update_site(site_id=site_id, changes=changes)
         return Response(SiteSerializer(get_site_overview(self.user, site_id)).data)

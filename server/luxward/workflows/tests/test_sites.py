@@ -62,6 +62,7 @@ def test_summary_counts_zones_and_gateways(owner_api, site, gateway):
         "gatewayCount": 2,
         "offlineGatewayCount": 1,
         "openAlertCount": 0,
+        "todayKwh": None,
     }
 
 

@@ -83,6 +83,7 @@ class Migration(migrations.Migration):
                 ('zone', models.ForeignKey(db_index=False, on_delete=django.db.models.deletion.CASCADE, related_name='activity', to='zones.zone')),
             ],
             options={
+                'indexes': [models.Index(condition=models.Q(('kind', 'mode_changed')), fields=['zone', 'at'], name='mode_change')],
                 'constraints': [models.UniqueConstraint(fields=('zone', 'at', 'kind', 'cause'), name='unique_activity')],
             },
         ),

@@ -67,6 +67,10 @@ def get_day_start(day: date, timezone: tzinfo) -> datetime:
     return resolve_wall_time(day, time(), timezone)
 
 
+def get_day_span(day: date, timezone: tzinfo) -> Interval:
+    return Interval(get_day_start(day, timezone), get_day_start(day + ONE_DAY, timezone))
+
+
 def resolve_wall_time(day: date, clock_time: time, timezone: tzinfo) -> datetime:
     """Return, in UTC, the first instant at which the wall clock shows this time or a later one.
 

@@ -1,0 +1,56 @@
+"""Derives energy use from a cumulative counter that can glitch, reset or be replaced."""
+
+from collections.abc import Iterable, Iterator
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from typing import NamedTuple
+
+from luxward_control.time_windows import Interval
+
+SPIKE_KWH = 1000
+SPIKE_KW = 1000
+
+
+class CounterReading(NamedTuple):
+    at: datetime
+    value: float
+
+
+@dataclass(frozen=True)
+class Usage:
+    interval: Interval
+    kwh: float
+
+
+def derive_usage(readings: Iterable[CounterReading]) -> Iterator[Usage]:
+    """Yield the use between accepted `readings`, which are in time order.
+
+    A drop or a spike is only a candidate until the next reading confirms it.
+    """
+    accepted = candidate = None
+    for reading in readings:
+        if accepted is None:
+            accepted = reading
+            continue
+
+        if candidate and candidate.value < reading.value < accepted.value:
+            accepted = candidate
+        elif candidate and accepted.value < candidate.value <= reading.value:
+            yield _measure_usage(accepted, candidate)
+            accepted = candidate
+
+        usage = _measure_usage(accepted, reading)
+        if usage.kwh < 0 or _is_spike(usage):
+            candidate = reading
+        else:
+            yield usage
+            accepted, candidate = reading, None
+
+
+def _measure_usage(first: CounterReading, second: CounterReading) -> Usage:
+    return Usage(Interval(first.at, second.at), second.value - first.value)
+
+
+def _is_spike(usage: Usage) -> bool:
+    hours = usage.interval.duration / timedelta(hours=1)
+    return usage.kwh > max(SPIKE_KWH, SPIKE_KW * hours)

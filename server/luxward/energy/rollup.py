@@ -1,0 +1,49 @@
+"""Keeps a site's buckets current. It runs off the ingestion path and takes no zone lock."""
+
+from collections.abc import Iterable
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+
+from luxward.core.collections import group_by
+from luxward.energy.baseline import record_baseline_days
+from luxward.energy.energy_rollup import MAX_READING_AGE, rebuild_energy_buckets
+from luxward.energy.models import RollupRequest
+from luxward.energy.occupancy_rollup import rebuild_occupancy_buckets
+from luxward.sites.locks import lock_site
+from luxward.sites.models import Site
+
+# Each rollup covers twice this much of the previous one again, so prompt data needs no request.
+MAX_PROMPT_DELAY = timedelta(minutes=2)
+
+
+def request_late_rollups(changes: Iterable[tuple[UUID, datetime]], now: datetime) -> None:
+    """Take the site id and the time of each new meter reading and occupancy transition."""
+    late_changes = (change for change in changes if change[1] < now - MAX_PROMPT_DELAY)
+    RollupRequest.objects.bulk_create(
+        RollupRequest(site_id=site_id, since=min(at for _, at in site_changes))
+        for site_id, site_changes in group_by(late_changes, lambda change: change[0]).items()
+    )
+
+
+@transaction.atomic
+def roll_up_site(site_id: UUID) -> None:
+    site, now = lock_site(site_id), timezone.now()
+    requests = list(site.rollup_requests.all())
+    rolled_up_until = (site.rolled_up_at or site.created_at) - 2 * MAX_PROMPT_DELAY
+    since = min([rolled_up_until, *(request.since for request in requests)])
+    since = max(since, site.created_at - MAX_READING_AGE)
+
+    rebuild_energy_buckets(site, since)
+    rebuild_occupancy_buckets(site, since, now)
+    record_baseline_days(site, since, now)
+
+    RollupRequest.objects.filter(id__in=[request.id for request in requests]).delete()
+    Site.objects.filter(id=site.id).update(rolled_up_at=now)
+
+
+def roll_up_all_sites() -> None:
+    for site_id in Site.objects.order_by("rolled_up_at").values_list("id", flat=True):
+        roll_up_site(site_id)
