@@ -12,8 +12,8 @@ from luxward.sites.models import Membership
 from luxward_control.day_segments import DaySegment, clip_to_day
 from luxward_control.time_windows import (
     MINUTES_PER_DAY,
-    ONE_DAY,
     get_day_start,
+    get_week_start,
     list_days,
 )
 
@@ -27,7 +27,7 @@ class AccessDay:
 def build_access_week(membership: Membership, grants: Collection[DoorGrant]) -> list[AccessDay]:
     timezone = membership.site.tzinfo
     today = localdate(timezone=timezone)
-    days = list_days(today - ONE_DAY * today.weekday(), 7)
+    days = list_days(get_week_start(today), 7)
     if membership.can_manage:
         return [AccessDay(day, [DaySegment(0, MINUTES_PER_DAY)]) for day in days]
 

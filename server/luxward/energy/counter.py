@@ -9,6 +9,8 @@ from luxward_control.time_windows import Interval
 
 SPIKE_KWH = 1000
 SPIKE_KW = 1000
+# A longer gap comes from a wrong timestamp, such as an unset clock's, and is not spread.
+MAX_GAP = timedelta(days=366)
 
 
 class CounterReading(NamedTuple):
@@ -27,10 +29,11 @@ def derive_usage(readings: Iterable[CounterReading]) -> Iterator[Usage]:
 
     A drop or a spike is only a candidate until the next reading confirms it.
     """
-    accepted = candidate = None
+    accepted: CounterReading | None = None
+    candidate: CounterReading | None = None
     for reading in readings:
-        if accepted is None:
-            accepted = reading
+        if accepted is None or reading.at - accepted.at > MAX_GAP:
+            accepted, candidate = reading, None
             continue
 
         if candidate and candidate.value < reading.value < accepted.value:

@@ -1,12 +1,12 @@
 """Rebuilds meters' buckets from their stored readings, so the order of arrival does not matter."""
 
 from collections.abc import Iterable
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
 from django.db.models import OuterRef, Q, Subquery
 
-from luxward.core.buckets import get_bucket_start, split_into_buckets
+from luxward.core.buckets import EPOCH, get_bucket_start, split_into_buckets
 from luxward.core.collections import group_by
 from luxward.energy.counter import CounterReading, Usage, derive_usage
 from luxward.energy.models import EnergyBucket
@@ -14,17 +14,13 @@ from luxward.readings.models import Reading
 from luxward.sites.models import Site
 from luxward_control.devices import DeviceType
 
-# A reading from long before its meter was added has a wrong timestamp, such as an unset clock's.
-MAX_READING_AGE = timedelta(days=731)
-
 
 def rebuild_energy_buckets(site: Site, since: datetime) -> None:
     is_needed, is_replaced = Q(id__in=[]), Q(id__in=[])
     first_starts = {}
-    for meter_id, created_at, changed_from, restart_at in _find_restart_points(site, since):
-        earliest_at = created_at - MAX_READING_AGE
-        first_starts[meter_id] = get_bucket_start(changed_from or earliest_at)
-        is_needed |= Q(device_id=meter_id, at__gte=restart_at or earliest_at)
+    for meter_id, changed_from, restart_at in _find_restart_points(site, since):
+        first_starts[meter_id] = get_bucket_start(changed_from or EPOCH)
+        is_needed |= Q(device_id=meter_id, at__gte=restart_at or EPOCH)
         is_replaced |= Q(meter_id=meter_id, start__gte=first_starts[meter_id])
 
     rows = (
@@ -62,8 +58,8 @@ def build_buckets(meter_id: UUID, usages: Iterable[Usage]) -> list[EnergyBucket]
 
 def _find_restart_points(
     site: Site, since: datetime
-) -> Iterable[tuple[UUID, datetime, datetime | None, datetime | None]]:
-    """Return each meter's id, its creation time and two reading times.
+) -> Iterable[tuple[UUID, datetime | None, datetime | None]]:
+    """Return each meter's id and two reading times.
 
     A reading at `since` changes the use from the first of them onwards. Rebuilding the whole
     bucket that contains that time needs the readings from the second.
@@ -74,6 +70,4 @@ def _find_restart_points(
         return Subquery(buckets.order_by("-start").values("anchor_at")[:1])
 
     meters = site.devices.filter(type=DeviceType.METER).annotate(changed_from=select_anchor(since))
-    return meters.values_list(
-        "id", "created_at", "changed_from", select_anchor(OuterRef("changed_from"))
-    )
+    return meters.values_list("id", "changed_from", select_anchor(OuterRef("changed_from")))

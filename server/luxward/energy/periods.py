@@ -2,7 +2,7 @@ from calendar import monthrange
 from datetime import date
 from enum import StrEnum
 
-from luxward_control.time_windows import ONE_DAY, list_days
+from luxward_control.time_windows import get_week_start, list_days
 
 
 class EnergyPeriod(StrEnum):
@@ -16,5 +16,5 @@ def list_period_days(period: str, day: date) -> list[date]:
     if period == EnergyPeriod.MONTH:
         return list_days(day.replace(day=1), monthrange(day.year, day.month)[1])
     if period == EnergyPeriod.WEEK:
-        return list_days(day - ONE_DAY * day.weekday(), 7)
+        return list_days(get_week_start(day), 7)
     return [day]

@@ -9,7 +9,8 @@ from django.utils import timezone
 
 from luxward.core.collections import group_by
 from luxward.energy.baseline import record_baseline_days
-from luxward.energy.energy_rollup import MAX_READING_AGE, rebuild_energy_buckets
+from luxward.energy.counter import MAX_GAP
+from luxward.energy.energy_rollup import rebuild_energy_buckets
 from luxward.energy.models import RollupRequest
 from luxward.energy.occupancy_rollup import rebuild_occupancy_buckets
 from luxward.sites.locks import lock_site
@@ -34,9 +35,9 @@ def roll_up_site(site_id: UUID) -> None:
     requests = list(site.rollup_requests.all())
     rolled_up_until = (site.rolled_up_at or site.created_at) - 2 * MAX_PROMPT_DELAY
     since = min([rolled_up_until, *(request.since for request in requests)])
-    since = max(since, site.created_at - MAX_READING_AGE)
 
     rebuild_energy_buckets(site, since)
+    since = max(since, site.created_at - MAX_GAP)
     rebuild_occupancy_buckets(site, since, now)
     record_baseline_days(site, since, now)
 

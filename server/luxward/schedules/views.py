@@ -21,6 +21,7 @@ from luxward.schedules.serializers import (
 from luxward.sites.permissions import get_managed_object, require_manager
 from luxward.zones.models import ClosedDay, Zone
 from luxward.zones.selectors import list_recent_closed_days
+from luxward_control.time_windows import get_week_start
 
 
 class SiteScheduleListView(AuthenticatedView):
@@ -79,10 +80,10 @@ class ScheduleCopyView(AuthenticatedView):
 class ClosedDayListView(AuthenticatedView):
     @extend_schema("listClosedDays", responses=ClosedDaySerializer(many=True))
     def get(self, request: Request, site_id: UUID) -> Response:
-        """Those that have not ended, earliest first."""
+        """Those that end this week or later, earliest first."""
         site = require_manager(self.user, site_id).site
         today = localdate(timezone=site.tzinfo)
-        rows = list_recent_closed_days().filter(site=site, last_date__gte=today)
+        rows = list_recent_closed_days().filter(site=site, last_date__gte=get_week_start(today))
         return Response(ClosedDaySerializer(rows.prefetch_related("zones"), many=True).data)
 
     @extend_schema(

@@ -3,6 +3,8 @@ from itertools import permutations
 import pytest
 from django.db import transaction
 
+from luxward.core.buckets import EPOCH
+
 
 @pytest.mark.parametrize("is_read_after_each", [False, True])
 @pytest.mark.parametrize(
@@ -85,3 +87,11 @@ def test_day_has_the_hours_that_daylight_saving_leaves(
     update_site(timezone="Europe/Berlin")
 
     assert len(get_energy(date=date)["series"]) == expected_count
+
+
+def test_reading_from_an_unset_clock_adds_no_use(gateway, meter, send_counter, get_energy):
+    gateway.send_reading(meter, 50, at=EPOCH)
+
+    send_counter({"10:00": 100, "11:00": 104})
+
+    assert (get_energy()["actualKwh"], meter.energy_buckets.count()) == (4, 4)

@@ -55,6 +55,11 @@ def get_day_index(day: date) -> int:
     return day.isoweekday() % 7
 
 
+def get_week_start(day: date) -> date:
+    """Return the Monday of the week that contains `day`."""
+    return day - ONE_DAY * day.weekday()
+
+
 def get_minute_of_day(clock_time: time) -> int:
     return clock_time.hour * 60 + clock_time.minute
 
