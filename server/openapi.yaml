@@ -1144,7 +1144,7 @@ paths:
   /sites/{siteId}/closed-days:
     get:
       operationId: listClosedDays
-      description: Those that have not ended, earliest first.
+      description: Those that end this week or later, earliest first.
       parameters:
       - in: path
         name: siteId
@@ -4665,6 +4665,12 @@ components:
           - 'null'
           format: date-time
           description: Set from an authorised entry until the zone re-arms.
+        rearmAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: Null while occupied.
         setpointC:
           type: number
           format: double
@@ -4725,6 +4731,7 @@ components:
       - occupancy
       - occupancySince
       - offlineDeviceCount
+      - rearmAt
       - revision
       - setpointC
       - siteId
