@@ -1,7 +1,20 @@
-import type { Site, Timezone } from '@/api/generated';
+import type { EnergyPolicy, Site, Timezone } from '@/api/generated';
 
-import { generateId, insertEntity, SITE_ID, TIMESTAMP } from '../entities';
+import { findEntity, generateId, insertEntity, SITE_ID, TIMESTAMP } from '../entities';
 import type { Routes } from '../types';
+
+export function buildEnergyPolicy(overrides: Partial<EnergyPolicy> = {}): EnergyPolicy {
+  return {
+    baselineKwhPerDay: null,
+    tariffPerKwh: null,
+    currency: '',
+    subMeterIds: [],
+    maxLightLevel: 100,
+    minCoolingSetpointC: 16,
+    maxHeatingSetpointC: 30,
+    ...overrides,
+  };
+}
 
 export function buildSite(overrides: Partial<Site> = {}): Site {
   return {
@@ -21,7 +34,9 @@ export function buildSite(overrides: Partial<Site> = {}): Site {
       gatewayCount: 0,
       offlineGatewayCount: 0,
       openAlertCount: 0,
+      todayKwh: null,
     },
+    energyPolicy: buildEnergyPolicy(),
     ...overrides,
   };
 }
@@ -56,5 +71,14 @@ export const siteRoutes: Routes = {
     url: '/sites',
     handleRequest: ({ body }, data) =>
       insertEntity(data.sites, buildSite({ id: generateId('site'), ...body })),
+  },
+  updateSite: {
+    method: 'patch',
+    url: '/sites/{siteId}',
+    handleRequest: ({ path, body }, data) => {
+      const site = findEntity(data.sites, path.siteId);
+      site.energyPolicy = buildEnergyPolicy({ ...site.energyPolicy, ...body });
+      return site;
+    },
   },
 };

@@ -19,6 +19,7 @@ export function buildZone(overrides: Partial<Zone> = {}): Zone {
     daylightHarvest: true,
     learnFromOccupancy: false,
     disarmedAt: null,
+    rearmAt: null,
     setpointC: 24,
     airconMode: 'cool',
     fanMode: 'auto',
