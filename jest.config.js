@@ -9,6 +9,9 @@ const UNTRANSPILED_PACKAGES = [
   'react-error-boundary',
   'tailwind-variants',
   'uniwind',
+  'victory-native',
+  'd3-',
+  'internmap',
 ];
 
 /** @type {import('jest').Config} */

@@ -45,3 +45,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...listLayout, height: 100 }),
   };
 });
+
+// Skia and victory-native load when a chart first has a layout, so other suites skip their modules.
+// A suite that lays out a chart needs skia-environment.js.
+jest.mock('@shopify/react-native-skia', () =>
+  require('./lazy-module').createLazyModule(() =>
+    require('@shopify/react-native-skia/lib/module/mock').Mock(global.CanvasKit),
+  ),
+);
+jest.mock('victory-native', () =>
+  require('./lazy-module').createLazyModule(() => jest.requireActual('victory-native')),
+);

@@ -71,6 +71,11 @@ export function buildSimulatorCommand(stack: Stack): Command {
   return buildManageCommand(stack, 'simulator', `run_simulator ${options}`);
 }
 
+/** Copies canvaskit.wasm, Skia's browser runtime, from node_modules into `outputDirectory`. */
+export function buildCanvasKitCommand(outputDirectory: string): Command {
+  return { name: 'canvaskit', command: `setup-skia-web ${outputDirectory} > /dev/null` };
+}
+
 export function buildExpoCommand(name: string, args: string, env?: Command['env']): Command {
   return {
     name,

@@ -5,6 +5,7 @@ import getPort from 'get-port';
 
 import {
   buildApiCommand,
+  buildCanvasKitCommand,
   buildCeleryCommands,
   buildExpoCommand,
   buildManageCommand,
@@ -58,7 +59,10 @@ function buildPlaywrightCommand(stack: Stack, previewPort: number): Command {
 async function runTestsOnStack(stack: Stack): Promise<boolean> {
   const exportDirectory = path.join(getStateDirectory(stack), 'preview');
   const exportOptions = `--platform web --no-minify --output-dir "$PWD/${exportDirectory}"`;
-  const isExported = await runTasks([buildExpoCommand('export', `export ${exportOptions} dev`)]);
+  // `expo export` empties exportDirectory, so the copy runs after it.
+  const isExported =
+    (await runTasks([buildExpoCommand('export', `export ${exportOptions} dev`)])) &&
+    (await runTasks([buildCanvasKitCommand(exportDirectory)]));
   if (!isExported) return false;
 
   const previewPort = await getPort();

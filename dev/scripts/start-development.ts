@@ -5,6 +5,7 @@ import waitOn from 'wait-on';
 import logins from '../logins.json';
 import {
   buildApiCommand,
+  buildCanvasKitCommand,
   buildCeleryCommands,
   buildExpoCommand,
   buildManageCommand,
@@ -17,6 +18,7 @@ import {
 import { requireFreePort, requireServerPackages } from './prerequisites';
 import { runServices, runTasks } from './processes';
 
+const PUBLIC_DIRECTORY = 'dev/preview-page';
 const WATCHED_DIRECTORIES = ['config', 'luxward', 'packages/control'];
 
 function addUvicornReload(api: Command): Command {
@@ -67,6 +69,7 @@ async function startDevelopment(): Promise<boolean> {
   const resetOption = process.argv.includes('--reset') ? '--reset' : '';
   const isPrepared = await runTasks([
     buildManageCommand(stack, 'database', `prepare_database ${resetOption}`),
+    buildCanvasKitCommand(PUBLIC_DIRECTORY),
   ]);
   if (!isPrepared) return false;
 
@@ -77,7 +80,7 @@ async function startDevelopment(): Promise<boolean> {
     buildSimulatorCommand(stack),
     buildExpoCommand('metro', `start --dev-client --port ${metroPort}`, {
       EXPO_PUBLIC_API_URL: `http://${stack.publicHost}:${stack.apiPort}`,
-      EXPO_PUBLIC_FOLDER: 'dev/preview-page',
+      EXPO_PUBLIC_FOLDER: PUBLIC_DIRECTORY,
       REACT_NATIVE_PACKAGER_HOSTNAME: stack.publicHost,
     }),
   ]);
