@@ -11,6 +11,7 @@ type ConfirmSheetProps = SheetVisibilityProps & {
   /** Names what the action destroys. */
   message: string;
   confirmLabel: string;
+  confirmVariant?: 'danger' | 'primary';
   cancelLabel?: string;
   onConfirm: () => void;
   isLoading?: boolean;
@@ -24,6 +25,7 @@ export function ConfirmSheet({
   title,
   message,
   confirmLabel,
+  confirmVariant = 'danger',
   cancelLabel,
   onConfirm,
   isLoading,
@@ -34,7 +36,7 @@ export function ConfirmSheet({
   const footer = (
     <>
       <Button
-        variant="danger"
+        variant={confirmVariant}
         label={confirmLabel}
         isLoading={isLoading}
         isDisabled={isDisabled}
