@@ -18,6 +18,12 @@ describe('getErrorMessage', () => {
     expect(getErrorMessage(toAxiosError(error))).toMatch(expectedMessage);
   });
 
+  it('interpolates the params of the response', () => {
+    const error = buildApiError(400, 'setpoint_outside_policy', null, {}, { limit: '22' });
+
+    expect(getErrorMessage(toAxiosError(error))).toContain('to 22 °C');
+  });
+
   it('hides the text of an error that is not from a request', () => {
     expect(getErrorMessage(new TypeError('x is null'))).toBe('Something went wrong. Try again.');
   });

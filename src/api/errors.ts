@@ -50,8 +50,10 @@ function isErrorCode(code: string): code is ErrorCode {
   return code in errorTranslations.codes;
 }
 
-function translateErrorCode(code: string | undefined): string {
-  return code && isErrorCode(code) ? i18n.t(`errors.codes.${code}`) : i18n.t('errors.unexpected');
+function translateErrorCode(code: string | undefined, params: Record<string, string>): string {
+  return code && isErrorCode(code)
+    ? i18n.t(`errors.codes.${code}`, { replace: params })
+    : i18n.t('errors.unexpected');
 }
 
 function getRetryDelaySeconds(error: unknown): number {
@@ -76,7 +78,7 @@ export function getErrorMessage(error: unknown): string {
   if (retryDelaySeconds > 0) {
     return translateRetryDelay(retryDelaySeconds);
   }
-  return translateErrorCode(getErrorDetails(error)[0]?.code);
+  return translateErrorCode(getErrorDetails(error)[0]?.code, getErrorParams(error));
 }
 
 /**
@@ -87,7 +89,7 @@ export function setServerErrors(form: AnyFormApi, error: unknown): void {
   const fields: Record<string, { message: string }> = {};
   for (const { attr, code } of getErrorDetails(error)) {
     if (attr && form.fieldInfo[attr]?.instance) {
-      fields[attr] ??= { message: translateErrorCode(code) };
+      fields[attr] ??= { message: translateErrorCode(code, getErrorParams(error)) };
     }
   }
   const hasFieldErrors = Object.keys(fields).length > 0;
