@@ -3,8 +3,10 @@ import { alertRoutes } from './features/alerts';
 import { authRoutes, buildUser } from './features/auth';
 import { commandRoutes } from './features/commands';
 import { deviceRoutes } from './features/devices';
+import { energyRoutes } from './features/energy';
 import { grantRoutes } from './features/grants';
 import { groupRoutes } from './features/groups';
+import { heatmapRoutes } from './features/heatmap';
 import { invitationRoutes } from './features/invitations';
 import { notificationRoutes } from './features/notifications';
 import { occupancyRoutes } from './features/occupancy';
@@ -31,6 +33,8 @@ export const routes: Routes = {
   ...alertRoutes,
   ...notificationRoutes,
   ...occupancyRoutes,
+  ...energyRoutes,
+  ...heatmapRoutes,
 };
 
 export function buildDefaultData(): FakeData {

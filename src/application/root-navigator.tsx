@@ -12,6 +12,7 @@ import { CameraViewScreen } from '@/features/cameras/screens/camera-view-screen'
 import { CamerasScreen } from '@/features/cameras/screens/cameras-screen';
 import { AddDeviceScreen } from '@/features/devices/screens/add-device-screen';
 import { AddGatewayScreen } from '@/features/devices/screens/add-gateway-screen';
+import { EnergyPolicyScreen } from '@/features/energy-policy/screens/energy-policy-screen';
 import { GroupScreen } from '@/features/groups/screens/group-screen';
 import { JoinSiteScreen } from '@/features/invitations/screens/join-site-screen';
 import { NotificationSettingsScreen } from '@/features/notifications/screens/notification-settings-screen';
@@ -90,6 +91,11 @@ export function RootNavigator() {
           <Stack.Screen
             name="ZoneOccupancy"
             component={ZoneOccupancyScreen}
+            layout={renderManagerLayout}
+          />
+          <Stack.Screen
+            name="EnergyPolicy"
+            component={EnergyPolicyScreen}
             layout={renderManagerLayout}
           />
           <Stack.Screen

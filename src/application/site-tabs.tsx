@@ -5,6 +5,7 @@ import { FloatingTabBar, type IconName } from '@/components/ui';
 import { AccessScreen } from '@/features/access/screens/access-screen';
 import { useOpenAlertCount } from '@/features/alerts/hooks/use-alerts';
 import { AlertsScreen } from '@/features/alerts/screens/alerts-screen';
+import { EnergyScreen } from '@/features/energy/screens/energy-screen';
 import { SettingsScreen } from '@/features/settings/screens/settings-screen';
 import { ZoneListScreen } from '@/features/zones/screens/zone-list-screen';
 import type { SiteTabParamList } from '@/lib/navigation';
@@ -14,6 +15,7 @@ const Tabs = createBottomTabNavigator<SiteTabParamList>();
 const TAB_ICONS: Record<keyof SiteTabParamList, IconName> = {
   Zones: 'view-grid-outline',
   Access: 'door-closed-lock',
+  Energy: 'lightning-bolt-outline',
   Alerts: 'bell-outline',
   Settings: 'cog-outline',
 };
@@ -38,6 +40,12 @@ export function SiteTabs({ siteId }: { siteId: string }) {
         component={AccessScreen}
         initialParams={{ siteId }}
         options={{ title: t('access.title') }}
+      />
+      <Tabs.Screen
+        name="Energy"
+        component={EnergyScreen}
+        initialParams={{ siteId }}
+        options={{ title: t('energy.title') }}
       />
       <Tabs.Screen
         name="Alerts"

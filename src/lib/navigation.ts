@@ -7,6 +7,7 @@ import type { DeviceType } from '@/api/generated';
 export type SiteTabParamList = {
   Zones: { siteId: string };
   Access: { siteId: string };
+  Energy: { siteId: string };
   Alerts: { siteId: string };
   Settings: { siteId: string };
 };
@@ -35,6 +36,7 @@ export type RootStackParamList = {
   Cameras: { siteId: string; zoneId?: string };
   CameraView: { siteId: string; deviceId: string };
   NotificationSettings: { siteId: string };
+  EnergyPolicy: { siteId: string };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -7,9 +7,12 @@ import climate from './en/climate.json';
 import commands from './en/commands.json';
 import common from './en/common.json';
 import devices from './en/devices.json';
+import energyPolicy from './en/energy-policy.json';
+import energy from './en/energy.json';
 import errors from './en/errors.json';
 import grants from './en/grants.json';
 import groups from './en/groups.json';
+import heatmap from './en/heatmap.json';
 import invitations from './en/invitations.json';
 import notifications from './en/notifications.json';
 import occupancy from './en/occupancy.json';
@@ -34,9 +37,12 @@ export const resources = {
       commands,
       common,
       devices,
+      energy,
+      energyPolicy,
       errors,
       grants,
       groups,
+      heatmap,
       invitations,
       notifications,
       occupancy,
