@@ -3,9 +3,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import type { GetEnergyData } from '@/api/generated';
 import { getEnergyOptions } from '@/api/generated/@tanstack/react-query.gen';
-
-const REFETCH_INTERVAL_MS = 60_000;
-const PAST_PERIOD_GC_TIME_MS = 5 * 60_000;
+import { getPeriodOptions } from '@/api/period-options';
 
 type QueryParams = NonNullable<GetEnergyData['query']>;
 export type EnergyPeriod = NonNullable<QueryParams['period']>;
@@ -18,7 +16,7 @@ export type EnergyQuery = QueryParams & { period: EnergyPeriod };
 export function useEnergy(siteId: string, query: EnergyQuery) {
   return useQuery({
     ...getEnergyOptions({ path: { siteId }, query }),
-    ...(query.date ? { gcTime: PAST_PERIOD_GC_TIME_MS } : { refetchInterval: REFETCH_INTERVAL_MS }),
+    ...getPeriodOptions(query.date),
     placeholderData: keepPreviousData,
     staleTime: 0,
     subscribed: useIsFocused(),
