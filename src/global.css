@@ -66,6 +66,7 @@
       --color-dimmer-end: #ffc53d;
       --color-on-dimmer: #3d2a00;
       --color-chart-lime: #a3e635;
+      --color-chart-green: #65ad0f;
       --color-chart-blue: #5b9bff;
       --color-chart-violet: #a78bfa;
       --color-chart-amber: #ffc53d;
@@ -107,6 +108,7 @@
       --color-dimmer-end: #ffc53d;
       --color-on-dimmer: #3d2a00;
       --color-chart-lime: #a3e635;
+      --color-chart-green: #a3e635;
       --color-chart-blue: #5b9bff;
       --color-chart-violet: #a78bfa;
       --color-chart-amber: #ffc53d;

@@ -65,7 +65,7 @@ export { toggleValue } from './toggle-value';
 export { type Tone, TONES } from './tones';
 export { type AdjustableOptions, type AdjustableRange, useAdjustable } from './use-adjustable';
 export { useDebouncedDraft } from './use-debounced-draft';
-export { type SliderRange, useSlider } from './use-slider';
+export { DIRECTION_THRESHOLD, type SliderRange, useSlider } from './use-slider';
 export { type ThemeColor, useThemeColor } from './use-theme-color';
 export { getRangeFraction, getValueAtFraction } from './value-range';
 export { getLitOpacity, ZoneArtwork } from './zone-artwork';

@@ -1,8 +1,13 @@
+import type { Ref } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 
 import { GAP, useContentPadding } from './layout';
 
-export function ScreenScrollView(props: Omit<ScrollViewProps, 'contentContainerStyle'>) {
+type ScreenScrollViewProps = Omit<ScrollViewProps, 'contentContainerStyle'> & {
+  ref?: Ref<ScrollView>;
+};
+
+export function ScreenScrollView(props: ScreenScrollViewProps) {
   const padding = useContentPadding();
 
   return (

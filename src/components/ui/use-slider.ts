@@ -6,7 +6,7 @@ import { type AdjustableOptions, type AdjustableRange, useAdjustable } from './u
 import { getValueAtFraction } from './value-range';
 
 /** Travel in points that decides between a horizontal drag and a vertical scroll. */
-const DIRECTION_THRESHOLD = 10;
+export const DIRECTION_THRESHOLD = 10;
 
 export type SliderRange = AdjustableRange & {
   /** A tap selects the nearest multiple of this. */

@@ -32,6 +32,7 @@ export type ThemeColor =
   | 'dimmer-end'
   | 'on-dimmer'
   | 'chart-lime'
+  | 'chart-green'
   | 'chart-blue'
   | 'chart-violet'
   | 'chart-amber'
