@@ -45,21 +45,36 @@ def get_baseline(site: Site) -> Baseline:
 
 
 def record_baseline_days(site: Site, since: datetime, now: datetime) -> None:
-    """Record the qualifying days that data from `since` can have completed, up to seven in all."""
+    """Record the qualifying days that data from `since` can have completed, up to seven in all.
+
+    A recorded day whose use has changed is updated.
+    """
     recorded_dates = set(site.baseline_days.values_list("date", flat=True))
-    if len(recorded_dates) == REQUIRED_DAY_COUNT:
-        return
+    missing_count = REQUIRED_DAY_COUNT - len(recorded_dates)
     first_day = since.astimezone(site.tzinfo).date() - ONE_DAY
+    if not missing_count and max(recorded_dates) < first_day:
+        return
     days = list_days(first_day, (now.astimezone(site.tzinfo).date() - first_day).days)
-    new_days = [
-        BaselineDay(site=site, date=use.day, kwh=use.kwh)
-        for use in load_daily_use(site, select_main_meters(list_meters(site)), days)
+    daily_use = load_daily_use(site, select_main_meters(list_meters(site)), days)
+    new_dates = [
+        use.day
+        for use in daily_use
         if use.day not in recorded_dates
         and use.kwh
         and use.is_complete
         and _was_manual(site, use.span)
     ]
-    BaselineDay.objects.bulk_create(new_days[: REQUIRED_DAY_COUNT - len(recorded_dates)])
+    dates = recorded_dates.union(new_dates[:missing_count])
+    BaselineDay.objects.bulk_create(
+        (
+            BaselineDay(site=site, date=use.day, kwh=use.kwh)
+            for use in daily_use
+            if use.day in dates and use.kwh
+        ),
+        update_conflicts=True,
+        update_fields=["kwh"],
+        unique_fields=["site", "date"],
+    )
 
 
 def _was_manual(site: Site, span: Interval) -> bool:

@@ -11,6 +11,8 @@ SPIKE_KWH = 1000
 SPIKE_KW = 1000
 # A longer gap comes from a wrong timestamp, such as an unset clock's, and is not spread.
 MAX_GAP = timedelta(days=366)
+# A gateway that reconnects repeats its last reading, with a timestamp derived from its age.
+MAX_REPLAY_OFFSET = timedelta(seconds=1)
 
 
 class CounterReading(NamedTuple):
@@ -27,13 +29,16 @@ class Usage:
 def derive_usage(readings: Iterable[CounterReading]) -> Iterator[Usage]:
     """Yield the use between accepted `readings`, which are in time order.
 
-    A drop or a spike is only a candidate until the next reading confirms it.
+    A drop or a spike is only a candidate until the next reading confirms it. A replayed
+    reading is skipped, so that it cannot confirm itself.
     """
     accepted: CounterReading | None = None
     candidate: CounterReading | None = None
     for reading in readings:
         if accepted is None or reading.at - accepted.at > MAX_GAP:
             accepted, candidate = reading, None
+            continue
+        if candidate and _is_replay(candidate, reading):
             continue
 
         if candidate and candidate.value < reading.value < accepted.value:
@@ -52,6 +57,10 @@ def derive_usage(readings: Iterable[CounterReading]) -> Iterator[Usage]:
 
 def _measure_usage(first: CounterReading, second: CounterReading) -> Usage:
     return Usage(Interval(first.at, second.at), second.value - first.value)
+
+
+def _is_replay(first: CounterReading, second: CounterReading) -> bool:
+    return second.value == first.value and second.at - first.at < MAX_REPLAY_OFFSET
 
 
 def _is_spike(usage: Usage) -> bool:

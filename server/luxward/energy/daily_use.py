@@ -24,6 +24,7 @@ class Meter:
     name: str
     is_sub_meter: bool
     installed_at: datetime
+    first_reading_at: datetime | None
     removed_at: datetime | None
 
     def get_service_time(self, span: Interval) -> timedelta:
@@ -51,9 +52,13 @@ class DayUse:
 
     @property
     def is_complete(self) -> bool:
+        return self.is_complete_until(self.span.end)
+
+    def is_complete_until(self, end: datetime) -> bool:
+        """As `is_covered_until`, and also false if the site had no meter for part of that time."""
         covered = sum((item.covered_duration for item in self.meter_days.values()), timedelta())
-        has_whole_day = covered >= self.span.duration - MAX_UNCOVERED_DURATION
-        return has_whole_day and self.is_covered_until(self.span.end)
+        is_metered = covered >= end - self.span.start - MAX_UNCOVERED_DURATION
+        return is_metered and self.is_covered_until(end)
 
     def is_covered_until(self, end: datetime) -> bool:
         """Return whether no meter in service was silent between the day's start and `end`."""
@@ -82,7 +87,8 @@ def list_meters(site: Site) -> list[Meter]:
             id=row.id,
             name=row.name,
             is_sub_meter=row.id in site.sub_meter_ids,
-            installed_at=row.first_reading_at or row.created_at,
+            installed_at=min(row.created_at, row.first_reading_at or row.created_at),
+            first_reading_at=row.first_reading_at,
             removed_at=row.state_changed_at if row.state == DeviceState.REMOVED else None,
         )
         for row in rows.order_by("created_at", "id")

@@ -3,6 +3,7 @@ from datetime import date, datetime, timedelta
 from math import ceil
 from uuid import UUID
 
+from django.db.models import Sum
 from django.utils import timezone
 from rest_framework.exceptions import NotFound
 
@@ -15,14 +16,14 @@ from luxward.energy.daily_use import (
     list_meters,
     load_daily_use,
     select_main_meters,
-    sum_by_bucket,
 )
 from luxward.energy.periods import EnergyPeriod, list_period_days
 from luxward.energy.savings import Comparison, compare_days
 from luxward.sites.models import Site
-from luxward_control.time_windows import ONE_DAY
+from luxward_control.time_windows import ONE_DAY, Interval
 
 ONE_HOUR = timedelta(hours=1)
+MAX_HOURLY_GAP = timedelta(minutes=1)
 
 
 @dataclass(frozen=True)
@@ -133,17 +134,18 @@ def _list_days(days: list[DayUse], comparisons: dict[date, Comparison]) -> list[
 
 
 def _list_hours(use: DayUse) -> list[EnergyPoint]:
-    kwh_by_bucket = sum_by_bucket(list_buckets(use.meters, use.span))
-    starts_by_hour = group_by(kwh_by_bucket, lambda start: (start - use.span.start) // ONE_HOUR)
-    covered_until = min(
-        (item.covered_until for item in use.meter_days.values()), default=use.span.end
-    )
+    buckets = list_buckets(use.meters, use.span)
+    rows = buckets.values_list("start").annotate(Sum("kwh"), Sum("covered_seconds"))
+    rows_by_hour = group_by(rows, lambda row: (row[0] - use.span.start) // ONE_HOUR)
     points = []
     for index in range(ceil(use.span.duration / ONE_HOUR)):
-        start, bucket_starts = use.span.start + index * ONE_HOUR, starts_by_hour[index]
-        kwh = sum(kwh_by_bucket[item] for item in bucket_starts) if bucket_starts else None
-        is_partial = kwh is not None and covered_until < min(start + ONE_HOUR, use.span.end)
-        points.append(EnergyPoint(start, kwh, is_partial))
+        start, hour_rows = use.span.start + index * ONE_HOUR, rows_by_hour[index]
+        hour = Interval(start, min(start + ONE_HOUR, use.span.end))
+        service_time = sum((meter.get_service_time(hour) for meter in use.meters), timedelta())
+        covered_duration = timedelta(seconds=sum(seconds for _, _, seconds in hour_rows))
+        has_gap = max(service_time, hour.duration) - covered_duration > MAX_HOURLY_GAP
+        hour_kwh = sum(kwh for _, kwh, _ in hour_rows) if hour_rows else None
+        points.append(EnergyPoint(start, hour_kwh, is_partial=hour_kwh is not None and has_gap))
     return points
 
 

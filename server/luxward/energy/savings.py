@@ -1,6 +1,6 @@
 """Compares use with the baseline, only for times that every meter covered."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date, datetime
 
 from luxward.core.buckets import BUCKET_DURATION
@@ -36,19 +36,44 @@ def _compare_today(site: Site, today: DayUse, kwh_per_day: float) -> Comparison 
     if not meter_days or None in meter_days:
         return None
     cutoff = min(meter_day.covered_until for meter_day in meter_days if meter_day)
-    if not today.is_covered_until(cutoff):
+    reference_days = _list_reference_days(site, today)
+    if reference_days:
+        is_comparable = today.is_complete_until(cutoff)
+    else:
+        is_comparable = _start_at_first_readings(today).is_covered_until(cutoff)
+    if not is_comparable:
         return None
-    buckets = list_buckets(today.meters, today.span).filter(start__lte=cutoff)
-    actual_kwh = sum(sum_by_bucket(buckets).values())
-    return Comparison(kwh_per_day * _find_daily_share(site, today, cutoff), actual_kwh)
+    share = _find_daily_share(site, reference_days, cutoff)
+    return Comparison(kwh_per_day * share, _sum_use_until(today, cutoff))
 
 
-def _find_daily_share(site: Site, today: DayUse, cutoff: datetime) -> float:
-    """Return the share of a day's use that recent complete days had reached by this clock time."""
+def _start_at_first_readings(use: DayUse) -> DayUse:
+    """Ignore the time before each meter's first reading, so that a site's first day counts."""
+    meters = [
+        replace(meter, installed_at=meter.first_reading_at or meter.installed_at)
+        for meter in use.meters
+    ]
+    return replace(use, meters=meters)
+
+
+def _sum_use_until(use: DayUse, cutoff: datetime) -> float:
+    """Prorate the buckets that extend past `cutoff`."""
+    buckets = list_buckets(use.meters, use.span).filter(start__lte=cutoff)
+    return sum(
+        kwh if end <= cutoff else kwh * ((cutoff - start) / (end - start))
+        for start, end, kwh in buckets.values_list("start", "covered_until", "kwh")
+    )
+
+
+def _list_reference_days(site: Site, today: DayUse) -> list[DayUse]:
     days = list_days(today.day - REFERENCE_DAY_COUNT * ONE_DAY, REFERENCE_DAY_COUNT)
     complete_days = [use for use in load_daily_use(site, today.meters, days) if use.is_complete]
     same_weekdays = [use for use in complete_days if use.day.weekday() == today.day.weekday()]
-    reference_days = same_weekdays or complete_days
+    return same_weekdays or complete_days
+
+
+def _find_daily_share(site: Site, reference_days: list[DayUse], cutoff: datetime) -> float:
+    """Return the share of their use that `reference_days` had reached by `cutoff`'s clock time."""
     total_kwh = sum(use.kwh or 0 for use in reference_days)
     if not total_kwh:
         return 1
@@ -59,7 +84,7 @@ def _find_daily_share(site: Site, today: DayUse, cutoff: datetime) -> float:
     }
     span = Interval(reference_days[0].span.start, reference_days[-1].span.end)
     reached_kwh = 0.0
-    for start, kwh in sum_by_bucket(list_buckets(today.meters, span)).items():
+    for start, kwh in sum_by_bucket(list_buckets(reference_days[0].meters, span)).items():
         day_cutoff = cutoffs.get(start.astimezone(site.tzinfo).date(), start)
         reached_kwh += kwh * min(max((day_cutoff - start) / BUCKET_DURATION, 0), 1)
     return reached_kwh / total_kwh

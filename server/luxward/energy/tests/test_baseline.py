@@ -60,3 +60,17 @@ def test_day_with_an_hour_of_auto_does_not_count(owner_api, clock, zone, measure
         owner_api.send_command(zone, "mode", mode=mode)
 
     assert measure_days(10, 10)["measuredDayCount"] == 1
+
+
+def test_reading_after_midnight_completes_a_measured_day(
+    clock, measure_days, send_counter, get_energy
+):
+    measure_days(*[10] * 6)
+    midnight = parse_site_time("Tue 00:00") + timedelta(days=7)
+    send_counter({midnight - timedelta(minutes=10): 70})
+    clock.jump_to(midnight)
+    get_energy()
+
+    send_counter({midnight + timedelta(minutes=10): 84})
+
+    assert get_energy()["baseline"]["kwhPerDay"] == 11

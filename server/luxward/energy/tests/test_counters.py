@@ -1,9 +1,11 @@
+from datetime import timedelta
 from itertools import permutations
 
 import pytest
 from django.db import transaction
 
 from luxward.core.buckets import EPOCH
+from tests.helpers import parse_site_time
 
 
 @pytest.mark.parametrize("is_read_after_each", [False, True])
@@ -69,6 +71,15 @@ def test_replayed_readings_add_nothing(send_counter, send_late_counter, get_ener
     send_late_counter(values)
 
     assert get_energy()["actualKwh"] == 4
+
+
+@pytest.mark.parametrize("offset", [timedelta(), timedelta(milliseconds=5)])
+def test_replayed_spike_does_not_confirm_itself(gateway, meter, send_counter, get_energy, offset):
+    send_counter({"10:00": 100, "10:01": 9000, "10:02": 101})
+
+    gateway.send_reading(meter, 9000, at=parse_site_time("10:01") + offset)
+
+    assert get_energy()["actualKwh"] == 1
 
 
 def test_first_quarter_hour_is_in_the_new_day_in_kolkata(update_site, send_counter, get_energy):
