@@ -20,6 +20,8 @@ class DemoZone(RoomLayout):
     artwork: str
     vacancy_timeout_min: int = 10
     lux_target: int | None = None
+    # In the meter history, the air-con of any other zone runs only while the zone is in use.
+    is_always_cooled: bool = False
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -31,6 +33,9 @@ class DemoSite:
     lng: float
     owner_email: str
     gateway_name: str
+    baseline_kwh_per_day: float | None
+    tariff_per_kwh: float
+    currency: str
     zones: tuple[DemoZone, ...]
 
     @property

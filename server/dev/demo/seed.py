@@ -8,6 +8,7 @@ from dev.demo.seed_activity import seed_activity
 from dev.demo.seed_alerts import seed_alerts
 from dev.demo.seed_cameras import seed_cameras
 from dev.demo.seed_control import seed_control
+from dev.demo.seed_energy import seed_energy
 from dev.demo.seed_occupancy import seed_occupancy
 from dev.demo.seed_people import seed_people
 from dev.demo.seed_sites import seed_sites
@@ -23,6 +24,7 @@ SEED_STEPS = (
     seed_cameras,
     seed_alerts,
     seed_occupancy,
+    seed_energy,
 )
 
 

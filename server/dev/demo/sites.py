@@ -34,6 +34,9 @@ HARBOUR_POINT = DemoSite(
     lng=103.8515,
     owner_email=ALEX,
     gateway_name="Level 2 gateway",
+    baseline_kwh_per_day=88,
+    tariff_per_kwh=0.31,
+    currency="SGD",
     zones=(
         DemoZone(
             name="Open office",
@@ -103,6 +106,7 @@ HARBOUR_POINT = DemoSite(
             occupancy=ERRANDS,
             vacancy_timeout_min=3,
             ambient_temperature_c=30,
+            is_always_cooled=True,
             devices=(
                 *build_lights("Rack lights", power_kw=0.08),
                 build_aircon(power_kw=0.7),
@@ -130,6 +134,9 @@ GREEN_BASKET = DemoSite(
     lng=106.7329,
     owner_email=ALEX,
     gateway_name="Market gateway",
+    baseline_kwh_per_day=260,
+    tariff_per_kwh=3100,
+    currency="VND",
     zones=(
         DemoZone(
             name="Fresh produce",
@@ -186,6 +193,9 @@ RIVERSIDE = DemoSite(
     lng=-0.3072,
     owner_email=MINH,
     gateway_name="Car park gateway",
+    baseline_kwh_per_day=None,
+    tariff_per_kwh=0.26,
+    currency="GBP",
     zones=(
         DemoZone(
             name="Ground level",
