@@ -57,6 +57,12 @@ export class AppPage {
     await this.page.getByRole('tab', { name: 'Alerts' }).click();
   }
 
+  async openEnergy(site: Site, period: 'Day' | 'Week' | 'Month'): Promise<void> {
+    await this.getCard(site.name).click();
+    await this.page.getByRole('tab', { name: 'Energy' }).click();
+    await this.page.getByRole('radio', { name: period, exact: true }).click();
+  }
+
   async scanQrCode(content: string): Promise<void> {
     const scanner = this.getField('Simulated QR code');
     await scanner.fill(content);

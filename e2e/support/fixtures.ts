@@ -28,6 +28,7 @@ type Fixtures = {
   motionSensor: Device;
   aircon: Device;
   door: Device;
+  meter: Device;
   occupant: Member;
   app: AppPage;
   zoneDetail: ZoneDetailPage;
@@ -62,6 +63,8 @@ export const test = baseTest.extend<Fixtures>({
     use(await addOnlineDevice(client, { gateway, zone, type: 'aircon', name: 'Wall unit' })),
   door: async ({ client, gateway, zone }, use) =>
     use(await addOnlineDevice(client, { gateway, zone, type: 'door', name: 'Front door' })),
+  meter: async ({ client, gateway, zone }, use) =>
+    use(await addOnlineDevice(client, { gateway, zone, type: 'meter', name: 'Main meter' })),
   occupant: async ({ client, site }, use) => use(await addMember(client, site, 'occupant')),
   app: ({ page }, use) => runWithApp(page, use),
   zoneDetail: ({ page }, use) => use(new ZoneDetailPage(page)),

@@ -53,7 +53,13 @@ export async function createTestZone(client: Client, site: Site): Promise<Zone> 
 }
 
 export async function addOnlineGateway(client: Client, site: Site): Promise<TestGateway> {
-  const { serial, devices } = await createSimulatedGateway(['light', 'pir', 'aircon', 'door']);
+  const { serial, devices } = await createSimulatedGateway([
+    'light',
+    'pir',
+    'aircon',
+    'door',
+    'meter',
+  ]);
   const path = { siteId: site.id };
   const { data: gateway } = await addGateway({
     client,
