@@ -1,4 +1,5 @@
 import type { Device, LastReading, SceneAction, Zone } from '@/api/generated';
+import { clampSetpoint, type SetpointLimits } from '@/features/climate/setpoint-limits';
 
 /** The state that a scene gives one device. A light uses `level`, an air-con the other fields. */
 export type DeviceSetting = Pick<
@@ -55,6 +56,20 @@ export function captureSettings(devices: Device[]): SettingsByDeviceId {
       id,
       { on, level: level || undefined, setpointC, airconMode, fanMode },
     ]),
+  );
+}
+
+export function clampSetpoints(
+  settings: SettingsByDeviceId,
+  limits: SetpointLimits,
+): SettingsByDeviceId {
+  return Object.fromEntries(
+    Object.entries(settings).map(([id, setting]) => {
+      const { setpointC, airconMode = 'cool' } = setting;
+      return setpointC === undefined
+        ? [id, setting]
+        : [id, { ...setting, setpointC: clampSetpoint({ setpointC, airconMode }, limits) }];
+    }),
   );
 }
 

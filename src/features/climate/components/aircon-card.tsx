@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { Zone } from '@/api/generated';
 import { Badge, Banner, Card, Stepper, SwitchRow } from '@/components/ui';
-import { AIRCON_MODE_COLORS, SETPOINT_RANGE } from '@/features/climate/aircon-settings';
+import { AIRCON_MODE_COLORS } from '@/features/climate/aircon-settings';
 import { describeAirconStatus } from '@/features/climate/aircon-status';
 import { AirconModeFields } from '@/features/climate/components/aircon-mode-fields';
 import { SetpointDial } from '@/features/climate/components/setpoint-dial';
+import { SetpointLimitNote } from '@/features/climate/components/setpoint-limit-note';
 import { useAirconControl } from '@/features/climate/hooks/use-aircon-control';
 import { formatDeviceNames } from '@/features/commands/device-names';
 import { useZoneDevices } from '@/features/devices/hooks/use-devices';
@@ -21,7 +22,7 @@ export function AirconCard({ zone }: { zone: Zone }) {
     return null;
   }
 
-  const { settings, isOn, isPending, stageChanges, commitChanges } = control;
+  const { settings, range, isOn, isPending, stageChanges, commitChanges } = control;
   const offlineNames = devices
     .filter(({ type, state }) => type === 'aircon' && state === 'offline')
     .map(({ name }) => name);
@@ -47,12 +48,13 @@ export function AirconCard({ zone }: { zone: Zone }) {
       <Stepper
         label={t('climate.setpoint')}
         value={settings.setpointC}
-        range={SETPOINT_RANGE}
+        range={range}
         onChange={stageSetpoint}
         isDisabled={isDisabled}
       >
         <SetpointDial
           value={settings.setpointC}
+          range={range}
           color={isOn && !isDisabled ? AIRCON_MODE_COLORS[settings.airconMode] : 'fill-strong'}
           caption={
             temperatureC === null
@@ -66,6 +68,7 @@ export function AirconCard({ zone }: { zone: Zone }) {
           isDisabled={isDisabled}
         />
       </Stepper>
+      <SetpointLimitNote range={range} />
       <AirconModeFields settings={settings} onChange={commitChanges} isDisabled={isDisabled} />
       {offlineNames.length > 0 && (
         <Banner

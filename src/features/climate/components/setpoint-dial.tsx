@@ -35,7 +35,7 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 type SetpointDialProps = Pick<
   AdjustableOptions,
-  'value' | 'onChange' | 'onStep' | 'isLoading' | 'isDisabled'
+  'value' | 'range' | 'onChange' | 'onStep' | 'isLoading' | 'isDisabled'
 > & {
   color: ThemeColor;
   /** Shown under the setpoint. */
@@ -55,7 +55,6 @@ export function SetpointDial({ color, caption, badge, ...options }: SetpointDial
     ...options,
     label: t('climate.setpoint'),
     valueText: t('climate.degrees', { value: options.value }),
-    range: SETPOINT_RANGE,
     animatedValue,
   });
   const fillProps = useAnimatedProps(() => ({

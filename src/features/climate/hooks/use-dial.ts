@@ -4,9 +4,15 @@ import {
   type GestureStateManager,
   type GestureTouchEvent,
 } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import { clamp, useSharedValue } from 'react-native-reanimated';
 
-import { type AdjustableOptions, getValueAtFraction, useAdjustable } from '@/components/ui';
+import {
+  type AdjustableOptions,
+  type AdjustableRange,
+  getValueAtFraction,
+  useAdjustable,
+} from '@/components/ui';
+import { SETPOINT_RANGE } from '@/features/climate/aircon-settings';
 import {
   type DialGeometry,
   getDragFraction,
@@ -17,6 +23,12 @@ import {
 
 /** Travel in points that starts a drag. It is less than the scroll view's, so the ring wins. */
 const DRAG_THRESHOLD = 4;
+
+/** The ring always spans `SETPOINT_RANGE`, so a narrower `range` does not change its scale. */
+function getSetpointAtFraction(fraction: number, range: AdjustableRange): number {
+  'worklet';
+  return clamp(getValueAtFraction(fraction, SETPOINT_RANGE), range.min, range.max);
+}
 
 /** Returns the gesture of a ring dial. A touch that starts off the ring is left to the scroll view. */
 export function useDial(geometry: DialGeometry, options: AdjustableOptions) {
@@ -37,7 +49,7 @@ export function useDial(geometry: DialGeometry, options: AdjustableOptions) {
     const trackPoint = (point: Point) => {
       'worklet';
       dragFraction.set(getDragFraction(point, dragFraction.get(), geometry));
-      return getValueAtFraction(dragFraction.get(), range);
+      return getSetpointAtFraction(dragFraction.get(), range);
     };
 
     const pan = Gesture.Pan()
@@ -54,7 +66,7 @@ export function useDial(geometry: DialGeometry, options: AdjustableOptions) {
       .enabled(!isDisabled)
       .onTouchesDown(filterTouch)
       .onStart((point) =>
-        selectValue(getValueAtFraction(getFractionAtPoint(point, geometry), range)),
+        selectValue(getSetpointAtFraction(getFractionAtPoint(point, geometry), range)),
       );
 
     return Gesture.Race(pan, tap);

@@ -5,6 +5,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import type { Device, Zone } from '@/api/generated';
 import { Button, DeviceImage, ListRow, Sheet, Switch } from '@/components/ui';
 import { AirconSettingsFields } from '@/features/climate/components/aircon-settings-fields';
+import { useSetpointLimits } from '@/features/climate/hooks/use-setpoint-limits';
 import { type DeviceSetting, getLevel, getLevelChanges } from '@/features/scenes/device-settings';
 import { DimmerSlider } from '@/features/zones/components/dimmer-slider';
 
@@ -56,6 +57,7 @@ function LightFields({ device, setting, onChange }: SettingFieldsProps) {
 }
 
 function AirconFields({ device, zone, setting, onChange }: SettingFieldsProps) {
+  const limits = useSetpointLimits(zone.siteId);
   const value = {
     setpointC: setting.setpointC ?? zone.setpointC,
     airconMode: setting.airconMode ?? zone.airconMode,
@@ -65,7 +67,7 @@ function AirconFields({ device, zone, setting, onChange }: SettingFieldsProps) {
   return (
     <>
       <PowerRow device={device} isOn={setting.on} onChange={(on) => onChange({ ...value, on })} />
-      {setting.on && <AirconSettingsFields value={value} onChange={onChange} />}
+      {setting.on && <AirconSettingsFields value={value} limits={limits} onChange={onChange} />}
     </>
   );
 }

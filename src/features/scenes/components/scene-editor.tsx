@@ -18,12 +18,14 @@ import {
   showToast,
   useBottomInset,
 } from '@/components/ui';
+import { useSetpointLimits } from '@/features/climate/hooks/use-setpoint-limits';
 import { DeleteSceneButton } from '@/features/scenes/components/delete-scene-button';
 import { DeviceSources } from '@/features/scenes/components/device-sources';
 import { SceneIconField } from '@/features/scenes/components/scene-icon-field';
 import { SettingList } from '@/features/scenes/components/setting-list';
 import {
   captureSettings,
+  clampSetpoints,
   parseActions,
   type SettingsEditorProps,
 } from '@/features/scenes/device-settings';
@@ -59,10 +61,12 @@ export function SceneEditor({ siteId, sceneId, zoneId, scenes, zones, devices }:
   const [initialScene] = useState(scene);
   const [defaultValues] = useState(() => buildDefaultValues(scene, devices, zoneId));
   const [isDeleted, setIsDeleted] = useState(false);
+  const setpointLimits = useSetpointLimits(siteId);
   const form = useSceneForm({
     siteId,
     sceneId: scene?.id,
     devices,
+    setpointLimits,
     defaultValues,
     onSaved: () => {
       showToast({ title: t('scenes.editor.saved') });
@@ -132,7 +136,12 @@ export function SceneEditor({ siteId, sceneId, zoneId, scenes, zones, devices }:
       <form.Field name="settings">
         {({ state, handleChange }) =>
           renderList(
-            { zones, devices, settings: state.value, onChange: handleChange },
+            {
+              zones,
+              devices,
+              settings: clampSetpoints(state.value, setpointLimits),
+              onChange: handleChange,
+            },
             getErrorText(state.meta),
           )
         }

@@ -3,6 +3,7 @@ import { useDevices } from '@/features/devices/hooks/use-devices';
 import { isSceneDevice } from '@/features/scenes/device-settings';
 import { useScenes } from '@/features/scenes/hooks/use-scenes';
 import { useZones } from '@/features/zones/hooks/use-zones';
+import { combineQueries } from '@/lib/combine-queries';
 
 export type SceneData = { scenes: Scene[]; zones: Zone[]; devices: Device[] };
 
@@ -14,10 +15,5 @@ export function useSceneData(siteId: string) {
     zones &&
     devices && { scenes, zones, devices: devices.filter(isSceneDevice) };
 
-  return {
-    data,
-    isPending: queries.some((query) => query.isPending),
-    error: queries.find((query) => query.error)?.error,
-    refetch: () => Promise.all(queries.map((query) => query.refetch())),
-  };
+  return combineQueries(queries, data);
 }

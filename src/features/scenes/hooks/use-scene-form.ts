@@ -13,7 +13,12 @@ import {
   updateScene,
 } from '@/api/generated';
 import { useAppForm } from '@/components/ui';
-import { buildActions, type SettingsByDeviceId } from '@/features/scenes/device-settings';
+import type { SetpointLimits } from '@/features/climate/setpoint-limits';
+import {
+  buildActions,
+  clampSetpoints,
+  type SettingsByDeviceId,
+} from '@/features/scenes/device-settings';
 import { createNameSchema } from '@/features/sites/name-schema';
 
 export type SceneFormValues = { name: string; icon: SceneIcon; settings: SettingsByDeviceId };
@@ -23,6 +28,7 @@ type SceneFormOptions = {
   /** The scene to replace. Without it, submitting creates a scene. */
   sceneId: string | undefined;
   devices: Device[];
+  setpointLimits: SetpointLimits;
   defaultValues: SceneFormValues;
   onSaved: () => void;
 };
@@ -31,6 +37,7 @@ export function useSceneForm({
   siteId,
   sceneId,
   devices,
+  setpointLimits,
   defaultValues,
   onSaved,
 }: SceneFormOptions) {
@@ -60,7 +67,7 @@ export function useSceneForm({
     validators: { onDynamic: schema },
     onSubmit: async ({ value, formApi }) => {
       const { name, icon, settings } = schema.parse(value);
-      const actions = buildActions(settings, devices);
+      const actions = buildActions(clampSetpoints(settings, setpointLimits), devices);
       try {
         await saveScene.mutateAsync({ name, icon, actions }, { onSuccess: onSaved });
       } catch (error) {

@@ -5,8 +5,10 @@ import { renderApp } from '@/lib/test-utils';
 import {
   buildApiError,
   buildDevice,
+  buildEnergyPolicy,
   buildScene,
   buildSchedule,
+  buildSite,
   buildZone,
   SITE_ID,
 } from '@dev/fake-api';
@@ -218,4 +220,14 @@ describe('an existing scene', () => {
     await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Zones'));
     expect(api.data.scenes).toEqual([]);
   });
+});
+
+it("shows and saves a stored setpoint within the energy policy's limit", async () => {
+  const sites = [buildSite({ energyPolicy: buildEnergyPolicy({ minCoolingSetpointC: 25 }) })];
+  const { api } = await renderEditor({ sceneId: scene.id }, { sites });
+  await screen.findByText(/25/);
+
+  const { actions } = await saveScene(api);
+
+  expect(actions[1].value.setpointC).toBe(25);
 });
