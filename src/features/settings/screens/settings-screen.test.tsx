@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 
 import { pressButton } from '@/lib/input-test-utils';
 import { renderApp } from '@/lib/test-utils';
-import { buildDevice, buildGateway, buildSite, SITE_ID } from '@dev/fake-api';
+import { buildDevice, buildEnergyReport, buildGateway, buildSite, SITE_ID } from '@dev/fake-api';
 
 const route = { name: 'SiteHome', params: { siteId: SITE_ID, screen: 'Settings' } };
 
@@ -82,4 +82,13 @@ test.each([
     name: expectedRouteName,
     params: { siteId: SITE_ID },
   });
+});
+
+test('the Energy policy row shows the baseline and opens the policy', async () => {
+  const prepareApi = (api) => api.respond('getEnergy', () => buildEnergyReport());
+  const { navigation } = await renderApp({ route, prepareApi });
+
+  await userEvent.press(await screen.findByText('Baseline 100 kWh a day'));
+
+  expect(navigation.getCurrentRoute().name).toBe('EnergyPolicy');
 });

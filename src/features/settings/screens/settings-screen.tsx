@@ -13,6 +13,7 @@ import {
   Skeleton,
 } from '@/components/ui';
 import { useCurrentUser } from '@/features/auth/hooks/use-current-user';
+import { EnergyPolicyRow } from '@/features/energy-policy/components/energy-policy-row';
 import { PositioningRow } from '@/features/positioning/components/positioning-row';
 import { GatewaySection } from '@/features/settings/components/gateway-section';
 import { SiteDetailsCard } from '@/features/settings/components/site-details-card';
@@ -40,6 +41,7 @@ export function SettingsScreen({ navigation, route }: SiteTabProps<'Settings'>) 
         <GatewaySection siteId={siteId} />
         <SectionHeader title={t('settings.preferences')} />
         <ListGroup>
+          <EnergyPolicyRow siteId={siteId} />
           <ListRow
             leading={<IconTile icon="bell-outline" tone="danger" />}
             title={t('notifications.title')}
