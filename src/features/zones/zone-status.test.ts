@@ -69,12 +69,16 @@ it.each([
 });
 
 it.each([
-  [{ occupancy: 'occupied' }, 'Disarmed by an entry at 14:00'],
-  [{ occupancySince: '2027-03-05T14:15:00+08:00' }, 'Disarmed · re-arms in 25 min'],
-  [{ occupancySince: '2027-03-05T09:00:00+08:00' }, 'Disarmed · re-arms in 10 min'],
+  [{ rearmAt: null }, 'Disarmed by an entry at 14:00'],
+  [{ rearmAt: '2027-03-05T14:45:00+08:00' }, 'Disarmed · re-arms in 25 min'],
+  [{ rearmAt: '2027-03-05T14:19:00+08:00' }, 'Disarmed by an entry at 14:00'],
   [{ calendar: { nextBoundaryAt: '2027-03-05T14:25:00+08:00' } }, 'Disarmed by an entry at 14:00'],
 ])('describes a disarmed zone with %j', (overrides, expectedText) => {
-  const zone = { disarmedAt: '2027-03-05T14:00:00+08:00', occupancy: 'empty', ...overrides };
+  const zone = {
+    disarmedAt: '2027-03-05T14:00:00+08:00',
+    rearmAt: '2027-03-05T14:30:00+08:00',
+    ...overrides,
+  };
 
   expect(describeStatus({ code: 'vacant' }, zone)).toBe(expectedText);
 });

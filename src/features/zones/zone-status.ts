@@ -7,33 +7,18 @@ import { formatRemainingTime, formatSiteTime, formatUpcomingTime } from '@/lib/t
 /** `now` is in epoch milliseconds, and `today` is the site's ISO 8601 date. */
 type SiteClock = { now: number; today: string };
 
-const REARM_DELAY_MS = 30 * 60_000;
-
 export function getOverrideCause({ cause }: ZoneStatus): 'user' | 'scene' | 'wall_switch' {
   return cause === 'user' || cause === 'scene' ? cause : 'wall_switch';
 }
 
-/** Returns epoch milliseconds, or null unless the zone is vacant and no boundary comes first. */
-function findRearmTime(zone: Zone, disarmedAt: string): number | null {
-  if (zone.occupancy === 'occupied' || zone.occupancy === 'unknown') {
-    return null;
-  }
-  const vacantSince = Math.max(
-    Date.parse(disarmedAt),
-    Date.parse(zone.occupancySince ?? disarmedAt),
-  );
-  const rearmTime = vacantSince + REARM_DELAY_MS;
-  const { nextBoundaryAt } = zone.calendar;
-  return nextBoundaryAt && Date.parse(nextBoundaryAt) <= rearmTime ? null : rearmTime;
-}
-
+/** Counts down to `rearmAt`, unless a schedule boundary changes the mode first. */
 function describeDisarmedZone(zone: Zone, disarmedAt: string, now: number, t: TFunction): string {
-  const rearmTime = findRearmTime(zone, disarmedAt);
-  if (rearmTime === null || rearmTime <= now) {
+  const { rearmAt, calendar } = zone;
+  const boundaryTime = calendar.nextBoundaryAt ? Date.parse(calendar.nextBoundaryAt) : Infinity;
+  if (!rearmAt || Date.parse(rearmAt) <= now || Date.parse(rearmAt) >= boundaryTime) {
     return t('zones.status.disarmed', { time: formatSiteTime(disarmedAt) });
   }
-  const duration = formatRemainingTime(new Date(rearmTime).toISOString(), now, t);
-  return t('zones.status.rearmCountdown', { duration });
+  return t('zones.status.rearmCountdown', { duration: formatRemainingTime(rearmAt, now, t) });
 }
 
 /** Returns why a zone's lights are in their current state. */
