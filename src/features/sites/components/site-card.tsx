@@ -5,23 +5,38 @@ import type { Site, SiteSummary } from '@/api/generated';
 import { Card, Text, ZoneArtwork } from '@/components/ui';
 import { SiteStatusBadges } from '@/features/sites/components/site-status-badges';
 import { useIsOnline } from '@/lib/connection';
+import { useNumberFormatters } from '@/lib/number-format';
 
 const ARTWORK_WIDTH_RATIO = 0.38;
 const MAX_ARTWORK_WIDTH = 160;
 
-function LitZoneCount({ summary }: { summary: SiteSummary }) {
-  const { t } = useTranslation();
+function Figure({ value, caption }: { value: string; caption: string }) {
+  return (
+    <Text variant="largeTitle" isTabular>
+      {value}
+      <Text variant="caption" color="muted" className="leading-[34px] tracking-normal">
+        {` ${caption}`}
+      </Text>
+    </Text>
+  );
+}
 
+/** Shows today's energy use, or the lit zones of a site without meter data. */
+function SummaryFigure({ summary }: { summary: SiteSummary }) {
+  const { t } = useTranslation();
+  const { formatKwh, formatNumber } = useNumberFormatters();
+
+  if (summary.todayKwh !== null) {
+    return <Figure value={formatKwh(summary.todayKwh)} caption={t('sites.kwhToday')} />;
+  }
   if (summary.zoneCount === 0) {
     return <Text color="muted">{t('sites.noZones')}</Text>;
   }
   return (
-    <Text variant="largeTitle" isTabular>
-      {summary.litZoneCount}
-      <Text variant="caption" color="muted" className="leading-[34px] tracking-normal">
-        {` ${t('sites.litZones', { count: summary.zoneCount })}`}
-      </Text>
-    </Text>
+    <Figure
+      value={formatNumber(summary.litZoneCount)}
+      caption={t('sites.litZones', { count: summary.zoneCount })}
+    />
   );
 }
 
@@ -49,7 +64,7 @@ export function SiteCard({ site, onPress }: { site: Site; onPress: () => void })
         </View>
         {summary && (
           <View className="items-start gap-4">
-            <LitZoneCount summary={summary} />
+            <SummaryFigure summary={summary} />
             <SiteStatusBadges summary={summary} />
           </View>
         )}

@@ -11,6 +11,7 @@ const summary = {
   gatewayCount: 1,
   offlineGatewayCount: 0,
   openAlertCount: 0,
+  todayKwh: null,
 };
 const site = buildSite({ summary });
 
@@ -21,6 +22,16 @@ test('a card shows the type, the role and the lit zones', async () => {
 
   expect(await screen.findByText('4 of 6 zones lit')).toBeOnTheScreen();
   expect(screen.getByText('Office · Owner')).toBeOnTheScreen();
+});
+
+test.each([
+  [74.24, '74.2 kWh today'],
+  [0, '0 kWh today'],
+])('%d kWh of meter data replaces the lit zones', async (todayKwh, expectedText) => {
+  await renderSites([buildSite({ summary: { ...summary, todayKwh } })]);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  expect(screen.queryByText(/zones lit/)).not.toBeOnTheScreen();
 });
 
 test.each([

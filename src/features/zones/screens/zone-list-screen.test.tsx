@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { RefreshControl } from 'react-native';
 
 import { buildLitZone, emitZoneUpdate, renderZoneList } from '@/features/zones/test-utils';
-import { buildApiError, buildDevice, buildSite, buildZone } from '@dev/fake-api';
+import { buildApiError, buildDevice, buildEnergyReport, buildSite, buildZone } from '@dev/fake-api';
 
 const office = buildLitZone({ name: 'Open office' });
 const meetingRoom = buildLitZone({ name: 'Meeting room', occupancy: 'empty' });
@@ -71,7 +71,16 @@ describe('zone cards', () => {
 });
 
 describe('the summary', () => {
-  it('counts lit and occupied zones', async () => {
+  it("shows today's use, the savings and the occupied zones", async () => {
+    const prepareApi = (api) => api.respond('getEnergy', () => buildEnergyReport());
+    await renderZoneList({ zones }, { prepareApi });
+
+    expect(await screen.findByText('60 kWh')).toBeOnTheScreen();
+    expect(screen.getByText('40%')).toBeOnTheScreen();
+    expect(screen.getByText('1 of 3')).toBeOnTheScreen();
+  });
+
+  it('counts lit and occupied zones without a meter', async () => {
     await renderZoneList({ zones });
 
     expect(await screen.findByText('2 of 3')).toBeOnTheScreen();
