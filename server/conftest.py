@@ -3,7 +3,7 @@ from datetime import UTC, timedelta
 import pytest
 import time_machine
 from django.core.cache import cache
-from django.utils import timezone
+from django.utils import timezone, translation
 from hypothesis import settings
 
 from dev.push import RecordingPushSender
@@ -66,9 +66,16 @@ def send_pushes(settings):
     return run_task
 
 
+@pytest.fixture
+def media_directory(settings, tmp_path):
+    settings.MEDIA_ROOT = tmp_path
+    return tmp_path
+
+
 @pytest.fixture(autouse=True)
-def reset_throttles():
+def reset_request_state():
     cache.clear()
+    translation.deactivate()
 
 
 @pytest.fixture

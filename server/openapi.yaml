@@ -165,6 +165,53 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      description: The answer and its timing are the same whether or not the address
+        has an account.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailInput'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/password-reset/confirm:
+    post:
+      operationId: resetPassword
+      description: Also ends every other sign-in.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetInput'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /auth/signin:
     post:
       operationId: signIn
@@ -192,6 +239,22 @@ paths:
   /auth/signout:
     post:
       operationId: signOut
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/signout-everywhere:
+    post:
+      operationId: signOutEverywhere
       tags:
       - auth
       security:
@@ -369,6 +432,110 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: removeDevice
+      description: Keeps the device's history and frees its serial.
+      parameters:
+      - in: path
+        name: deviceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - devices
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /devices/{deviceId}/history:
+    get:
+      operationId: getDeviceHistory
+      description: The last 24 hours, in 15-minute points.
+      parameters:
+      - in: path
+        name: deviceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - devices
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/HistoryPoint'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /devices/{deviceId}/identify:
+    post:
+      operationId: identifyDevice
+      description: Blink a light.
+      parameters:
+      - in: path
+        name: deviceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - devices
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /devices/{deviceId}/pair:
+    post:
+      operationId: pairDevice
+      parameters:
+      - in: path
+        name: deviceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - devices
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /door-grants/{grantId}:
     patch:
       operationId: updateDoorGrant
@@ -488,6 +655,61 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /gateways/{gatewayId}:
+    patch:
+      operationId: updateGateway
+      parameters:
+      - in: path
+        name: gatewayId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - gateways
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedGatewayChanges'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Gateway'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: removeGateway
+      description: Also removes the gateway's devices.
+      parameters:
+      - in: path
+        name: gatewayId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - gateways
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /invitations/accept:
     post:
       operationId: acceptInvitation
@@ -552,6 +774,116 @@ paths:
               schema:
                 $ref: '#/components/schemas/User'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updateCurrentUser
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfile'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /me/delete:
+    post:
+      operationId: deleteAccount
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /me/password:
+    post:
+      operationId: changePassword
+      description: Also signs out the user's other phones.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /me/photo:
+    put:
+      operationId: uploadPhoto
+      tags:
+      - me
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deletePhoto
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -961,6 +1293,36 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteSite
+      parameters:
+      - in: query
+        name: name
+        schema:
+          type: string
+          maxLength: 200
+          minLength: 1
+        description: The site's name, as confirmation.
+        required: true
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /sites/{siteId}/access-events:
     get:
       operationId: listAccessEvents
@@ -1257,6 +1619,70 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Device'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sites/{siteId}/devices/batch:
+    post:
+      operationId: addDevices
+      parameters:
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceBatchInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Device'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sites/{siteId}/discovered-devices:
+    get:
+      operationId: listDiscoveredDevices
+      parameters:
+      - in: path
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DiscoveredDevice'
           description: ''
         4XX:
           description: The request was refused.
@@ -2009,6 +2435,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /users/{userId}/photo:
+    get:
+      operationId: getUserPhoto
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /zones/{zoneId}:
     get:
       operationId: getZone
@@ -2070,6 +2524,12 @@ paths:
     delete:
       operationId: deleteZone
       parameters:
+      - in: query
+        name: moveDevicesTo
+        schema:
+          type: string
+          format: uuid
+        description: 'Default: remove them.'
       - in: path
         name: zoneId
         schema:
@@ -2281,6 +2741,10 @@ components:
           type:
           - string
           - 'null'
+        photoPath:
+          type:
+          - string
+          - 'null'
         result:
           $ref: '#/components/schemas/AccessResult'
         method:
@@ -2310,6 +2774,7 @@ components:
       - id
       - method
       - personName
+      - photoPath
       - reason
       - result
       - siteId
@@ -2825,6 +3290,16 @@ components:
       - streamUrl
       - type
       - zoneId
+    DeviceBatchInput:
+      type: object
+      properties:
+        devices:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeviceInput'
+          maxItems: 500
+      required:
+      - devices
     DeviceInput:
       type: object
       properties:
@@ -2925,6 +3400,26 @@ components:
       - door
       - camera
       type: string
+    DiscoveredDevice:
+      type: object
+      properties:
+        gatewayId:
+          type: string
+          format: uuid
+        serial:
+          type: string
+        type:
+          $ref: '#/components/schemas/DeviceType'
+        endpoint:
+          type: string
+        model:
+          type: string
+      required:
+      - endpoint
+      - gatewayId
+      - model
+      - serial
+      - type
     Door:
       type: object
       properties:
@@ -3224,6 +3719,15 @@ components:
       - revision
       - siteId
       - state
+    EmailInput:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+      required:
+      - email
     EmptyWindow:
       type: object
       properties:
@@ -3518,6 +4022,18 @@ components:
       - serial
       - siteId
       - status
+    GatewayDeleteEvent:
+      type: object
+      properties:
+        siteId:
+          type: string
+          format: uuid
+        gatewayId:
+          type: string
+          format: uuid
+      required:
+      - gatewayId
+      - siteId
     GatewayInput:
       type: object
       properties:
@@ -3534,6 +4050,21 @@ components:
       - online
       - offline
       type: string
+    HistoryPoint:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+        value:
+          type:
+          - number
+          - 'null'
+          format: double
+          description: Mean °C or lx, share of time with motion, or kWh used.
+      required:
+      - start
+      - value
     InvitationBatch:
       type: object
       properties:
@@ -3660,6 +4191,11 @@ components:
         kwh:
           type: number
           format: double
+    Locale:
+      enum:
+      - en
+      - vi
+      type: string
     Membership:
       type: object
       properties:
@@ -3680,6 +4216,10 @@ components:
         displayName:
           type: string
           description: The address, until the person joins.
+        photoPath:
+          type:
+          - string
+          - 'null'
         role:
           $ref: '#/components/schemas/Role'
         status:
@@ -3724,6 +4264,7 @@ components:
       - id
       - inviteCode
       - inviteLink
+      - photoPath
       - role
       - siteId
       - status
@@ -3749,6 +4290,10 @@ components:
         displayName:
           type: string
           description: The address, until the person joins.
+        photoPath:
+          type:
+          - string
+          - 'null'
         role:
           $ref: '#/components/schemas/Role'
         status:
@@ -3804,6 +4349,7 @@ components:
       - id
       - inviteCode
       - inviteLink
+      - photoPath
       - role
       - siteId
       - status
@@ -3918,6 +4464,43 @@ components:
           type: string
           format: uuid
           description: A repeat unlocks only once.
+    PasswordChangeInput:
+      type: object
+      properties:
+        currentPassword:
+          type: string
+          maxLength: 128
+        newPassword:
+          type: string
+          maxLength: 128
+      required:
+      - currentPassword
+      - newPassword
+    PasswordInput:
+      type: object
+      properties:
+        password:
+          type: string
+          maxLength: 128
+      required:
+      - password
+    PasswordResetInput:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        code:
+          type: string
+          maxLength: 200
+        password:
+          type: string
+          maxLength: 128
+      required:
+      - code
+      - email
+      - password
     PatchedAccessGroupChanges:
       type: object
       properties:
@@ -3954,6 +4537,9 @@ components:
         name:
           type: string
           maxLength: 60
+        zoneId:
+          type: string
+          format: uuid
         streamUrl:
           type: string
           maxLength: 2000
@@ -3981,6 +4567,12 @@ components:
           type: integer
           maximum: 60
           minimum: 1
+    PatchedGatewayChanges:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 60
     PatchedGrantTerms:
       type: object
       properties:
@@ -4031,6 +4623,16 @@ components:
           items:
             type: string
             format: uuid
+    PatchedProfile:
+      type: object
+      properties:
+        displayName:
+          type: string
+          maxLength: 60
+        locale:
+          allOf:
+          - $ref: '#/components/schemas/Locale'
+          description: The language of the user's mail and pushes.
     PatchedScheduleInput:
       type: object
       properties:
@@ -4149,6 +4751,14 @@ components:
           type: boolean
         learnFromOccupancy:
           type: boolean
+    PhotoInput:
+      type: object
+      properties:
+        photo:
+          type: string
+          format: binary
+      required:
+      - photo
     PushEvent:
       type: object
       properties:
@@ -4614,16 +5224,24 @@ components:
     User:
       type: object
       properties:
+        displayName:
+          type: string
+          maxLength: 60
+        locale:
+          allOf:
+          - $ref: '#/components/schemas/Locale'
+          description: The language of the user's mail and pushes.
         id:
           type: string
           format: uuid
         email:
           type: string
           format: email
-        displayName:
-          type: string
-        locale:
-          type: string
+        photoPath:
+          type:
+          - string
+          - 'null'
+          description: Needs the bearer token.
         createdAt:
           type: string
           format: date-time
@@ -4633,6 +5251,7 @@ components:
       - email
       - id
       - locale
+      - photoPath
     Zone:
       type: object
       properties:
@@ -5047,6 +5666,8 @@ x-socket-events:
     $ref: '#/components/schemas/DoorState'
   gateway:status:
     $ref: '#/components/schemas/Gateway'
+  gateway:delete:
+    $ref: '#/components/schemas/GatewayDeleteEvent'
   membership:update:
     $ref: '#/components/schemas/MembershipUpdateEvent'
   reading:

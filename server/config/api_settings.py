@@ -21,6 +21,8 @@ REST_FRAMEWORK: dict[str, Any] = {
         "sign_in": "30/minute",
         "invite_code": "30/minute",
         "open_door": "60/minute",
+        "password_check": "20/hour",
+        "password_reset": "20/hour",
     },
     # With 0, X-Forwarded-For is ignored, so a client cannot choose its own throttle key.
     "NUM_PROXIES": env.int("PROXY_COUNT", default=0),
@@ -56,6 +58,7 @@ SPECTACULAR_SETTINGS = {
         "AlertKind": "luxward.alerts.models.AlertKind",
         "AlertState": "luxward.alerts.models.AlertState",
         "BaselineOrigin": "luxward.energy.baseline.BaselineOrigin",
+        "Locale": "luxward.accounts.models.Locale",
         "AirconMode": "luxward_control.devices.AirconMode",
         "CommandAction": "luxward.commands.models.CommandAction",
         "CommandError": "luxward.commands.models.CommandError",

@@ -1,5 +1,7 @@
 """Settings shared by every environment. `config.settings` adds production's."""
 
+from pathlib import Path
+
 import django_stubs_ext
 import environ
 
@@ -39,6 +41,7 @@ INSTALLED_APPS = [
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
+    "django.middleware.locale.LocaleMiddleware",
     "django.middleware.common.CommonMiddleware",
     "djangorestframework_camel_case.middleware.CamelCaseMiddleWare",
 ]
@@ -59,6 +62,8 @@ PUSH_SENDER = env.str("PUSH_SENDER", default="luxward.notifications.socket_push.
 
 TIME_ZONE = "UTC"
 LANGUAGE_CODE = "en"
+LANGUAGES = [("en", "English"), ("vi", "Tiếng Việt")]
+LOCALE_PATHS = [Path(__file__).resolve().parents[1] / "locale"]
 
 DATABASES = {"default": env.db("DATABASE_URL", default="postgres://localhost:5432/luxward")}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
@@ -104,6 +109,7 @@ TASK_INTERVAL_SECONDS = {
     "luxward.alerts.tasks.send_due_pushes": 1,
     "luxward.notifications.tasks.send_due_mail": 2,
     "luxward.energy.tasks.roll_up_buckets": 60,
+    "luxward.workflows.tasks.purge_sites": 60,
 }
 CELERY_BEAT_SCHEDULE = {
     task: {"task": task, "schedule": seconds, "options": {"expires": 5 * seconds}}

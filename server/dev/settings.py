@@ -18,7 +18,7 @@ CORS_EXPOSE_HEADERS = ["Retry-After"]
 
 # Every end-to-end test signs up from the same address.
 REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"] |= dict.fromkeys(
-    ["sign_up", "sign_in", "invite_code"], "1000/minute"
+    ["sign_up", "sign_in", "invite_code", "password_reset"], "1000/minute"
 )
 
 DEV_STATE_DIRECTORY = Path(__file__).resolve().parents[2] / ".local" / DATABASES["default"]["NAME"]
@@ -26,3 +26,4 @@ DEV_STATE_DIRECTORY = Path(__file__).resolve().parents[2] / ".local" / DATABASES
 EMAIL_BACKEND = "django.core.mail.backends.filebased.EmailBackend"
 EMAIL_FILE_PATH = DEV_STATE_DIRECTORY / "mail"
 DEFAULT_FROM_EMAIL = "Luxward <luxward@example.com>"
+MEDIA_ROOT = DEV_STATE_DIRECTORY / "media"

@@ -12,3 +12,4 @@ SOCKET_CHANNEL = f"{TEST_DATABASE_NAME}:sockets"
 
 CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}}
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
+CELERY_TASK_ALWAYS_EAGER = True

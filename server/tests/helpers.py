@@ -1,11 +1,14 @@
 from datetime import datetime, time, timedelta
+from io import BytesIO
 from operator import itemgetter
 from uuid import uuid4
 from zoneinfo import ZoneInfo
 
+from django.core.files.uploadedfile import SimpleUploadedFile
 from django.db import connection
 from django.test import TestCase
 from django.test.utils import CaptureQueriesContext
+from PIL import Image
 from rest_framework.test import APIClient
 
 from luxward.accounts.services import create_session_token
@@ -43,6 +46,12 @@ def count_queries(function):
     return len(queries)
 
 
+def encode_image(image=None, format="JPEG", **options):
+    output = BytesIO()
+    (image or Image.new("RGB", (64, 64))).save(output, format, **options)
+    return output.getvalue()
+
+
 def get_error(response):
     """Return the status code, and the code and field of the response's only error."""
     [error] = response.json()["errors"]
@@ -72,6 +81,9 @@ class ApiClient(APIClient):
         target_field = f"{target._meta.model_name}Id"
         body = {"id": uuid4(), target_field: target.id, "action": action, "value": value}
         return self.post("/commands", body)
+
+    def upload_photo(self, content):
+        return self.put("/me/photo", {"photo": SimpleUploadedFile("photo", content)}, "multipart")
 
     def run_scene(self, scene):
         body = {"id": uuid4(), "action": "scene", "value": {"sceneId": scene.id}}

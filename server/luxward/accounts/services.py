@@ -3,6 +3,7 @@ import secrets
 
 from django.contrib.auth import authenticate
 from django.db import IntegrityError, transaction
+from django.utils.translation import get_language
 from django.utils.translation import gettext as _
 from rest_framework.exceptions import ValidationError
 
@@ -13,7 +14,7 @@ from luxward.core.models import MAX_NAME_LENGTH
 
 def create_user(*, email: str, password: str, display_name: str = "") -> User:
     default_name = email.partition("@")[0][:MAX_NAME_LENGTH]
-    user = User(email=email, display_name=display_name or default_name)
+    user = User(email=email, display_name=display_name or default_name, locale=str(get_language()))
     user.set_password(password)
     try:
         with transaction.atomic():

@@ -1,4 +1,4 @@
-from django.conf import settings
+from django.utils.translation import gettext_lazy as _
 from rest_framework import exceptions, status
 
 
@@ -22,4 +22,4 @@ class ConflictError(exceptions.APIException):
 class RequestTooLargeError(exceptions.APIException):
     status_code = status.HTTP_413_REQUEST_ENTITY_TOO_LARGE
     default_code = "request_too_large"
-    default_detail = f"The request body exceeds {settings.DATA_UPLOAD_MAX_MEMORY_SIZE} bytes."
+    default_detail = _("The request is too large.")

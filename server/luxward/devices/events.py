@@ -1,5 +1,7 @@
 from collections.abc import Collection
 
+from rest_framework import serializers
+
 from luxward.core.collections import group_by
 from luxward.core.rooms import get_door_room, get_site_room
 from luxward.devices.models import Device, Gateway
@@ -11,10 +13,15 @@ from luxward_control.devices import DeviceType
 DEVICE_STATE = "device:state"
 DOOR_STATE = "door:state"
 GATEWAY_STATUS = "gateway:status"
+GATEWAY_DELETE = "gateway:delete"
 
 
 class DeviceStateEventSerializer(SiteEventSerializer):
     devices = DeviceSerializer(many=True)
+
+
+class GatewayDeleteEventSerializer(SiteEventSerializer):
+    gateway_id = serializers.UUIDField()
 
 
 def publish_devices(devices: Collection[Device]) -> None:
@@ -34,3 +41,8 @@ def publish_gateways(gateways: Collection[Gateway]) -> None:
     rows = list_gateways_with_device_count().filter(id__in=[gateway.id for gateway in gateways])
     for gateway in rows.select_related("site"):
         publish_site_event(GATEWAY_STATUS, GatewaySerializer, gateway, site=gateway.site)
+
+
+def publish_gateway_removal(gateway: Gateway) -> None:
+    event = {"site_id": gateway.site_id, "gateway_id": gateway.id}
+    publish_site_event(GATEWAY_DELETE, GatewayDeleteEventSerializer, event, site=gateway.site)

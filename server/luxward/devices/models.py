@@ -34,9 +34,16 @@ class DeviceSettings:
     temp_delay_min: int = 0
 
 
+class InstalledGatewayManager(models.Manager["Gateway"]):
+    def get_queryset(self) -> models.QuerySet["Gateway"]:
+        return super().get_queryset().filter(removed_at=None)
+
+
 class Gateway(BaseModel):
+    """A removed gateway keeps its row for its devices' history. `objects` omits it."""
+
     site = models.ForeignKey(Site, on_delete=models.CASCADE, related_name="gateways")
-    serial = models.CharField(unique=True)
+    serial = models.CharField()
     name = models.CharField(max_length=MAX_NAME_LENGTH)
     status = models.CharField(
         choices=list_choices(GatewayStatus), default=GatewayStatus.OFFLINE.value
@@ -45,6 +52,16 @@ class Gateway(BaseModel):
     firmware = models.CharField(blank=True)
     last_sequence = models.PositiveBigIntegerField(default=0)
     has_backlog = models.BooleanField(default=False, help_text="The last report had `hasMore`.")
+    removed_at = models.DateTimeField(null=True)
+
+    objects = InstalledGatewayManager()
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                name="unique_gateway_serial", fields=["serial"], condition=models.Q(removed_at=None)
+            )
+        ]
 
 
 class GatewayInventory(BaseModel):

@@ -1,7 +1,10 @@
+from typing import Any
+
 from django.db.models import Count, Q, QuerySet
 
-from luxward.devices.models import Device, DeviceState, Gateway
+from luxward.devices.models import Device, DeviceState, Gateway, GatewayInventory
 from luxward.devices.registry import STREAM_DEVICE_TYPES
+from luxward.sites.models import Site
 
 
 def list_installed_devices() -> QuerySet[Device]:
@@ -16,3 +19,17 @@ def list_gateway_devices() -> QuerySet[Device]:
 def list_gateways_with_device_count() -> QuerySet[Gateway]:
     device_count = Count("devices", filter=~Q(devices__state=DeviceState.REMOVED))
     return Gateway.objects.annotate(device_count=device_count).order_by("created_at", "id")
+
+
+def list_discovered_devices(site: Site) -> list[dict[str, Any]]:
+    """Return the devices in the gateways' inventories that the site has not added."""
+    added = set(
+        list_installed_devices().filter(site=site).values_list("serial", "type", "endpoint")
+    )
+    inventories = GatewayInventory.objects.filter(gateway__in=site.gateways.all())
+    return [
+        {"gateway_id": inventory.gateway_id, **device}
+        for inventory in inventories.order_by("gateway__created_at")
+        for device in inventory.devices
+        if (device["serial"], device["type"], device["endpoint"]) not in added
+    ]

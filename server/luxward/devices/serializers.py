@@ -14,6 +14,7 @@ from luxward_control.serials import is_device_serial, is_gateway_serial, normali
 
 MAX_TYPED_SERIAL_LENGTH = 200
 MAX_URL_LENGTH = 2000
+MAX_BATCH_SIZE = 500
 
 
 def validate_stream_url(url: str) -> None:
@@ -59,6 +60,20 @@ class DeviceInputSerializer(serializers.Serializer[Any]):
         return attrs
 
 
+class DeviceBatchInputSerializer(serializers.Serializer[Any]):
+    devices = serializers.ListField(
+        child=DeviceInputSerializer(), allow_empty=False, max_length=MAX_BATCH_SIZE
+    )
+
+
+class DiscoveredDeviceSerializer(serializers.Serializer[Any]):
+    gateway_id = serializers.UUIDField()
+    serial = serializers.CharField()
+    type = EnumField(DeviceType)
+    endpoint = serializers.CharField()
+    model = serializers.CharField()
+
+
 class DeviceSettingsSerializer(serializers.Serializer[Any]):
     min_temp_c = NumberField(min_value=-100, max_value=200)
     max_temp_c = NumberField(min_value=-100, max_value=200)
@@ -67,12 +82,17 @@ class DeviceSettingsSerializer(serializers.Serializer[Any]):
 
 class DeviceChangesSerializer(DeviceSettingsSerializer):
     name = NameField()
+    zone_id = serializers.UUIDField()
     stream_url = serializers.CharField(max_length=MAX_URL_LENGTH)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if "stream_url" in attrs:
             validate_stream_url(attrs["stream_url"])
         return attrs
+
+
+class GatewayChangesSerializer(serializers.Serializer[Any]):
+    name = NameField()
 
 
 class GatewaySerializer(serializers.Serializer[Any]):

@@ -1,4 +1,5 @@
 from collections.abc import Collection, Iterable
+from typing import Any
 from uuid import UUID
 
 from django.db import IntegrityError, transaction
@@ -40,41 +41,26 @@ def add_gateway(*, site: Site, serial: str, name: str = "") -> Gateway:
     return gateway
 
 
+def add_device(*, site: Site, **fields: Any) -> Device:
+    return add_devices(site=site, entries=[fields])[0]
+
+
 @transaction.atomic
-def add_device(
-    *,
-    site: Site,
-    gateway_id: UUID,
-    zone_id: UUID,
-    serial: str,
-    type: str,
-    name: str,
-    endpoint: str = "",
-    stream_url: str = "",
-) -> Device:
-    gateways = lock_gateways(Q(id=gateway_id, site=site))
-    zones = lock_zones(Q(id=zone_id, site=site))
-    if not gateways or not zones:
+def add_devices(*, site: Site, entries: list[dict[str, Any]]) -> list[Device]:
+    """Add one device for each dictionary of fields. One refusal prevents all of them."""
+    devices = [_build_device(site, **fields) for fields in entries]
+    gateway_ids = {device.gateway_id for device in devices}
+    zone_ids = {device.zone_id for device in devices}
+    gateways = lock_gateways(Q(id__in=gateway_ids, site=site))
+    zones = lock_zones(Q(id__in=zone_ids, site=site))
+    if len(gateways) < len(gateway_ids) or len(zones) < len(zone_ids):
         raise NotFound
 
-    device = Device(
-        site=site,
-        gateway_id=gateway_id,
-        zone_id=zone_id,
-        serial=serial,
-        endpoint=endpoint,
-        type=type,
-        name=name,
-    )
-    if DEVICE_PROFILES[type].has_stream:
-        device.stream_url = stream_url
-        device.state = DeviceState.ONLINE
-    _insert_device(device)
-
-    request_config_refresh([gateway_id])
+    _insert_devices(site, devices)
+    request_config_refresh(gateway_ids)
     request_evaluation(zones=zones, at=timezone.now())
-    publish_devices([device])
-    return device
+    publish_devices(devices)
+    return devices
 
 
 def mark_devices_removed(devices: Collection[Device]) -> None:
@@ -103,12 +89,21 @@ def request_zone_config_refresh(zones: Collection[Zone]) -> None:
     request_config_refresh(devices.values_list("gateway_id", flat=True).distinct())
 
 
-def _insert_device(device: Device) -> None:
+def _build_device(site: Site, stream_url: str = "", **fields: Any) -> Device:
+    device = Device(site=site, **fields)
+    if DEVICE_PROFILES[device.type].has_stream:
+        device.stream_url = stream_url
+        device.state = DeviceState.ONLINE
+    return device
+
+
+def _insert_devices(site: Site, devices: list[Device]) -> None:
     try:
         with transaction.atomic():
-            device.save(force_insert=True)
+            Device.objects.bulk_create(devices)
     except IntegrityError as error:
-        if not list_installed_devices().filter(serial=device.serial, site=device.site).exists():
+        serials = [device.serial for device in devices]
+        if list_installed_devices().filter(serial__in=serials).exclude(site=site).exists():
             raise SerialInOtherSiteError from error
         message = _("This device has already been added.")
         raise FieldError("serial", "device_already_added", message) from error

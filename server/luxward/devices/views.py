@@ -7,15 +7,22 @@ from rest_framework.response import Response
 
 from luxward.accounts.base_view import AuthenticatedView
 from luxward.core.validation import validate_input
-from luxward.devices.selectors import list_gateways_with_device_count, list_installed_devices
+from luxward.devices.commissioning import identify_light, retry_pairing
+from luxward.devices.selectors import (
+    list_discovered_devices,
+    list_gateways_with_device_count,
+    list_installed_devices,
+)
 from luxward.devices.serializers import (
+    DeviceBatchInputSerializer,
     DeviceInputSerializer,
     DeviceSerializer,
+    DiscoveredDeviceSerializer,
     GatewayInputSerializer,
     GatewaySerializer,
 )
-from luxward.devices.services import add_device, add_gateway
-from luxward.sites.permissions import require_manager
+from luxward.devices.services import add_device, add_devices, add_gateway
+from luxward.sites.permissions import get_managed_object, require_manager
 from luxward.sites.responses import SiteResponse
 
 
@@ -46,3 +53,38 @@ class DeviceListView(AuthenticatedView):
         site = require_manager(self.user, site_id).site
         device = add_device(site=site, **validate_input(DeviceInputSerializer, request.data))
         return SiteResponse(DeviceSerializer(device), site, status.HTTP_201_CREATED)
+
+
+class DeviceBatchView(AuthenticatedView):
+    @extend_schema(
+        "addDevices",
+        request=DeviceBatchInputSerializer,
+        responses={201: DeviceSerializer(many=True)},
+    )
+    def post(self, request: Request, site_id: UUID) -> Response:
+        site = require_manager(self.user, site_id).site
+        entries = validate_input(DeviceBatchInputSerializer, request.data)["devices"]
+        devices = add_devices(site=site, entries=entries)
+        return SiteResponse(DeviceSerializer(devices, many=True), site, status.HTTP_201_CREATED)
+
+
+class DiscoveredDeviceListView(AuthenticatedView):
+    @extend_schema("listDiscoveredDevices", responses=DiscoveredDeviceSerializer(many=True))
+    def get(self, request: Request, site_id: UUID) -> Response:
+        devices = list_discovered_devices(require_manager(self.user, site_id).site)
+        return Response(DiscoveredDeviceSerializer(devices, many=True).data)
+
+
+class IdentifyDeviceView(AuthenticatedView):
+    @extend_schema("identifyDevice", request=None, responses={204: None})
+    def post(self, request: Request, device_id: UUID) -> Response:
+        """Blink a light."""
+        identify_light(get_managed_object(self.user, list_installed_devices(), device_id))
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class PairDeviceView(AuthenticatedView):
+    @extend_schema("pairDevice", request=None, responses=DeviceSerializer)
+    def post(self, request: Request, device_id: UUID) -> Response:
+        site = get_managed_object(self.user, list_installed_devices(), device_id).site
+        return SiteResponse(DeviceSerializer(retry_pairing(device_id)), site)

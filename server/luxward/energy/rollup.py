@@ -46,5 +46,7 @@ def roll_up_site(site_id: UUID) -> None:
 
 
 def roll_up_all_sites() -> None:
-    for site_id in Site.objects.order_by("rolled_up_at").values_list("id", flat=True):
+    for site_id in (
+        Site.objects.filter(deleted_at=None).order_by("rolled_up_at").values_list("id", flat=True)
+    ):
         roll_up_site(site_id)

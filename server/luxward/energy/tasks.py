@@ -6,4 +6,4 @@ from luxward.energy.rollup import roll_up_all_sites
 
 @shared_task
 def roll_up_buckets() -> None:
-    run_exclusively(roll_up_all_sites)
+    run_exclusively(roll_up_all_sites, timeout_seconds=600)

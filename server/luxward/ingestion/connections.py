@@ -39,3 +39,9 @@ def synchronize_gateway(gateway_id: UUID) -> None:
 def store_inventory(gateway_id: UUID, inventory: Inventory) -> None:
     devices = [device.model_dump(mode="json") for device in inventory.devices]
     GatewayInventory.objects.update_or_create(gateway_id=gateway_id, defaults={"devices": devices})
+
+
+def find_removed_gateway_ids(gateway_ids: set[UUID]) -> set[UUID]:
+    return gateway_ids - set(
+        Gateway.objects.filter(id__in=gateway_ids).values_list("id", flat=True)
+    )

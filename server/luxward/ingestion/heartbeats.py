@@ -30,7 +30,9 @@ RECONNECT_EVALUATION_DELAY = timedelta(seconds=3)
 
 @transaction.atomic
 def record_heartbeat(gateway_id: UUID, firmware: str | None = None) -> None:
-    [gateway] = lock_gateways(Q(id=gateway_id))
+    gateway = next(iter(lock_gateways(Q(id=gateway_id))), None)
+    if gateway is None:
+        return
     now = timezone.now()
     gateway.last_seen_at = now
     gateway.firmware = firmware or gateway.firmware

@@ -28,7 +28,7 @@ from luxward_control.devices import ReadingKind
 @dataclass(frozen=True)
 class IngestResult:
     last_sequences: dict[UUID, int]
-    """By gateway id."""
+    """By gateway id. A removed gateway has no entry."""
     read_device_ids: set[UUID]
     """The devices that have a new latest reading."""
 
@@ -38,6 +38,8 @@ def ingest_messages(messages: Sequence[ReceivedMessage]) -> IngestResult:
     """Apply reports and acknowledgements in order. The query count is independent of their size."""
     batch = load_batch(messages)
     for message in messages:
+        if message.gateway_id not in batch.gateways:
+            continue
         if isinstance(message, ReceivedReport):
             apply_report(batch, message)
         else:

@@ -41,7 +41,7 @@ class MembershipStatus(StrEnum):
 
 
 class Site(BaseModel):
-    owner = models.ForeignKey(User, on_delete=models.PROTECT, related_name="owned_sites")
+    owner = models.ForeignKey(User, on_delete=models.PROTECT, null=True, related_name="owned_sites")
     name = models.CharField(max_length=MAX_NAME_LENGTH)
     type = models.CharField(choices=list_choices(SiteType))
     timezone = models.CharField(help_text="IANA name.")
@@ -56,6 +56,7 @@ class Site(BaseModel):
     min_cooling_setpoint_c = models.FloatField(default=MIN_SETPOINT_C)
     max_heating_setpoint_c = models.FloatField(default=MAX_SETPOINT_C)
     rolled_up_at = models.DateTimeField(null=True)
+    deleted_at = models.DateTimeField(null=True, help_text="A task is deleting its records.")
 
     def limit_setpoint(self, setpoint_c: float, aircon_mode: str) -> float:
         """Return the nearest setpoint that the energy policy allows in `aircon_mode`."""

@@ -10,8 +10,6 @@ from luxward.core.events import APP_NAMESPACE
 from luxward.sockets.database import run_with_database
 from luxward.sockets.subscriptions import get_rooms_by_token
 
-RECHECK_INTERVAL_SECONDS = 3
-
 
 class AppNamespace(socketio.AsyncNamespace):  # type: ignore[misc]
     """The phones' sockets. A phone only listens, and the server picks its rooms."""
@@ -34,13 +32,8 @@ class AppNamespace(socketio.AsyncNamespace):  # type: ignore[misc]
     async def on_disconnect(self, sid: str, reason: str) -> None:
         self._token_digests.pop(sid, None)
 
-    async def recheck_after_interval(self) -> None:
-        """Recheck every socket, which covers a membership event lost while Redis was down."""
-        await asyncio.sleep(RECHECK_INTERVAL_SECONDS)
-        await self.recheck_sockets(rooms=None)
-
-    async def recheck_sockets(self, rooms: list[str] | None) -> None:
-        """Apply the present tokens and memberships to this process's sockets in `rooms`."""
+    async def recheck_sockets(self, rooms: list[str] | None = None) -> None:
+        """Apply the present tokens and memberships to this process's sockets in `rooms`, or all."""
         async with self._room_lock:
             participants = self.server.manager.get_participants(self.namespace, rooms)
             digests = self._get_digests(sid for sid, _ in participants)

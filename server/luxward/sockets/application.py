@@ -18,6 +18,10 @@ from luxward.sockets.redis_manager import QueuedRedisManager
 
 logger = logging.getLogger(__name__)
 
+READING_INTERVAL_SECONDS = 1
+# Rechecking covers a sign-out, a removal, and a membership event lost while Redis was down.
+RECHECK_INTERVAL_SECONDS = 3
+
 Step = Callable[[], Awaitable[None]]
 
 
@@ -26,6 +30,7 @@ class SocketRuntime:
         app_namespace = AppNamespace()
         coalescer = ReadingCoalescer()
         committer = GroupCommitter(on_readings=coalescer.add_devices)
+        gateway_namespace = GatewayNamespace(committer)
         manager = QueuedRedisManager(app_namespace.recheck_sockets)
         # Sockets authenticate with a token or a secret, never a cookie, so any origin is safe.
         self.server = socketio.AsyncServer(
@@ -35,18 +40,20 @@ class SocketRuntime:
             cors_allowed_origins="*",
         )
         self.server.register_namespace(app_namespace)
-        self.server.register_namespace(GatewayNamespace(committer))
+        self.server.register_namespace(gateway_namespace)
 
         self._events: asyncio.Queue[Event] = asyncio.Queue()
         self._tasks: list[asyncio.Task[None]] = []
-        self._steps: list[Step] = [
-            self._emit_next_event,
-            committer.commit_next_group,
-            manager.publish_next_message,
-            coalescer.publish_after_interval,
-            app_namespace.recheck_after_interval,
-            _record_uptime_after_interval,
-        ]
+        # Each step repeats after its delay in seconds. A step without one waits on its own queue.
+        self._step_delays: dict[Step, float] = {
+            self._emit_next_event: 0,
+            committer.commit_next_group: 0,
+            manager.publish_next_message: 0,
+            coalescer.publish_readings: READING_INTERVAL_SECONDS,
+            app_namespace.recheck_sockets: RECHECK_INTERVAL_SECONDS,
+            gateway_namespace.disconnect_removed_gateways: RECHECK_INTERVAL_SECONDS,
+            _record_uptime: RECORD_INTERVAL.total_seconds(),
+        }
 
     async def start_tasks(self) -> None:
         loop = asyncio.get_running_loop()
@@ -55,7 +62,10 @@ class SocketRuntime:
             loop.call_soon_threadsafe(self._events.put_nowait, event)
 
         set_event_sink(enqueue_event)
-        self._tasks = [asyncio.create_task(_repeat_step(step)) for step in self._steps]
+        self._tasks = [
+            asyncio.create_task(_repeat_step(step, delay))
+            for step, delay in self._step_delays.items()
+        ]
 
     async def stop_tasks(self) -> None:
         set_event_sink(send_through_redis)
@@ -78,13 +88,14 @@ def create_application(http_application: Any) -> socketio.ASGIApp:
     )
 
 
-async def _record_uptime_after_interval() -> None:
-    await asyncio.sleep(RECORD_INTERVAL.total_seconds())
+async def _record_uptime() -> None:
     await run_with_database(record_uptime)
 
 
-async def _repeat_step(step: Step) -> None:
+async def _repeat_step(step: Step, delay_seconds: float) -> None:
     while True:
+        if delay_seconds:
+            await asyncio.sleep(delay_seconds)
         try:
             await step()
         except Exception:

@@ -11,6 +11,7 @@ from luxward.core.rooms import get_gateway_room
 from luxward.ingestion.connections import (
     GatewayRefusedError,
     authenticate_gateway,
+    find_removed_gateway_ids,
     store_inventory,
     synchronize_gateway,
 )
@@ -61,6 +62,13 @@ class GatewayNamespace(socketio.AsyncNamespace):  # type: ignore[misc]
 
     async def on_disconnect(self, sid: str, reason: str) -> None:
         self._gateway_ids.pop(sid, None)
+
+    async def disconnect_removed_gateways(self) -> None:
+        connected_ids = set(self._gateway_ids.values())
+        removed_ids = await run_with_database(find_removed_gateway_ids, connected_ids)
+        for sid, gateway_id in list(self._gateway_ids.items()):
+            if gateway_id in removed_ids:
+                await self.disconnect(sid)
 
     async def on_heartbeat(self, sid: str, payload: Any = None) -> dict[str, Any]:
         await run_with_database(record_heartbeat, self._gateway_ids[sid])

@@ -54,7 +54,7 @@ class GroupCommitter:
             return
         for submission in group:
             gateway_id = submission.message.gateway_id
-            submission.last_sequence.set_result(result.last_sequences[gateway_id])
+            submission.last_sequence.set_result(result.last_sequences.get(gateway_id))
         self._on_readings(result.read_device_ids)
 
     async def _handle_failure(self, group: list[Submission], error: Exception) -> None:

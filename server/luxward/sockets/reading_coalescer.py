@@ -1,10 +1,7 @@
-import asyncio
 from uuid import UUID
 
 from luxward.readings.events import publish_readings
 from luxward.sockets.database import run_with_database
-
-PUBLISH_INTERVAL_SECONDS = 1
 
 
 class ReadingCoalescer:
@@ -16,8 +13,7 @@ class ReadingCoalescer:
     def add_devices(self, device_ids: set[UUID]) -> None:
         self._device_ids |= device_ids
 
-    async def publish_after_interval(self) -> None:
-        await asyncio.sleep(PUBLISH_INTERVAL_SECONDS)
+    async def publish_readings(self) -> None:
         device_ids, self._device_ids = self._device_ids, set()
         if device_ids:
             await run_with_database(publish_readings, device_ids)

@@ -29,6 +29,7 @@ APP_EVENTS: dict[str, type[Serializer[Any]]] = {
     device_events.DEVICE_STATE: device_events.DeviceStateEventSerializer,
     device_events.DOOR_STATE: DoorStateSerializer,
     device_events.GATEWAY_STATUS: GatewaySerializer,
+    device_events.GATEWAY_DELETE: device_events.GatewayDeleteEventSerializer,
     site_events.MEMBERSHIP_UPDATE: site_events.MembershipUpdateEventSerializer,
     READING: ReadingEventSerializer,
     ALERT: AlertSerializer,

@@ -6,9 +6,12 @@ from luxward.alerts.services import raise_delayed_alerts
 from luxward.automation.evaluation import evaluate_due_zones
 from luxward.automation.expiry import expire_overdue_commands
 from luxward.automation.scheduled_scenes import run_due_scenes
+from luxward.core.task_locks import run_exclusively
 from luxward.ingestion.config import send_requested_configs
 from luxward.ingestion.heartbeats import mark_silent_gateways_offline
 from luxward.occupancy.learning import predict_due_arrivals
+from luxward.workflows.accounts.services import mail_reset_code
+from luxward.workflows.sites.deletion import purge_deleted_sites
 
 logger = logging.getLogger(__name__)
 
@@ -31,3 +34,13 @@ def sweep_deadlines() -> None:
             step()
         except Exception:
             logger.exception("Sweep step %s failed", step.__name__)
+
+
+@shared_task
+def purge_sites() -> None:
+    run_exclusively(purge_deleted_sites, timeout_seconds=3600)
+
+
+@shared_task
+def send_reset_code(email: str) -> None:
+    mail_reset_code(email)

@@ -1,5 +1,6 @@
 from django.urls import path
 
+from luxward.workflows.accounts import views as accounts
 from luxward.workflows.devices import views as devices
 from luxward.workflows.invitations import views as invitations
 from luxward.workflows.people import views as people
@@ -13,6 +14,10 @@ MEMBERSHIP = "memberships/<uuid:membership_id>"
 urlpatterns = [
     path("auth/signup", sessions.SignUpView.as_view()),
     path("auth/signin", sessions.SignInView.as_view()),
+    path("auth/password-reset", sessions.PasswordResetRequestView.as_view()),
+    path("auth/password-reset/confirm", sessions.PasswordResetView.as_view()),
+    path("me/delete", accounts.DeleteAccountView.as_view()),
+    path("users/<uuid:user_id>/photo", accounts.UserPhotoView.as_view()),
     path("sites", sites.SiteListView.as_view()),
     path("sites/<uuid:site_id>", sites.SiteDetailView.as_view()),
     path("sites/<uuid:site_id>/zones", zones.ZoneListView.as_view()),
@@ -32,4 +37,6 @@ urlpatterns = [
     path("sites/<uuid:site_id>/scenes", scenes.SceneListView.as_view()),
     path("sites/<uuid:site_id>/scene-runs", scenes.SceneRunListView.as_view()),
     path("scenes/<uuid:scene_id>", scenes.SceneDetailView.as_view()),
+    path("devices/<uuid:device_id>/history", devices.DeviceHistoryView.as_view()),
+    path("gateways/<uuid:gateway_id>", devices.GatewayDetailView.as_view()),
 ]

@@ -20,6 +20,10 @@ class ZoneInputSerializer(serializers.Serializer[Any]):
     learn_from_occupancy = serializers.BooleanField(required=False)
 
 
+class ZoneDeletionSerializer(serializers.Serializer[Any]):
+    move_devices_to = serializers.UUIDField(required=False, help_text="Default: remove them.")
+
+
 class ZoneActivitySerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     at = serializers.DateTimeField()

@@ -2,6 +2,7 @@ from types import SimpleNamespace
 
 import pytest
 
+from luxward.accounts.passwords import issue_reset_code
 from tests.factories import (
     AccessGroupFactory,
     DoorGrantFactory,
@@ -10,14 +11,17 @@ from tests.factories import (
     SiteFactory,
     ZoneFactory,
 )
-from tests.helpers import ApiClient
+from tests.helpers import ApiClient, encode_image
 
 
 @pytest.fixture
-def rows(site, zone, gateway, light, door, occupant, owner_api):
+def rows(site, zone, gateway, light, door, occupant, owner_api, media_directory):
     """One object of each kind. The occupant is assigned to `zone` and has a grant for `door`."""
     gateway.send_state(light, batteryPercent=1)
+    owner_api.upload_photo(encode_image())
     return SimpleNamespace(
+        user=site.owner,
+        reset=SimpleNamespace(code=issue_reset_code(site.owner)),
         alert=site.alerts.get(),
         site=site,
         zone=zone,

@@ -99,4 +99,8 @@ EVENTS = {
     ),
     "alert": (MANAGERS, raise_and_push_alert),
     "push": (MANAGERS, raise_and_push_alert),
+    "gateway:delete": (
+        MANAGERS,
+        lambda context: context.owner.delete(f"/gateways/{context.gateway.row.id}"),
+    ),
 }

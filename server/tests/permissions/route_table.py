@@ -115,4 +115,28 @@ ROUTES = [
     ("GET /sites/{site}/energy", MANAGERS, None),
     ("GET /sites/{site}/energy/export", MANAGERS, None),
     ("GET /sites/{site}/occupancy-heatmap", MANAGERS, None),
+    # Devices and deletion
+    ("POST /sites/{site}/devices/batch", MANAGERS, {"devices": [DEVICE]}),
+    ("GET /sites/{site}/discovered-devices", MANAGERS, None),
+    ("DELETE /devices/{device}", MANAGERS, None),
+    ("GET /devices/{device}/history", MANAGERS, None),
+    ("POST /devices/{device}/identify", MANAGERS, None),
+    ("POST /devices/{device}/pair", MANAGERS, None),
+    ("PATCH /gateways/{gateway}", MANAGERS, NAME),
+    ("DELETE /gateways/{gateway}", MANAGERS, None),
+    ("DELETE /sites/{site}?name=Harbour+Office", OWNER, None),
+    # Account
+    ("PATCH /me", SIGNED_IN, {"locale": "vi"}),
+    ("PUT /me/photo", (415, 415, 415, 415, 415, 401), NAME),  # It takes multipart data.
+    ("DELETE /me/photo", SIGNED_IN, None),
+    ("GET /users/{user}/photo", MEMBERS, None),
+    ("POST /me/password", SIGNED_IN, {"currentPassword": PASSWORD, "newPassword": PASSWORD}),
+    ("POST /me/delete", (400, OK, OK, OK, 400, 401), {"password": PASSWORD}),  # 400: owns a site.
+    ("POST /auth/signout-everywhere", SIGNED_IN, None),
+    ("POST /auth/password-reset", PUBLIC, {"email": "{user.email}"}),
+    (
+        "POST /auth/password-reset/confirm",
+        PUBLIC,
+        {"email": "{user.email}", "code": "{reset.code}", "password": PASSWORD},
+    ),
 ]

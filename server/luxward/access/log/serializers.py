@@ -24,6 +24,7 @@ class AccessEventSerializer(serializers.Serializer[Any]):
     door_name = serializers.CharField(source="device.name")
     user_id = serializers.UUIDField(allow_null=True)
     person_name = OptionalTextField()
+    photo_path = serializers.CharField(source="user.photo_path", allow_null=True)
     result = EnumField(AccessResult)
     method = EnumField(AccessMethod)
     reason = EnumField(DenialReason, allow_null=True)

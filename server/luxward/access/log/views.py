@@ -26,7 +26,9 @@ class AccessEventListView(AuthenticatedView):
         """Newest first. An occupant gets only their own events."""
         membership = require_member(self.user, site_id)
         filters = validate_input(AccessEventFilterSerializer, request.query_params)
-        events = list_access_events(membership, **filters).select_related("device", "command")
+        events = list_access_events(membership, **filters).select_related(
+            "device", "command", "user"
+        )
         page = paginate_rows(events, request, "-at", "id")
         return SiteResponse(AccessEventPageSerializer(page), membership.site)
 

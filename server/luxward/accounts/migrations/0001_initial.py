@@ -25,7 +25,20 @@ class Migration(migrations.Migration):
                 ('created_at', models.DateTimeField(default=django.utils.timezone.now, editable=False)),
                 ('email', models.EmailField(help_text='Lower case.', max_length=254, unique=True)),
                 ('display_name', models.CharField(max_length=60)),
-                ('locale', models.CharField(default='en', max_length=10)),
+                ('locale', models.CharField(choices=[('en', 'ENGLISH'), ('vi', 'VIETNAMESE')], default='en')),
+                ('photo', models.FileField(blank=True, upload_to='photos')),
+            ],
+            options={
+                'abstract': False,
+            },
+        ),
+        migrations.CreateModel(
+            name='PasswordReset',
+            fields=[
+                ('id', models.UUIDField(default=uuid.uuid4, editable=False, primary_key=True, serialize=False)),
+                ('created_at', models.DateTimeField(default=django.utils.timezone.now, editable=False)),
+                ('code_digest', models.CharField()),
+                ('user', models.ForeignKey(on_delete=django.db.models.deletion.CASCADE, related_name='password_resets', to=settings.AUTH_USER_MODEL)),
             ],
             options={
                 'abstract': False,

@@ -56,17 +56,15 @@ class Migration(migrations.Migration):
             fields=[
                 ('id', models.UUIDField(default=uuid.uuid4, editable=False, primary_key=True, serialize=False)),
                 ('created_at', models.DateTimeField(default=django.utils.timezone.now, editable=False)),
-                ('serial', models.CharField(unique=True)),
+                ('serial', models.CharField()),
                 ('name', models.CharField(max_length=60)),
                 ('status', models.CharField(choices=[('online', 'ONLINE'), ('offline', 'OFFLINE')], default='offline')),
                 ('last_seen_at', models.DateTimeField(null=True)),
                 ('firmware', models.CharField(blank=True)),
                 ('last_sequence', models.PositiveBigIntegerField(default=0)),
                 ('has_backlog', models.BooleanField(default=False, help_text='The last report had `hasMore`.')),
+                ('removed_at', models.DateTimeField(null=True)),
             ],
-            options={
-                'abstract': False,
-            },
         ),
         migrations.CreateModel(
             name='GatewayInventory',

@@ -45,6 +45,10 @@ class Migration(migrations.Migration):
             field=models.OneToOneField(on_delete=django.db.models.deletion.CASCADE, related_name='inventory', to='devices.gateway'),
         ),
         migrations.AddConstraint(
+            model_name='gateway',
+            constraint=models.UniqueConstraint(condition=models.Q(('removed_at', None)), fields=('serial',), name='unique_gateway_serial'),
+        ),
+        migrations.AddConstraint(
             model_name='device',
             constraint=models.UniqueConstraint(condition=models.Q(('state', 'removed'), _negated=True), fields=('serial', 'type', 'endpoint'), name='unique_device_address'),
         ),

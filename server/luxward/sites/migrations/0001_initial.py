@@ -33,6 +33,7 @@ class Migration(migrations.Migration):
                 ('min_cooling_setpoint_c', models.FloatField(default=16)),
                 ('max_heating_setpoint_c', models.FloatField(default=30)),
                 ('rolled_up_at', models.DateTimeField(null=True)),
+                ('deleted_at', models.DateTimeField(help_text='A task is deleting its records.', null=True)),
             ],
             options={
                 'abstract': False,

@@ -88,3 +88,11 @@ async def test_inventory_is_stored(gateway_row, connect_gateway):
     await client.call_server("inventory", {"devices": [device]})
 
     assert (await run_with_database(GatewayInventory.objects.get)).devices == [device]
+
+
+async def test_removed_gateway_is_disconnected(owner_api, gateway_row, connect_gateway):
+    client = await connect_gateway()
+
+    await run_with_database(owner_api.delete, f"/gateways/{gateway_row.id}")
+
+    assert await client.receive_payload("disconnect") == "server disconnect"

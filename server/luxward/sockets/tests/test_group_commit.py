@@ -1,5 +1,4 @@
 import asyncio
-from uuid import uuid4
 
 from luxward.ingestion.messages import ReceivedReport
 from luxward.sockets.group_commit import GroupCommitter
@@ -25,7 +24,7 @@ async def test_waiting_reports_share_one_transaction(gateway_row):
 async def test_failing_report_does_not_fail_its_group(gateway_row):
     reports = [
         build_report(gateway_row.id, 1),
-        build_report(uuid4(), 1),
+        build_report(gateway_row.id, 2**63),
         build_report(gateway_row.id, 2),
     ]
 

@@ -4,6 +4,8 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import Q, QuerySet
+from django.shortcuts import get_object_or_404
 from django.utils import timezone
 from django.utils.translation import gettext as _
 
@@ -13,14 +15,18 @@ from luxward.alerts.conditions import (
     list_removal_conditions,
 )
 from luxward.alerts.services import apply_conditions
+from luxward.automation.evaluation import evaluate_zones
 from luxward.commands.lifecycle import cancel_commands
 from luxward.commands.selectors import list_pending_commands
 from luxward.core.errors import FieldError
-from luxward.devices.events import publish_devices
-from luxward.devices.locks import lock_device
-from luxward.devices.models import Device
+from luxward.devices.events import publish_devices, publish_gateway_removal, publish_gateways
+from luxward.devices.locks import lock_device, lock_gateways
+from luxward.devices.models import Device, Gateway
 from luxward.devices.registry import DEVICE_PROFILES
-from luxward.devices.services import mark_devices_removed, save_devices
+from luxward.devices.selectors import list_installed_devices
+from luxward.devices.services import mark_devices_removed, request_config_refresh, save_devices
+from luxward.zones.locks import lock_zones
+from luxward.zones.models import Zone
 
 
 @transaction.atomic
@@ -44,8 +50,56 @@ def update_device(
     return device
 
 
+@transaction.atomic
+def move_device(*, device: Device, zone_id: UUID) -> None:
+    lock_gateways(Q(id=device.gateway_id))
+    devices = list_installed_devices().filter(id=device.id)
+    zones = lock_zones(Q(id__in=devices.values("zone_id")) | Q(id=zone_id, site=device.site))
+    move_locked_devices(list(devices), get_object_or_404(device.site.zones, id=zone_id))
+    evaluate_zones(zones, timezone.now())
+
+
+@transaction.atomic
+def remove_device(device: Device) -> None:
+    lock_gateways(Q(id=device.gateway_id))
+    _remove_and_evaluate(list_installed_devices().filter(id=device.id))
+
+
+@transaction.atomic
+def rename_gateway(*, gateway: Gateway, name: str) -> None:
+    gateway.name = name
+    gateway.save(update_fields=["name"])
+    publish_gateways([gateway])
+
+
+@transaction.atomic
+def remove_gateway(gateway: Gateway) -> None:
+    """Remove the gateway and its devices. Its server process then disconnects it."""
+    now = timezone.now()
+    Gateway.objects.filter(id=gateway.id).update(removed_at=now)
+    _remove_and_evaluate(list_installed_devices().filter(gateway=gateway))
+    apply_conditions(list_removal_conditions(gateway, now))
+    publish_gateway_removal(gateway)
+
+
+def move_locked_devices(devices: Collection[Device], zone: Zone) -> None:
+    cancel_commands(list(list_pending_commands().filter(device__in=devices)))
+    for device in devices:
+        device.zone = zone
+    save_devices(devices)
+    request_config_refresh(device.gateway_id for device in devices)
+    publish_devices(devices)
+
+
 def remove_locked_devices(devices: Collection[Device]) -> None:
     now = timezone.now()
     cancel_commands(list(list_pending_commands().filter(device__in=devices)))
     apply_conditions([item for device in devices for item in list_removal_conditions(device, now)])
     mark_devices_removed(devices)
+
+
+def _remove_and_evaluate(devices: QuerySet[Device]) -> None:
+    """Remove `devices`, whose gateways are locked."""
+    zones = lock_zones(Q(id__in=devices.values("zone_id")))
+    remove_locked_devices(list(devices.select_related("site")))
+    evaluate_zones(zones, timezone.now())

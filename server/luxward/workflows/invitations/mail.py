@@ -1,8 +1,12 @@
+from collections.abc import Collection
+
 from django.conf import settings
+from django.utils import translation
 from django.utils.translation import gettext as _
 
+from luxward.accounts.models import User
 from luxward.core.codes import format_code
-from luxward.notifications.mail import Mail
+from luxward.notifications.mail import Mail, queue_mail
 from luxward.sites.models import Membership
 
 
@@ -15,7 +19,18 @@ def build_invite_link(invitation: Membership) -> str:
     return f"{settings.PUBLIC_URL}/join#{format_code(invitation.invite_code)}"
 
 
-def build_invitation_mail(invitation: Membership) -> Mail:
+def queue_invitation_mail(invitations: Collection[Membership]) -> None:
+    """Write to an existing account in its language, and to anyone else in the inviter's."""
+    users = User.objects.filter(email__in=[invitation.email for invitation in invitations])
+    locales = dict(users.values_list("email", "locale"))
+    messages = []
+    for invitation in invitations:
+        with translation.override(locales.get(invitation.email, translation.get_language())):
+            messages.append(_build_mail(invitation))
+    queue_mail(messages)
+
+
+def _build_mail(invitation: Membership) -> Mail:
     names = {"inviter": invitation.inviter_name, "site": invitation.site.name}
     return Mail(
         key=get_mail_key(invitation),

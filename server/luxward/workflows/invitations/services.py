@@ -16,11 +16,10 @@ from luxward.core.codes import generate_code
 from luxward.core.errors import FieldError
 from luxward.core.models import save_locked_rows
 from luxward.core.selectors import get_objects_or_404
-from luxward.notifications.mail import queue_mail
 from luxward.sites.events import publish_rights_change
 from luxward.sites.models import Membership, MembershipStatus
 from luxward.sites.selectors import list_current_memberships
-from luxward.workflows.invitations.mail import build_invitation_mail
+from luxward.workflows.invitations.mail import queue_invitation_mail
 from luxward.workflows.invitations.quota import consume_invitation_quota
 
 INVITATION_LIFETIME = timedelta(days=7)
@@ -91,7 +90,7 @@ def _issue_codes(actor: Membership, invitations: list[Membership]) -> None:
             invitation.invite_code = generate_code()
         invitation.invited_by = actor.user
         invitation.expires_at = timezone.now() + INVITATION_LIFETIME
-    queue_mail([build_invitation_mail(invitation) for invitation in invitations])
+    queue_invitation_mail(invitations)
     publish_rights_change(actor.site)
 
 

@@ -27,6 +27,7 @@ class MembershipSerializer(serializers.Serializer[Any]):
     user_id = serializers.UUIDField(source="membership.user_id", allow_null=True)
     email = serializers.EmailField(source="membership.email")
     display_name = serializers.CharField(help_text="The address, until the person joins.")
+    photo_path = serializers.CharField(source="membership.user.photo_path", allow_null=True)
     role = EnumField(Role, source="membership.role")
     status = EnumField(MembershipStatus, source="membership.status")
     zone_id = serializers.UUIDField(source="membership.zone_id", allow_null=True)

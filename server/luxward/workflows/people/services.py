@@ -47,7 +47,7 @@ def update_membership(
 def revoke_membership(*, actor: Membership, membership: Membership) -> None:
     """Remove a member or cancel an invitation. A member who leaves is their own `actor`."""
     _protect_owner(actor, membership)
-    _mark_revoked([membership])
+    mark_revoked([membership])
     publish_rights_change(actor.site, [membership])
     _cancel_pending_actions(membership)
 
@@ -75,7 +75,7 @@ def _protect_owner(actor: Membership, membership: Membership) -> None:
     raise PermissionDenied(_("Make someone else the owner first."), code="transfer_required")
 
 
-def _mark_revoked(memberships: Collection[Membership]) -> None:
+def mark_revoked(memberships: Collection[Membership]) -> None:
     ids = [membership.id for membership in memberships]
     Membership.objects.filter(id__in=ids).update(status=MembershipStatus.REVOKED, zone=None)
     DoorGrant.objects.filter(membership_id__in=ids).delete()
@@ -88,7 +88,7 @@ def _cancel_pending_actions(membership: Membership) -> None:
     user, site = membership.user, membership.site
     if user is None:
         return
-    _mark_revoked(list(site.memberships.filter(status=MembershipStatus.INVITED, invited_by=user)))
+    mark_revoked(list(site.memberships.filter(status=MembershipStatus.INVITED, invited_by=user)))
     cancel_push_mail(push_ids=site.alerts.values_list("id", flat=True), user=user)
     unlocks = list_pending_commands().filter(
         site=site, issued_by=user, action=CommandAction.OPEN_DOOR, status=CommandStatus.QUEUED

@@ -1,4 +1,4 @@
-"""Sign-up and sign-in, each of which can also redeem an invite code."""
+"""The ways to start a session: sign-up, sign-in and a password reset."""
 
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
@@ -7,7 +7,10 @@ from rest_framework.response import Response
 
 from luxward.accounts.base_view import PublicView
 from luxward.accounts.models import User
+from luxward.accounts.passwords import reset_password
 from luxward.accounts.serializers import (
+    EmailInputSerializer,
+    PasswordResetInputSerializer,
     SessionSerializer,
     SignInInputSerializer,
     SignUpInputSerializer,
@@ -16,6 +19,7 @@ from luxward.accounts.services import create_session_token, create_user, verify_
 from luxward.accounts.throttles import AccountSignInThrottle
 from luxward.core.validation import validate_input
 from luxward.workflows.invitations.acceptance import accept_invitation, create_invited_user
+from luxward.workflows.tasks import send_reset_code
 
 
 class SignUpView(PublicView):
@@ -40,6 +44,29 @@ class SignInView(PublicView):
         account_throttle.clear_attempts()
         if "invite_code" in data:
             accept_invitation(user=user, invite_code=data["invite_code"])
+        return _start_session(user, status.HTTP_200_OK)
+
+
+class PasswordResetRequestView(PublicView):
+    throttle_scope = "password_reset"
+
+    @extend_schema("requestPasswordReset", request=EmailInputSerializer, responses={204: None})
+    def post(self, request: Request) -> Response:
+        """The answer and its timing are the same whether or not the address has an account."""
+        send_reset_code.delay(validate_input(EmailInputSerializer, request.data)["email"])
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class PasswordResetView(PublicView):
+    throttle_scope = "password_reset"
+
+    @extend_schema(
+        "resetPassword", request=PasswordResetInputSerializer, responses=SessionSerializer
+    )
+    def post(self, request: Request) -> Response:
+        """Also ends every other sign-in."""
+        user = reset_password(**validate_input(PasswordResetInputSerializer, request.data))
+        AccountSignInThrottle(user.email).clear_attempts()
         return _start_session(user, status.HTTP_200_OK)
 
 

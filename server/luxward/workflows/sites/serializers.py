@@ -31,3 +31,7 @@ class SiteSerializer(SiteTimeSerializer):
     created_at = serializers.DateTimeField(source="site.created_at")
     summary = SiteSummarySerializer(allow_null=True, help_text="Null for an occupant.")
     energy_policy = EnergyPolicySerializer(allow_null=True, help_text="Null for an occupant.")
+
+
+class SiteDeletionSerializer(serializers.Serializer[Any]):
+    name = serializers.CharField(max_length=200, help_text="The site's name, as confirmation.")

@@ -11,8 +11,9 @@ from luxward.sites.permissions import require_owner
 from luxward.sites.selectors import list_active_memberships
 from luxward.sites.serializers import SiteChangesSerializer, SiteInputSerializer
 from luxward.sites.services import create_site
+from luxward.workflows.sites.deletion import delete_site
 from luxward.workflows.sites.selectors import get_site_overview, list_site_overviews
-from luxward.workflows.sites.serializers import SiteSerializer
+from luxward.workflows.sites.serializers import SiteDeletionSerializer, SiteSerializer
 from luxward.workflows.sites.services import update_site
 
 
@@ -36,3 +37,9 @@ class SiteDetailView(AuthenticatedView):
         changes = validate_input(SiteChangesSerializer, request.data, partial=True)
         update_site(site_id=site_id, changes=changes)
         return Response(SiteSerializer(get_site_overview(self.user, site_id)).data)
+
+    @extend_schema("deleteSite", [SiteDeletionSerializer], responses={204: None})
+    def delete(self, request: Request, site_id: UUID) -> Response:
+        require_owner(self.user, site_id)
+        delete_site(site_id=site_id, **validate_input(SiteDeletionSerializer, request.query_params))
+        return Response(status=status.HTTP_204_NO_CONTENT)

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from django.db import transaction
 from django.db.models import Q
+from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from luxward.automation.evaluation import evaluate_zones
@@ -14,8 +15,8 @@ from luxward.devices.selectors import list_installed_devices
 from luxward.devices.services import request_zone_config_refresh
 from luxward.sites.locks import lock_site
 from luxward.sites.models import Site
-from luxward.workflows.devices.services import remove_locked_devices
-from luxward.zones.locks import lock_zone
+from luxward.workflows.devices.services import move_locked_devices, remove_locked_devices
+from luxward.zones.locks import lock_zone, lock_zones
 from luxward.zones.services import create_zone
 
 
@@ -35,12 +36,21 @@ def update_zone(*, zone_id: UUID, changes: dict[str, Any]) -> LiveZone:
 
 
 @transaction.atomic
-def delete_zone(*, site: Site, zone_id: UUID) -> None:
-    """Delete the zone and remove its devices, which keep their history."""
+def delete_zone(*, site: Site, zone_id: UUID, move_devices_to: UUID | None = None) -> None:
+    """Delete the zone. Its devices move to the zone `move_devices_to`, or else are removed."""
     lock_site(site.id)
-    site.memberships.filter(zone_id=zone_id).update(zone=None)
+    zone = get_object_or_404(site.zones, id=zone_id)
+    site.memberships.filter(zone=zone).update(zone=None)
     lock_gateways(Q(site=site))
-    zone = lock_zone(zone_id)
-    remove_locked_devices(list(list_installed_devices().filter(zone=zone)))
+    locked_zones = lock_zones(Q(site=site, id__in=[zone_id, move_devices_to]))
+
+    devices = list(list_installed_devices().filter(zone=zone).select_related("site"))
+    if move_devices_to:
+        move_locked_devices(
+            devices, get_object_or_404(site.zones.exclude(id=zone_id), id=move_devices_to)
+        )
+    else:
+        remove_locked_devices(devices)
+    evaluate_zones([other for other in locked_zones if other != zone], timezone.now())
     publish_zone_deletion(zone)
     zone.delete()

@@ -20,7 +20,11 @@ from luxward.sites.permissions import (
 from luxward.sites.responses import SiteResponse
 from luxward.workflows.zones.services import add_zone, delete_zone, update_zone
 from luxward.zones.models import Zone
-from luxward.zones.serializers import ZoneActivityPageSerializer, ZoneInputSerializer
+from luxward.zones.serializers import (
+    ZoneActivityPageSerializer,
+    ZoneDeletionSerializer,
+    ZoneInputSerializer,
+)
 
 
 class ZoneListView(AuthenticatedView):
@@ -56,10 +60,11 @@ class ZoneDetailView(AuthenticatedView):
         changes = validate_input(ZoneInputSerializer, request.data, partial=True)
         return SiteResponse(ZoneSerializer(update_zone(zone_id=zone_id, changes=changes)), site)
 
-    @extend_schema("deleteZone", responses={204: None})
+    @extend_schema("deleteZone", [ZoneDeletionSerializer], responses={204: None})
     def delete(self, request: Request, zone_id: UUID) -> Response:
         site = get_managed_object(self.user, Zone.objects.all(), zone_id).site
-        delete_zone(site=site, zone_id=zone_id)
+        options = validate_input(ZoneDeletionSerializer, request.query_params)
+        delete_zone(site=site, zone_id=zone_id, **options)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

@@ -1,0 +1,75 @@
+import pytest
+
+from tests.factories import ZoneFactory
+from tests.helpers import FULL_ON
+
+
+@pytest.fixture
+def other_zone(site):
+    return ZoneFactory(site=site)
+
+
+def test_moved_light_follows_its_new_zone(owner_api, gateway, light, other_zone):
+    gateway.send_reading(gateway.add_device("pir", zone=other_zone), 1)
+
+    owner_api.patch(f"/devices/{light.id}", {"zoneId": other_zone.id})
+
+    assert gateway.execute_commands() == [FULL_ON]
+
+
+def test_moved_sensor_no_longer_occupies_its_old_zone(owner_api, zone, gateway, pir, other_zone):
+    gateway.send_reading(pir, 1)
+
+    owner_api.patch(f"/devices/{pir.id}", {"zoneId": other_zone.id})
+
+    assert owner_api.get_zone(zone)["occupancy"] == "no_sensor"
+
+
+def test_device_cannot_move_to_another_site(owner_api, light):
+    assert owner_api.patch(f"/devices/{light.id}", {"zoneId": ZoneFactory().id}).status_code == 404
+
+
+def test_removed_sensor_keeps_its_readings_and_gets_no_more(owner_api, gateway, pir):
+    gateway.send_reading(pir, 1)
+
+    owner_api.delete(f"/devices/{pir.id}")
+    gateway.send_reading(pir, 0)
+
+    assert pir.readings.count() == 1
+
+
+def test_deleted_zones_devices_can_move(owner_api, zone, light, other_zone):
+    owner_api.delete(f"/zones/{zone.id}?moveDevicesTo={other_zone.id}")
+
+    assert owner_api.get_device(light)["zoneId"] == str(other_zone.id)
+
+
+def test_devices_cannot_move_to_the_deleted_zone(owner_api, zone, light):
+    assert owner_api.delete(f"/zones/{zone.id}?moveDevicesTo={zone.id}").status_code == 404
+
+
+def test_gateway_rename_is_published(owner_api, gateway, events):
+    owner_api.patch(f"/gateways/{gateway.row.id}", {"name": "Level 3"})
+
+    assert events.list_payloads("gateway:status")[0]["name"] == "Level 3"
+
+
+@pytest.mark.parametrize("collection", ["gateways", "devices"])
+def test_removed_gateway_takes_its_devices_along(owner_api, site, gateway, light, collection):
+    owner_api.delete(f"/gateways/{gateway.row.id}")
+
+    assert owner_api.get(f"/sites/{site.id}/{collection}").json() == []
+
+
+def test_history_weights_readings_by_time_and_ends_when_offline(owner_api, clock, gateway):
+    sensor = gateway.add_device("temp")
+    gateway.send_reading(sensor, 20)
+    clock.advance_to("09:10")
+    gateway.send_reading(sensor, 23)
+    clock.advance_to("09:30")
+    gateway.send_state(sensor, online=False)
+    clock.advance_to("09:40")
+
+    points = owner_api.get(f"/devices/{sensor.id}/history").json()
+
+    assert [point["value"] for point in points] == [None] * 93 + [21, 23, None]
