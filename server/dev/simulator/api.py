@@ -156,4 +156,5 @@ def _summarize_device(driver: SimulatedDriver, device: SimulatedDevice) -> schem
         is_spare=device.layout.is_spare,
         state=device.state,
         reading=device.reading,
+        blink_count=device.blink_count,
     )

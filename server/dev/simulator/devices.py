@@ -49,6 +49,7 @@ class SimulatedDevice:
         self.state = INITIAL_STATES[layout.type]
         self.reading: Reading | None = None
         self.counter_kwh = 0.0
+        self.blink_count = 0
         self._reading_monotonic_time = 0.0
         self._reading_age = 0.0
         self._hold_seconds = 0.0

@@ -73,6 +73,17 @@ class SimulatedDriver:
         door.require_online()
         return door.update_state({"locked": True})
 
+    async def identify_device(self, address: DeviceAddress) -> None:
+        light = self.devices[address.serial]
+        light.require_online()
+        light.blink_count += 1
+
+    async def pair_device(self, address: DeviceAddress) -> None:
+        """An offline device rejoins. A serial that is not simulated never joins."""
+        device = self.devices.get(address.serial)
+        if device and not device.state.online:
+            self.set_state(device, {"online": True}, StateSource.REJOIN)
+
     def advance_time(self, now: datetime, elapsed_seconds: float) -> list[DeviceEvent]:
         """Move every room to `now`, and return the events that its devices report."""
         events: list[DeviceEvent | None] = []

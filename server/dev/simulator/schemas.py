@@ -72,6 +72,7 @@ class DeviceSummary(Message):
     is_spare: bool
     state: DeviceState
     reading: Reading | None = None
+    blink_count: int
 
 
 class GatewaySummary(Message):

@@ -16,6 +16,7 @@ from luxward_control.messages import (
 )
 from luxward_gateway.clock import ServerClock
 from luxward_gateway.commands import AckSender, CommandExecutor
+from luxward_gateway.commissioning import process_requests
 from luxward_gateway.connection import NotClaimedError, ServerConnection, ServerConnectionError
 from luxward_gateway.driver import Driver
 from luxward_gateway.registry import DeviceRegistry
@@ -93,6 +94,11 @@ class GatewayAgent:
             tasks.create_task(self._registry.send_inventories(connection))
             tasks.create_task(self._receive_configs(connection))
             tasks.create_task(self._receive_commands(connection, acks.put_nowait))
+            for addresses, handler in [
+                (connection.identify_requests, self._driver.identify_device),
+                (connection.pair_requests, self._registry.pair_device),
+            ]:
+                tasks.create_task(process_requests(addresses, handler, self._timing.device_timeout))
             while True:
                 await connection.send_event("command:ack", await acks.get())
 

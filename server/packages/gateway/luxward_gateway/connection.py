@@ -3,6 +3,7 @@
 import asyncio
 import logging
 from collections.abc import Mapping
+from functools import partial
 from typing import NoReturn, TypeVar
 
 import socketio
@@ -11,6 +12,7 @@ from pydantic import ValidationError
 from luxward_control.messages import (
     GATEWAY_NAMESPACE,
     CommandMessage,
+    DeviceAddress,
     GatewayAuth,
     GatewayConfig,
     Message,
@@ -33,6 +35,8 @@ class ServerConnection:
     def __init__(self, response_timeout: float) -> None:
         self.configs: asyncio.Queue[GatewayConfig] = asyncio.Queue()
         self.commands: asyncio.Queue[CommandMessage] = asyncio.Queue()
+        self.identify_requests: asyncio.Queue[DeviceAddress] = asyncio.Queue()
+        self.pair_requests: asyncio.Queue[DeviceAddress] = asyncio.Queue()
         self.accepted = asyncio.Event()
         self._errors: asyncio.Queue[ServerConnectionError] = asyncio.Queue()
         self._response_timeout = response_timeout
@@ -42,8 +46,10 @@ class ServerConnection:
             "connect": self.accepted.set,
             "connect_error": self._handle_error,
             "disconnect": self._handle_error,
-            "config": lambda payload: _enqueue_message(self.configs, GatewayConfig, payload),
-            "command": lambda payload: _enqueue_message(self.commands, CommandMessage, payload),
+            "config": partial(_enqueue_message, self.configs, GatewayConfig),
+            "command": partial(_enqueue_message, self.commands, CommandMessage),
+            "device:identify": partial(_enqueue_message, self.identify_requests, DeviceAddress),
+            "device:pair": partial(_enqueue_message, self.pair_requests, DeviceAddress),
         }
         for event, handler in handlers.items():
             self._client.on(event, handler, namespace=GATEWAY_NAMESPACE)

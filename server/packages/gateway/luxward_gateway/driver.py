@@ -54,3 +54,9 @@ class Driver(Protocol):
 
     async def lock_door(self, address: DeviceAddress) -> DeviceState:
         """Return the state that the door confirmed after locking, or raise `DeviceError`."""
+
+    async def identify_device(self, address: DeviceAddress) -> None:
+        """Start blinking a light without changing its state, or raise `DeviceError`."""
+
+    async def pair_device(self, address: DeviceAddress) -> None:
+        """Open the network for the device to join, and return without waiting for it."""

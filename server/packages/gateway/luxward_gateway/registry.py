@@ -4,7 +4,7 @@ import asyncio
 from collections.abc import Sequence
 from typing import NoReturn
 
-from luxward_control.messages import ConfigDevice, GatewayConfig, Inventory
+from luxward_control.messages import ConfigDevice, DeviceAddress, GatewayConfig, Inventory
 from luxward_gateway.connection import ServerConnection, ServerConnectionError
 from luxward_gateway.driver import DeviceEvent, Driver
 from luxward_gateway.reports import ReportBuffer
@@ -40,6 +40,12 @@ class DeviceRegistry:
     def clear_confirmations(self) -> None:
         """Make the next `apply_config` confirm every device, not only the new ones."""
         self._confirmed_devices.clear()
+
+    async def pair_device(self, address: DeviceAddress) -> None:
+        """Open joining for the device, and confirm it again if it is on the network already."""
+        self._confirmed_devices -= {self._devices.get(address)}
+        self._confirm_devices()
+        await self._driver.pair_device(address)
 
     def handle_events(self, events: Sequence[DeviceEvent]) -> None:
         self._buffer.add_events([event for event in events if event.address in self._devices])

@@ -42,6 +42,12 @@ class FakeDriver:
         await self._record_call(address, "lock")
         return DeviceState(online=True, locked=True)
 
+    async def identify_device(self, address):
+        await self._record_call(address, "identify")
+
+    async def pair_device(self, address):
+        await self._record_call(address, "pair")
+
     def publish_lux(self, *values, age=timedelta()):
         readings = [Reading(kind="lux", value=value) for value in values]
         self.listener.handle_events([DeviceEvent(SENSOR, reading, age) for reading in readings])

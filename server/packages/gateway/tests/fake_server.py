@@ -89,6 +89,9 @@ class FakeServer(socketio.AsyncNamespace):
     async def send_command(self, command):
         await self.emit("command", command, to=self.sid)
 
+    async def send_device_request(self, event, address):
+        await self.emit(event, address.to_payload(), to=self.sid)
+
     async def run_command(self, address, action, value=None):
         """Send a command and return its final acknowledgement."""
         command = self.build_command(address, action, value)
