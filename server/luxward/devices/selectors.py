@@ -22,14 +22,22 @@ def list_gateways_with_device_count() -> QuerySet[Gateway]:
 
 
 def list_discovered_devices(site: Site) -> list[dict[str, Any]]:
-    """Return the devices in the gateways' inventories that the site has not added."""
-    added = set(
-        list_installed_devices().filter(site=site).values_list("serial", "type", "endpoint")
-    )
+    """Return the inventory entries that `site` can add in one batch, each address once."""
     inventories = GatewayInventory.objects.filter(gateway__in=site.gateways.all())
-    return [
-        {"gateway_id": inventory.gateway_id, **device}
-        for inventory in inventories.order_by("gateway__created_at")
+    # "online" sorts last, so an online gateway's entry replaces an offline gateway's.
+    entries = {
+        (device["serial"], device["type"], device["endpoint"]): {
+            "gateway_id": inventory.gateway_id,
+            **device,
+        }
+        for inventory in inventories.order_by("gateway__status", "gateway__created_at")
         for device in inventory.devices
-        if (device["serial"], device["type"], device["endpoint"]) not in added
+    }
+    installed = list_installed_devices().filter(serial__in=[serial for serial, _, _ in entries])
+    added_addresses = set(installed.values_list("serial", "type", "endpoint"))
+    foreign_serials = set(installed.exclude(site=site).values_list("serial", flat=True))
+    return [
+        entry
+        for address, entry in entries.items()
+        if address not in added_addresses and entry["serial"] not in foreign_serials
     ]

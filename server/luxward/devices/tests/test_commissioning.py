@@ -2,7 +2,7 @@ import pytest
 
 from luxward.ingestion.connections import store_inventory
 from luxward_control.messages import Inventory
-from tests.factories import DeviceFactory
+from tests.factories import DeviceFactory, GatewayFactory
 from tests.helpers import count_queries, get_error
 
 
@@ -24,6 +24,23 @@ def test_discovered_list_omits_added_devices(owner_api, site, gateway, light):
     discovered = owner_api.get(f"/sites/{site.id}/discovered-devices").json()
 
     assert [device["serial"] for device in discovered] == ["A1B2"]
+
+
+def test_discovered_list_omits_another_sites_serial(owner_api, site, gateway):
+    devices = [{"serial": DeviceFactory().serial, "type": "pir"}]
+    store_inventory(gateway.row.id, Inventory(devices=devices))
+
+    assert owner_api.get(f"/sites/{site.id}/discovered-devices").json() == []
+
+
+def test_device_in_two_inventories_is_listed_for_the_online_gateway(owner_api, site, gateway):
+    inventory = Inventory(devices=[{"serial": "A1B2", "type": "light"}])
+    for row in (gateway.row, GatewayFactory(site=site, status="offline")):
+        store_inventory(row.id, inventory)
+
+    discovered = owner_api.get(f"/sites/{site.id}/discovered-devices").json()
+
+    assert [device["gatewayId"] for device in discovered] == [str(gateway.row.id)]
 
 
 def test_query_count_is_the_same_for_1_and_120_devices(add_lights):
@@ -60,3 +77,15 @@ def test_retry_opens_joining_and_restarts_the_pending_time(owner_api, clock, gat
 
     assert response.json()["stateChangedAt"] == "2027-01-04T09:06:00+08:00"
     assert len(events.list_payloads("device:pair")) == 1
+
+
+def test_offline_light_cannot_blink(owner_api, gateway, light):
+    gateway.send_state(light, online=False)
+
+    assert get_error(owner_api.post(f"/devices/{light.id}/identify"))[1] == "device_offline"
+
+
+def test_retry_needs_an_online_gateway(owner_api, zone):
+    device = DeviceFactory(zone=zone, state="pending", gateway__status="offline")
+
+    assert get_error(owner_api.post(f"/devices/{device.id}/pair"))[1] == "gateway_offline"

@@ -1,5 +1,6 @@
 from collections.abc import Collection
 from dataclasses import replace
+from itertools import product
 from typing import Any
 from uuid import UUID
 
@@ -8,6 +9,7 @@ from django.db.models import Q, QuerySet
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 from django.utils.translation import gettext as _
+from rest_framework.exceptions import NotFound
 
 from luxward.alerts.conditions import (
     TEMPERATURE_HYSTERESIS_C,
@@ -16,6 +18,7 @@ from luxward.alerts.conditions import (
 )
 from luxward.alerts.services import apply_conditions
 from luxward.automation.evaluation import evaluate_zones
+from luxward.automation.manual_changes import set_aircon_enabled, transfer_aircon
 from luxward.commands.lifecycle import cancel_commands
 from luxward.commands.selectors import list_pending_commands
 from luxward.core.errors import FieldError
@@ -27,6 +30,7 @@ from luxward.devices.selectors import list_installed_devices
 from luxward.devices.services import mark_devices_removed, request_config_refresh, save_devices
 from luxward.zones.locks import lock_zones
 from luxward.zones.models import Zone
+from luxward_control.devices import DeviceType
 
 
 @transaction.atomic
@@ -39,7 +43,8 @@ def update_device(
         device.stream_url = stream_url or device.stream_url
     device.settings = replace(device.settings, **settings)
     # In a narrower range no temperature would clear the alert.
-    if device.settings.max_temp_c - device.settings.min_temp_c < 2 * TEMPERATURE_HYSTERESIS_C:
+    range_c = round(device.settings.max_temp_c - device.settings.min_temp_c, 6)
+    if range_c < 2 * TEMPERATURE_HYSTERESIS_C:
         message = _("The highest temperature must be at least 2 °C above the lowest.")
         raise FieldError("max_temp_c", "temp_range_too_narrow", message)
 
@@ -54,8 +59,11 @@ def update_device(
 def move_device(*, device: Device, zone_id: UUID) -> None:
     lock_gateways(Q(id=device.gateway_id))
     devices = list_installed_devices().filter(id=device.id)
-    zones = lock_zones(Q(id__in=devices.values("zone_id")) | Q(id=zone_id, site=device.site))
-    move_locked_devices(list(devices), get_object_or_404(device.site.zones, id=zone_id))
+    source_id = get_object_or_404(devices).zone_id
+    if source_id == zone_id:
+        return
+    zones = lock_zones(Q(id__in=[source_id, zone_id], site=device.site))
+    move_locked_devices(list(devices), zones=zones, target_id=zone_id)
     evaluate_zones(zones, timezone.now())
 
 
@@ -82,10 +90,16 @@ def remove_gateway(gateway: Gateway) -> None:
     publish_gateway_removal(gateway)
 
 
-def move_locked_devices(devices: Collection[Device], zone: Zone) -> None:
+def move_locked_devices(devices: Collection[Device], *, zones: list[Zone], target_id: UUID) -> None:
+    """Move `devices` between the locked `zones`. Raise `NotFound` unless there are two."""
+    if len(zones) != 2:
+        raise NotFound
+    source, target = sorted(zones, key=lambda zone: zone.id == target_id)
     cancel_commands(list(list_pending_commands().filter(device__in=devices)))
     for device in devices:
-        device.zone = zone
+        device.zone = target
+        if device.type == DeviceType.AIRCON:
+            transfer_aircon(device, source=source, target=target)
     save_devices(devices)
     request_config_refresh(device.gateway_id for device in devices)
     publish_devices(devices)
@@ -101,5 +115,7 @@ def remove_locked_devices(devices: Collection[Device]) -> None:
 def _remove_and_evaluate(devices: QuerySet[Device]) -> None:
     """Remove `devices`, whose gateways are locked."""
     zones = lock_zones(Q(id__in=devices.values("zone_id")))
+    for zone, unit in product(zones, devices.filter(type=DeviceType.AIRCON)):
+        set_aircon_enabled(zone, unit, is_enabled=False)
     remove_locked_devices(list(devices.select_related("site")))
     evaluate_zones(zones, timezone.now())

@@ -1,12 +1,75 @@
 import pytest
 
 from tests.factories import ZoneFactory
-from tests.helpers import FULL_ON
+from tests.helpers import FULL_ON, OFF
 
 
 @pytest.fixture
 def other_zone(site):
     return ZoneFactory(site=site)
+
+
+@pytest.fixture
+def aircon(gateway):
+    unit = gateway.add_device("aircon")
+    gateway.send_state(unit, on=True, setpointC=21, airconMode="heat", fanMode="auto")
+    return unit
+
+
+def test_device_can_be_renamed(owner_api, light):
+    owner_api.patch(f"/devices/{light.id}", {"name": " Desk lamp "})
+
+    assert owner_api.get_device(light)["name"] == "Desk lamp"
+
+
+def test_temperature_limits_can_be_exactly_two_degrees_apart(owner_api, gateway):
+    sensor = gateway.add_device("temp")
+
+    response = owner_api.patch(f"/devices/{sensor.id}", {"minTempC": 2.1, "maxTempC": 4.1})
+
+    assert response.status_code == 200
+
+
+def test_moved_aircon_follows_its_new_zone(owner_api, gateway, aircon, other_zone):
+    owner_api.send_command(other_zone, "mode", mode="off")
+
+    owner_api.patch(f"/devices/{aircon.id}", {"zoneId": other_zone.id})
+
+    assert gateway.execute_commands() == [OFF]
+
+
+def test_deleted_zones_aircon_follows_its_new_zone(owner_api, zone, gateway, aircon, other_zone):
+    owner_api.send_command(other_zone, "mode", mode="off")
+
+    owner_api.delete(f"/zones/{zone.id}?moveDevicesTo={other_zone.id}")
+
+    assert gateway.execute_commands() == [OFF]
+
+
+def test_zones_first_aircon_keeps_its_settings_after_a_move(owner_api, gateway, aircon, other_zone):
+    gateway.send_reading(gateway.add_device("pir", zone=other_zone), 1)
+
+    owner_api.patch(f"/devices/{aircon.id}", {"zoneId": other_zone.id})
+
+    assert gateway.execute_commands() == []
+
+
+def test_removing_the_only_aircon_ends_eco(owner_api, clock, zone, gateway, pir, aircon):
+    gateway.send_motion(pir)
+    clock.advance_by(minutes=10)
+
+    owner_api.delete(f"/devices/{aircon.id}")
+
+    zone.refresh_from_db()
+    assert not zone.is_eco
+
+
+def test_unchanged_zone_cancels_no_command(owner_api, zone, light):
+    command = owner_api.send_command(light, "on").json()
+
+    owner_api.patch(f"/devices/{light.id}", {"name": "Desk lamp", "zoneId": zone.id})
+
+    assert owner_api.get_command(command)["status"] == "queued"
 
 
 def test_moved_light_follows_its_new_zone(owner_api, gateway, light, other_zone):

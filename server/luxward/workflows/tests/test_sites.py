@@ -75,3 +75,19 @@ def test_query_count_is_independent_of_the_site_count(owner_api):
     SiteFactory.create_batch(5, owner=owner_api.user)
 
     assert count_queries(lambda: owner_api.get("/sites")) == expected_count
+
+
+def test_changed_details_are_stored(owner_api, site):
+    changes = {"name": "Shop B", "type": "store", "lat": 10.77, "lng": 106.7}
+
+    owner_api.patch(f"/sites/{site.id}", changes)
+
+    assert owner_api.get("/sites").json()[0].items() >= changes.items()
+
+
+def test_position_can_be_cleared(owner_api, site):
+    owner_api.patch(f"/sites/{site.id}", {"lat": 10.77, "lng": 106.7})
+
+    response = owner_api.patch(f"/sites/{site.id}", {"lat": None, "lng": None}).json()
+
+    assert (response["lat"], response["lng"]) == (None, None)

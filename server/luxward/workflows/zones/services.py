@@ -46,9 +46,7 @@ def delete_zone(*, site: Site, zone_id: UUID, move_devices_to: UUID | None = Non
 
     devices = list(list_installed_devices().filter(zone=zone).select_related("site"))
     if move_devices_to:
-        move_locked_devices(
-            devices, get_object_or_404(site.zones.exclude(id=zone_id), id=move_devices_to)
-        )
+        move_locked_devices(devices, zones=locked_zones, target_id=move_devices_to)
     else:
         remove_locked_devices(devices)
     evaluate_zones([other for other in locked_zones if other != zone], timezone.now())
