@@ -4,6 +4,9 @@ const LABEL_INTERVALS = [1, 2, 3, 6, 7];
 const MAX_UNTHINNED_LABEL_COUNT = 7;
 const MAX_THINNED_LABEL_COUNT = 5;
 
+/** Half the line height of an axis label, which centres the outer labels on their grid lines. */
+export const PLOT_PADDING = { top: 7, bottom: 7 };
+
 /** Returns the smallest round number that is at least every one of `values`, or 1 if all are 0. */
 export function getAxisMaximum(values: number[]): number {
   const largestValue = Math.max(0, ...values) || 1;
@@ -19,4 +22,11 @@ export function getLabelInterval(barCount: number): number {
   }
   const minInterval = Math.ceil(barCount / MAX_THINNED_LABEL_COUNT);
   return LABEL_INTERVALS.find((interval) => interval >= minInterval) ?? minInterval;
+}
+
+/** Returns three evenly spaced round ticks that enclose the non-empty `values`. */
+export function getEnclosingTicks(values: number[]): [number, number, number] {
+  const minimum = Math.floor(Math.min(...values));
+  const span = getAxisMaximum(values.map((value) => value - minimum));
+  return [minimum, minimum + span / 2, minimum + span];
 }

@@ -4,11 +4,10 @@ import { CartesianChart } from 'victory-native';
 
 import { useThemeColor } from '@/components/ui';
 
+import { PLOT_PADDING } from './axes';
 import { type BarColors, BarMark } from './bar-mark';
 import type { ChartBar } from './types';
 
-/** Half the line height of an axis label, which centres the outer labels on their grid lines. */
-const PLOT_PADDING = { top: 7, bottom: 7 };
 const BAR_WIDTH_RATIO = 0.68;
 const MAX_BAR_WIDTH = 32;
 

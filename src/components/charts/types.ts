@@ -9,3 +9,8 @@ export type ChartBar = ChartReading & {
   isPartial?: boolean;
   isFuture?: boolean;
 };
+
+/** A null `value` is missing data. */
+export type ChartPoint = ChartReading & { value: number | null; axisLabel: string | null };
+
+export type PlotState = { selectedIndex: number | null; width: number; height: number };
