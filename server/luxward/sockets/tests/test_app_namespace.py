@@ -1,5 +1,6 @@
 import pytest
 
+from luxward.accounts.passwords import issue_reset_code, reset_password
 from luxward.core.events import Event, send_through_redis
 from luxward.core.rooms import get_site_room, get_user_room
 from luxward.sockets.database import run_with_database
@@ -44,6 +45,15 @@ async def test_sign_out_disconnects_the_socket(owner_api, connect_socket):
     client = await connect_socket({"token": owner_api.token})
 
     await run_with_database(owner_api.post, "/auth/signout")
+
+    assert await client.receive_payload("disconnect") == "server disconnect"
+
+
+async def test_password_reset_disconnects_the_socket(site, owner_api, connect_socket):
+    client = await connect_socket({"token": owner_api.token})
+    code = await run_with_database(issue_reset_code, site.owner)
+
+    await run_with_database(reset_password, email=site.owner.email, code=code, password="new")
 
     assert await client.receive_payload("disconnect") == "server disconnect"
 

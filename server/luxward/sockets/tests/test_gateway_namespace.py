@@ -81,6 +81,15 @@ async def test_invalid_report_is_answered_with_an_error(gateway_row, connect_gat
     assert list(await client.call_server("report", payload)) == ["error"]
 
 
+async def test_firmware_is_stored_on_connect(gateway_row, connect_gateway):
+    client = await connect_gateway()
+    await client.call_server("heartbeat", {})
+
+    await run_with_database(gateway_row.refresh_from_db)
+
+    assert gateway_row.firmware == "1.2.3"
+
+
 async def test_inventory_is_stored(gateway_row, connect_gateway):
     client = await connect_gateway()
     device = {"serial": "A1B2C3", "type": "light", "endpoint": "", "model": "LED1545"}
