@@ -2,8 +2,10 @@ import { accessRoutes } from './features/access';
 import { alertRoutes } from './features/alerts';
 import { authRoutes, buildUser } from './features/auth';
 import { commandRoutes } from './features/commands';
+import { deviceDetailRoutes } from './features/device-detail';
 import { deviceRoutes } from './features/devices';
 import { energyRoutes } from './features/energy';
+import { gatewayRoutes } from './features/gateways';
 import { grantRoutes } from './features/grants';
 import { groupRoutes } from './features/groups';
 import { heatmapRoutes } from './features/heatmap';
@@ -23,6 +25,8 @@ export const routes: Routes = {
   ...invitationRoutes,
   ...zoneRoutes,
   ...deviceRoutes,
+  ...deviceDetailRoutes,
+  ...gatewayRoutes,
   ...commandRoutes,
   ...grantRoutes,
   ...groupRoutes,

@@ -3,6 +3,7 @@ import { HttpStatusCode, isAxiosError } from 'axios';
 import { getErrorStatus, isNetworkError } from '@/api/errors';
 import { client } from '@/api/generated/client.gen';
 import { useConnectionStore } from '@/lib/connection';
+import { i18n } from '@/lib/i18n';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
@@ -30,7 +31,13 @@ export function configureHttpClient({
     error.response?.status === HttpStatusCode.Unauthorized &&
     error.config?.headers.Authorization === `Bearer ${getToken()}`;
 
-  const { response: responseInterceptors } = client.instance.interceptors;
+  const { request: requestInterceptors, response: responseInterceptors } =
+    client.instance.interceptors;
+  requestInterceptors.clear();
+  requestInterceptors.use((request) => {
+    request.headers.set('Accept-Language', i18n.language);
+    return request;
+  });
   responseInterceptors.clear();
   responseInterceptors.use(
     (response) => {

@@ -8,6 +8,7 @@ import type {
   DeviceStateEvent,
   DoorState,
   Gateway,
+  GatewayDeleteEvent,
   MembershipUpdateEvent,
   PushEvent,
   ReadingEvent,
@@ -24,6 +25,7 @@ export type ServerEvents = {
   'command:update': Command;
   'device:state': DeviceStateEvent;
   'door:state': DoorState;
+  'gateway:delete': GatewayDeleteEvent;
   'gateway:status': Gateway;
   'membership:update': MembershipUpdateEvent;
   push: PushEvent;

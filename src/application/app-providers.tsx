@@ -11,6 +11,7 @@ import { ConnectionMonitor } from '@/application/connection-monitor';
 import { ErrorScreen } from '@/application/error-screen';
 import type { Services } from '@/application/services';
 import { SessionProvider } from '@/application/session-provider';
+import { LanguageSync } from '@/features/language/components/language-sync';
 import { i18n } from '@/lib/i18n';
 import { type Adapters, AdaptersProvider } from '@/platform';
 
@@ -33,6 +34,7 @@ export function AppProviders({ adapters, services, children }: AppProvidersProps
               <AdaptersProvider adapters={adapters}>
                 <SessionProvider>
                   <ConnectionMonitor openSocket={openSocket} />
+                  <LanguageSync />
                   {children}
                 </SessionProvider>
               </AdaptersProvider>

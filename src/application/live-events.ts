@@ -6,6 +6,7 @@ import {
   invalidateScenes,
   invalidateSchedules,
   invalidateSite,
+  removeGateway,
   removeZone,
   storeAccessEvent,
   storeAlert,
@@ -36,6 +37,8 @@ const EVENT_HANDLERS: EventHandlers = {
   },
   'device:state': (queryClient, { siteId, devices }) => storeDevices(queryClient, siteId, devices),
   'door:state': storeDoor,
+  'gateway:delete': (queryClient, { siteId, gatewayId }) =>
+    removeGateway(queryClient, siteId, gatewayId),
   'gateway:status': storeGateway,
   'membership:update': (queryClient, { siteId }) => invalidateSite(queryClient, siteId),
   push: (_queryClient, push) => emitPush(push),

@@ -12,6 +12,7 @@ import { CameraViewScreen } from '@/features/cameras/screens/camera-view-screen'
 import { CamerasScreen } from '@/features/cameras/screens/cameras-screen';
 import { AddDeviceScreen } from '@/features/devices/screens/add-device-screen';
 import { AddGatewayScreen } from '@/features/devices/screens/add-gateway-screen';
+import { ForgotPasswordScreen } from '@/features/auth/screens/forgot-password-screen';
 import { EnergyPolicyScreen } from '@/features/energy-policy/screens/energy-policy-screen';
 import { GroupScreen } from '@/features/groups/screens/group-screen';
 import { JoinSiteScreen } from '@/features/invitations/screens/join-site-screen';
@@ -22,7 +23,9 @@ import { SceneEditorScreen } from '@/features/scenes/screens/scene-editor-screen
 import { ScenesScreen } from '@/features/scenes/screens/scenes-screen';
 import { ClosedDaysScreen } from '@/features/schedules/screens/closed-days-screen';
 import { SchedulesScreen } from '@/features/schedules/screens/schedules-screen';
+import { GatewayDetailScreen } from '@/features/settings/screens/gateway-detail-screen';
 import { CreateSiteScreen } from '@/features/sites/screens/create-site-screen';
+import { SiteDetailsScreen } from '@/features/sites/screens/site-details-screen';
 import { SiteListScreen } from '@/features/sites/screens/site-list-screen';
 import { ZoneActivityScreen } from '@/features/zones/screens/zone-activity-screen';
 import { ZoneDetailScreen } from '@/features/zones/screens/zone-detail-screen';
@@ -103,10 +106,21 @@ export function RootNavigator() {
             component={CameraViewScreen}
             layout={renderManagerLayout}
           />
+          <Stack.Screen
+            name="SiteDetails"
+            component={SiteDetailsScreen}
+            layout={renderManagerLayout}
+          />
+          <Stack.Screen
+            name="GatewayDetail"
+            component={GatewayDetailScreen}
+            layout={renderManagerLayout}
+          />
         </>
       ) : (
         <>
           <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
           <Stack.Screen name="SignUp" component={SignUpScreen} />
         </>
       )}

@@ -15,6 +15,7 @@ export type SiteTabParamList = {
 export type RootStackParamList = {
   SignIn: undefined;
   SignUp: undefined;
+  ForgotPassword: { email?: string } | undefined;
   JoinSite: { code?: string } | undefined;
   SiteList: undefined;
   CreateSite: undefined;
@@ -29,6 +30,10 @@ export type RootStackParamList = {
   SceneEditor: { siteId: string; sceneId?: string; zoneId?: string };
   AddGateway: { siteId: string };
   AddDevice: { siteId: string; zoneId?: string; type?: DeviceType };
+  DiscoveredDevices: { siteId: string; zoneId?: string };
+  DeviceDetail: { siteId: string; deviceId: string };
+  GatewayDetail: { siteId: string; gatewayId: string };
+  SiteDetails: { siteId: string };
   Person: { siteId: string; membershipId: string };
   Group: { siteId: string; groupId: string };
   AccessHistory: { siteId: string; userId?: string; deviceId?: string };

@@ -1,7 +1,7 @@
 import type { EnergyPolicy, Site, Timezone } from '@/api/generated';
 
 import { findEntity, generateId, insertEntity, SITE_ID, TIMESTAMP } from '../entities';
-import type { Routes } from '../types';
+import type { FakeData, Routes } from '../types';
 
 export function buildEnergyPolicy(overrides: Partial<EnergyPolicy> = {}): EnergyPolicy {
   return {
@@ -52,6 +52,10 @@ export function buildTimezone(overrides: Partial<Timezone> = {}): Timezone {
   };
 }
 
+function removeSite({ path }: { path: { siteId: string } }, data: FakeData): void {
+  data.sites = data.sites.filter(({ id }) => id !== path.siteId);
+}
+
 export const siteRoutes: Routes = {
   listTimezones: {
     method: 'get',
@@ -62,9 +66,7 @@ export const siteRoutes: Routes = {
   leaveSite: {
     method: 'post',
     url: '/sites/{siteId}/leave',
-    handleRequest: ({ path }, data) => {
-      data.sites = data.sites.filter(({ id }) => id !== path.siteId);
-    },
+    handleRequest: removeSite,
   },
   createSite: {
     method: 'post',
@@ -77,8 +79,17 @@ export const siteRoutes: Routes = {
     url: '/sites/{siteId}',
     handleRequest: ({ path, body }, data) => {
       const site = findEntity(data.sites, path.siteId);
-      site.energyPolicy = buildEnergyPolicy({ ...site.energyPolicy, ...body });
-      return site;
+      const {
+        name = site.name,
+        type = site.type,
+        timezone = site.timezone,
+        lat = site.lat,
+        lng = site.lng,
+        ...policyChanges
+      } = body;
+      const energyPolicy = buildEnergyPolicy({ ...site.energyPolicy, ...policyChanges });
+      return Object.assign(site, { name, type, timezone, lat, lng, energyPolicy });
     },
   },
+  deleteSite: { method: 'delete', url: '/sites/{siteId}', handleRequest: removeSite },
 };

@@ -15,3 +15,13 @@ export function storeGateway(queryClient: QueryClient, gateway: Gateway): void {
     mergeEntities(cached, [gateway]),
   );
 }
+
+/** Removes a gateway together with its devices. */
+export function removeGateway(queryClient: QueryClient, siteId: string, gatewayId: string): void {
+  updateList(queryClient, listGatewaysOptions({ path: { siteId } }), (gateways) =>
+    gateways.filter((gateway) => gateway.id !== gatewayId),
+  );
+  updateList(queryClient, listDevicesOptions({ path: { siteId } }), (devices) =>
+    devices.filter((device) => device.gatewayId !== gatewayId),
+  );
+}

@@ -16,6 +16,7 @@ const MEMBERSHIP_DETAIL_KEY = [{ _id: 'getMembership' }];
 const UNSCOPED_KEYS = [
   MEMBERSHIP_DETAIL_KEY,
   [{ _id: 'getAlert' }],
+  [{ _id: 'getDeviceHistory' }],
   [{ _id: 'getZone' }],
   [{ _id: 'getZoneSuggestions' }],
   [{ _id: 'getZoneTimeline' }],

@@ -7,3 +7,7 @@ import { listSitesOptions } from '@/api/generated/@tanstack/react-query.gen';
 export function storeSite(queryClient: QueryClient, site: Site): void {
   updateList(queryClient, listSitesOptions(), (cached) => mergeEntities(cached, [site]));
 }
+
+export function removeSite(queryClient: QueryClient, siteId: string): void {
+  updateList(queryClient, listSitesOptions(), (sites) => sites.filter(({ id }) => id !== siteId));
+}

@@ -1,3 +1,5 @@
+import type { Site } from '@/api/generated';
+
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
 const FRACTIONAL_NUMBER = String.raw`[+\-\u2212\u2013]?\d+[.,]\d+`;
 const PAIR_PATTERN = new RegExp(
@@ -27,4 +29,9 @@ export function splitCoordinatePair(text: string): { lat: string; lng: string } 
 
 export function formatCoordinate(degrees: number): string {
   return String(Number(degrees.toFixed(FRACTION_DIGITS)));
+}
+
+/** Returns "lat, lng", or null for a site without a position. */
+export function formatPosition({ lat, lng }: Pick<Site, 'lat' | 'lng'>): string | null {
+  return lat === null || lng === null ? null : `${formatCoordinate(lat)}, ${formatCoordinate(lng)}`;
 }

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import type { Site } from '@/api/generated';
-import { parseCoordinate } from '@/features/sites/coordinates';
+import { formatCoordinate, parseCoordinate } from '@/features/sites/coordinates';
 import { createNameSchema } from '@/features/sites/name-schema';
 
 const MAX_LATITUDE = 90;
@@ -21,6 +21,22 @@ export const SITE_TYPE_ARTWORK: Record<Site['type'], Site['artwork']> = {
 export const SITE_TYPES = Object.keys(SITE_TYPE_ARTWORK) as Site['type'][];
 
 export const DEFAULT_SITE_VALUES = { name: '', type: 'store', timezone: '', lat: '', lng: '' };
+
+export function getSiteValues({
+  name,
+  type,
+  timezone,
+  lat,
+  lng,
+}: Site): typeof DEFAULT_SITE_VALUES {
+  return {
+    name,
+    type,
+    timezone,
+    lat: lat === null ? '' : formatCoordinate(lat),
+    lng: lng === null ? '' : formatCoordinate(lng),
+  };
+}
 
 function createCoordinateSchema(limit: number, t: TFunction) {
   return z

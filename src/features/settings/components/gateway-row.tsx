@@ -19,7 +19,7 @@ function describeGateway(gateway: Gateway, now: number, t: TFunction): string {
   return t('settings.gateways.summary', { count: deviceCount, firmware });
 }
 
-export function GatewayRow({ gateway }: { gateway: Gateway }) {
+export function GatewayRow({ gateway, onPress }: { gateway: Gateway; onPress: () => void }) {
   const { t } = useTranslation();
   const now = useNow();
   // Live events update the device list, but not `gateway.deviceCount`.
@@ -33,6 +33,7 @@ export function GatewayRow({ gateway }: { gateway: Gateway }) {
       title={gateway.name}
       subtitle={describeGateway({ ...gateway, deviceCount }, now, t)}
       trailing={<StatusBadge status={getGatewayStatus(gateway)} />}
+      onPress={onPress}
     />
   );
 }

@@ -20,7 +20,13 @@ export function GatewaySection({ siteId }: { siteId: string }) {
         {(gateways) => (
           <ListGroup>
             {gateways.map((gateway) => (
-              <GatewayRow key={gateway.id} gateway={gateway} />
+              <GatewayRow
+                key={gateway.id}
+                gateway={gateway}
+                onPress={() =>
+                  navigation.navigate('GatewayDetail', { siteId, gatewayId: gateway.id })
+                }
+              />
             ))}
             <ListRow
               leading={<IconTile icon="plus" />}

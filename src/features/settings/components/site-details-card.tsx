@@ -2,18 +2,27 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Site } from '@/api/generated';
-import { Card, Text, ZoneArtwork } from '@/components/ui';
-import { formatCoordinate } from '@/features/sites/coordinates';
+import { Card, Icon, Text, ZoneArtwork } from '@/components/ui';
+import { formatPosition } from '@/features/sites/coordinates';
 import { getTimezoneCity } from '@/features/sites/timezones';
 
-export function SiteDetailsCard({ site }: { site: Site }) {
+export function SiteDetailsCard({ site, onPress }: { site: Site; onPress: () => void }) {
   const { t } = useTranslation();
-  const { lat, lng } = site;
 
   return (
-    <Card variant="lit" className="flex-row items-center gap-2 py-2.5 pr-2">
+    <Card
+      variant="lit"
+      accessibilityHint={t('settings.site.hint')}
+      onPress={onPress}
+      className="flex-row items-center gap-2 py-2.5 pr-2"
+    >
       <View className="flex-1">
-        <Text variant="heading">{site.name}</Text>
+        <View className="flex-row items-center">
+          <Text variant="heading" className="shrink">
+            {site.name}
+          </Text>
+          <Icon name="chevron-right" color="muted" />
+        </View>
         <Text variant="caption" color="muted">
           {t('settings.site.summary', {
             type: t(`sites.types.${site.type}`),
@@ -21,9 +30,7 @@ export function SiteDetailsCard({ site }: { site: Site }) {
           })}
         </Text>
         <Text variant="caption" color="muted">
-          {lat === null || lng === null
-            ? t('settings.site.noPosition')
-            : `${formatCoordinate(lat)}, ${formatCoordinate(lng)}`}
+          {formatPosition(site) ?? t('settings.site.noPosition')}
         </Text>
       </View>
       <ZoneArtwork kind={site.artwork} width={104} />

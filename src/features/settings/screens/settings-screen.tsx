@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
@@ -11,12 +12,16 @@ import {
   ScreenScrollView,
   SectionHeader,
   Skeleton,
+  Text,
 } from '@/components/ui';
 import { useCurrentUser } from '@/features/auth/hooks/use-current-user';
 import { EnergyPolicyRow } from '@/features/energy-policy/components/energy-policy-row';
 import { PositioningRow } from '@/features/positioning/components/positioning-row';
+import { AppearanceRow } from '@/features/settings/components/appearance-row';
 import { GatewaySection } from '@/features/settings/components/gateway-section';
+import { LanguageRow } from '@/features/settings/components/language-row';
 import { SiteDetailsCard } from '@/features/settings/components/site-details-card';
+import { DeleteSiteRow } from '@/features/sites/components/delete-site-row';
 import { LeaveSiteSection } from '@/features/sites/components/leave-site-section';
 import { SiteTabHeader } from '@/features/sites/components/site-tab-header';
 import { useSite } from '@/features/sites/hooks/use-site';
@@ -36,7 +41,14 @@ export function SettingsScreen({ navigation, route }: SiteTabProps<'Settings'>) 
       <ScreenScrollView refreshControl={<RefreshControl {...refreshProps} />}>
         <OfflineBanner />
         <QueryView query={siteQuery} skeleton={<Skeleton className="h-29 rounded-card" />}>
-          {(site) => site && <SiteDetailsCard site={site} />}
+          {(site) =>
+            site && (
+              <SiteDetailsCard
+                site={site}
+                onPress={() => navigation.navigate('SiteDetails', { siteId })}
+              />
+            )
+          }
         </QueryView>
         <GatewaySection siteId={siteId} />
         <SectionHeader title={t('settings.preferences')} />
@@ -55,6 +67,8 @@ export function SettingsScreen({ navigation, route }: SiteTabProps<'Settings'>) 
             onPress={() => navigation.navigate('ClosedDays', { siteId })}
           />
           <PositioningRow />
+          <LanguageRow />
+          <AppearanceRow />
           <ListRow
             leading={<IconTile icon="account-outline" tone="secondary" />}
             title={t('settings.account')}
@@ -63,6 +77,14 @@ export function SettingsScreen({ navigation, route }: SiteTabProps<'Settings'>) 
           />
         </ListGroup>
         <LeaveSiteSection siteId={siteId} />
+        {siteQuery.data?.role === 'owner' && (
+          <ListGroup>
+            <DeleteSiteRow site={siteQuery.data} />
+          </ListGroup>
+        )}
+        <Text variant="caption" color="muted" className="text-center">
+          {t('settings.version', { version: Constants.expoConfig?.version })}
+        </Text>
       </ScreenScrollView>
     </Screen>
   );

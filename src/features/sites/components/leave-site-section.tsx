@@ -1,34 +1,23 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { updateList } from '@/api/cache/update-query';
 import { getErrorMessage } from '@/api/errors';
 import type { Site } from '@/api/generated';
-import { leaveSiteMutation, listSitesOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { ConfirmSheet, IconTile, ListGroup, ListRow, showToast } from '@/components/ui';
+import { leaveSiteMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { ConfirmSheet, IconTile, ListGroup, ListRow } from '@/components/ui';
 import { useSite } from '@/features/sites/hooks/use-site';
+import { useSiteExit } from '@/features/sites/hooks/use-site-exit';
 import { useIsOnline } from '@/lib/connection';
 
 function LeaveSiteRow({ site }: { site: Site }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const queryClient = useQueryClient();
+  const exitSite = useSiteExit(site.id);
   const isOnline = useIsOnline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const leaveSite = useMutation({
     ...leaveSiteMutation(),
-    onSuccess: () => {
-      // The `membership:update` event may have closed this screen already.
-      if (navigation.isFocused()) {
-        navigation.dispatch(StackActions.popTo('SiteList'));
-      }
-      updateList(queryClient, listSitesOptions(), (sites) =>
-        sites.filter(({ id }) => id !== site.id),
-      );
-      showToast({ title: t('sites.leave.done', { siteName: site.name }) });
-    },
+    onSuccess: () => exitSite(t('sites.leave.done', { siteName: site.name })),
   });
 
   function openSheet() {
