@@ -1,6 +1,9 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
+import { i18n } from '@/lib/i18n';
+
+const INPUT_FORMAT_OPTIONS = { useGrouping: false, maximumFractionDigits: 10 };
 /** "1,250" and "2.500" are valid both as a grouped integer and as a fraction. */
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const UNGROUPED_PATTERN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
@@ -14,9 +17,9 @@ function parseDecimal(text: string): number {
   return UNGROUPED_PATTERN.test(ungroupedText) ? Number(ungroupedText.replace(',', '.')) : NaN;
 }
 
-/** Returns field text that `createDecimalSchema` parses back to `value`. */
+/** Returns localised field text that `createDecimalSchema` parses back to `value`. */
 export function formatDecimalInput(value: number | null): string {
-  const text = String(value ?? '');
+  const text = value?.toLocaleString(i18n.language, INPUT_FORMAT_OPTIONS) ?? '';
   return AMBIGUOUS_PATTERN.test(text) ? `${text}0` : text;
 }
 

@@ -11,8 +11,7 @@ function getEmailListError(text: string, t: TFunction): string | undefined {
   if (invalidEntries.length > 0) {
     return t('people.invite.emailsInvalid', {
       entry: invalidEntries[0],
-      count: invalidEntries.length,
-      otherCount: invalidEntries.length - 1,
+      count: invalidEntries.length - 1,
     });
   }
   if (emails.length > MAX_BATCH_SIZE) {
