@@ -83,7 +83,7 @@ def _generate_visit(
 ) -> Iterator[ZoneActivity]:
     arrival, change, vacancy = sorted(start + VISIT_INTERVAL * generator.random() for _ in range(3))
     yield _build_light_change(zone, arrival, Cause.MOTION, FULL_LEVEL)
-    if generator.random() < MANUAL_CHANGE_PROBABILITY:
+    if zone.site.owner and generator.random() < MANUAL_CHANGE_PROBABILITY:
         actors = [(Cause.USER, zone.site.owner.display_name), (Cause.WALL_SWITCH, "")]
         cause, actor_name = generator.choice(actors)
         yield _build_light_change(zone, change, cause, generator.randrange(40, 90, 5), actor_name)
