@@ -16,7 +16,7 @@ export function createAdapter(
     const request = {
       path,
       query: Object.fromEntries(url.searchParams),
-      body: config.data ? JSON.parse(config.data) : undefined,
+      body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
       token: config.headers.get('Authorization', /^Bearer (.+)$/)?.[1] ?? null,
     };
 

@@ -5,6 +5,7 @@ import { SiteHome } from '@/application/site-home';
 import { AccessHistoryScreen } from '@/features/access/screens/access-history-screen';
 import { AlertDetailScreen } from '@/features/alerts/screens/alert-detail-screen';
 import { AccountScreen } from '@/features/auth/screens/account-screen';
+import { ForgotPasswordScreen } from '@/features/auth/screens/forgot-password-screen';
 import { SignInScreen } from '@/features/auth/screens/sign-in-screen';
 import { SignUpScreen } from '@/features/auth/screens/sign-up-screen';
 import { useIsSignedIn } from '@/features/auth/session-store';
@@ -12,7 +13,6 @@ import { CameraViewScreen } from '@/features/cameras/screens/camera-view-screen'
 import { CamerasScreen } from '@/features/cameras/screens/cameras-screen';
 import { AddDeviceScreen } from '@/features/devices/screens/add-device-screen';
 import { AddGatewayScreen } from '@/features/devices/screens/add-gateway-screen';
-import { ForgotPasswordScreen } from '@/features/auth/screens/forgot-password-screen';
 import { EnergyPolicyScreen } from '@/features/energy-policy/screens/energy-policy-screen';
 import { GroupScreen } from '@/features/groups/screens/group-screen';
 import { JoinSiteScreen } from '@/features/invitations/screens/join-site-screen';

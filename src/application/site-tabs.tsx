@@ -45,7 +45,7 @@ export function SiteTabs({ siteId }: { siteId: string }) {
         name="Energy"
         component={EnergyScreen}
         initialParams={{ siteId }}
-        options={{ title: t('energy.title') }}
+        options={{ title: t('energy.tabLabel') }}
       />
       <Tabs.Screen
         name="Alerts"

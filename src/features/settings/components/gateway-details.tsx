@@ -16,10 +16,10 @@ import {
 } from '@/components/ui';
 import { StatusBadge } from '@/features/devices/components/status-badge';
 import { getGatewayStatus } from '@/features/devices/gateway-status';
+import { useZoneNames } from '@/features/people/hooks/use-zone-names';
 import { GatewayActions } from '@/features/settings/components/gateway-actions';
 import { GatewayHelpCard } from '@/features/settings/components/gateway-help-card';
 import { GatewayStatusCard } from '@/features/settings/components/gateway-status-card';
-import { useZoneNames } from '@/features/people/hooks/use-zone-names';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 
 export function GatewayDetails({ gateway, devices }: { gateway: Gateway; devices: Device[] }) {

@@ -70,7 +70,7 @@ export function SettingsScreen({ navigation, route }: SiteTabProps<'Settings'>) 
           <LanguageRow />
           <AppearanceRow />
           <ListRow
-            leading={<IconTile icon="account-outline" tone="secondary" />}
+            leading={<IconTile icon="account-outline" tone="info" />}
             title={t('settings.account')}
             subtitle={user?.email}
             onPress={() => navigation.navigate('Account')}

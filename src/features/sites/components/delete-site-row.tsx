@@ -44,7 +44,7 @@ export function DeleteSiteRow({ site }: { site: Site }) {
         leading={<IconTile icon="trash-can-outline" tone="danger" />}
         title={t('sites.delete.action')}
         isDisabled={!isOnline}
-        onPress={openSheet}
+        onPress={() => setIsSheetOpen(true)}
       />
       <FormSheet
         form={form}
