@@ -10,8 +10,9 @@ import {
   useLanguagePreference,
 } from '@/lib/i18n/language';
 import { deviceStorage } from '@/lib/storage';
-import { renderScreen } from '@/lib/test-utils';
+import { renderApp, renderScreen } from '@/lib/test-utils';
 import { formatRelativeDay } from '@/lib/time';
+import { buildSite } from '@dev/fake-api';
 
 jest.mock('expo-localization', () => {
   const usePhoneStore = jest.requireActual('zustand').create(() => ({ locales: [] }));
@@ -70,7 +71,7 @@ it("follows a change of the phone's language", async () => {
   await renderSignedOut();
   await screen.findByText(ENGLISH_DATE);
 
-  act(() => setPhoneLanguages(['vi']));
+  await act(async () => setPhoneLanguages(['vi']));
 
   expect(await screen.findByText(VIETNAMESE_DATE)).toBeOnTheScreen();
 });
@@ -100,4 +101,29 @@ it('updates User.locale once per language change', async () => {
   await waitFor(() => expect(api.data.user.locale).toBe('en'));
 
   expect(api.getRequests('updateCurrentUser')).toHaveLength(2);
+});
+
+it('translates the tab labels of a mounted navigator', async () => {
+  const site = buildSite();
+  await renderApp({
+    route: { name: 'SiteHome', params: { siteId: site.id } },
+    data: { sites: [site] },
+  });
+  await screen.findByText('Access');
+
+  await act(async () => setPhoneLanguages(['vi']));
+
+  expect(await screen.findByText('Ra vào')).toBeOnTheScreen();
+});
+
+it('validates a mounted form in the new language', async () => {
+  await renderApp({ adapters: { token: null } });
+  fireEvent.changeText(await screen.findByLabelText('E-mail'), 'invalid');
+
+  await act(async () => setPhoneLanguages(['vi']));
+  fireEvent.press(await screen.findByRole('button', { name: 'Đăng nhập' }));
+
+  expect(
+    await screen.findByText(i18n.t('auth.validation.emailInvalid', { lng: 'vi' })),
+  ).toBeOnTheScreen();
 });
