@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Alert } from '@/api/generated';
-import { IconTile, ListGroup, ListRow, SectionHeader } from '@/components/ui';
+import { DeviceImage, IconTile, ListGroup, ListRow, SectionHeader } from '@/components/ui';
 import { useZoneCameras } from '@/features/cameras/hooks/use-cameras';
+import { useDevice } from '@/features/device-detail/hooks/use-device';
 import { useZones } from '@/features/zones/hooks/use-zones';
 
 export function AlertLinks({ alert }: { alert: Alert }) {
@@ -12,6 +13,7 @@ export function AlertLinks({ alert }: { alert: Alert }) {
   const navigation = useNavigation();
   const zone = useZones(siteId).data?.find(({ id }) => id === zoneId);
   const { data: cameras = [] } = useZoneCameras(siteId, zoneId);
+  const { data: device } = useDevice(siteId, deviceId);
   const hasDoorLog = kind === 'door_forced' || kind === 'intrusion';
 
   function openDoorLog() {
@@ -19,17 +21,21 @@ export function AlertLinks({ alert }: { alert: Alert }) {
     navigation.navigate('AccessHistory', { siteId, deviceId: doorId ?? undefined });
   }
 
-  function openSettings() {
-    navigation.navigate('SiteHome', { siteId, screen: 'Settings' }, { pop: true });
-  }
-
-  if (!zone && !hasDoorLog && !gatewayId) {
+  if (!zone && !device && !hasDoorLog && !gatewayId) {
     return null;
   }
   return (
     <>
       <SectionHeader title={t('alerts.detail.links')} />
       <ListGroup>
+        {device && (
+          <ListRow
+            leading={<DeviceImage type={device.type} size={40} />}
+            title={device.name}
+            subtitle={t('deviceDetail.title')}
+            onPress={() => navigation.navigate('DeviceDetail', { siteId, deviceId: device.id })}
+          />
+        )}
         {zone && (
           <ListRow
             leading={<IconTile icon="view-grid-outline" tone="success" />}
@@ -58,7 +64,7 @@ export function AlertLinks({ alert }: { alert: Alert }) {
           <ListRow
             leading={<IconTile icon="router-wireless" />}
             title={t('alerts.detail.gateway')}
-            onPress={openSettings}
+            onPress={() => navigation.navigate('GatewayDetail', { siteId, gatewayId })}
           />
         )}
       </ListGroup>

@@ -1,10 +1,18 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { renderApp } from '@/lib/test-utils';
-import { buildAlert, buildApiError, buildDevice, buildZone, SITE_ID } from '@dev/fake-api';
+import {
+  buildAlert,
+  buildApiError,
+  buildDevice,
+  buildGateway,
+  buildZone,
+  SITE_ID,
+} from '@dev/fake-api';
 
 const zone = buildZone({ name: 'Dock' });
 const camera = buildDevice({ type: 'camera', name: 'Bay camera', zoneId: zone.id });
+const door = buildDevice({ id: 'door-1', type: 'door', name: 'Bay door' });
 const alert = buildAlert({
   kind: 'door_forced',
   sourceName: 'Loading bay',
@@ -15,7 +23,12 @@ const alert = buildAlert({
 function renderAlert(alerts = [alert]) {
   return renderApp({
     route: { name: 'AlertDetail', params: { alertId: alert.id } },
-    data: { alerts, zones: [zone], devices: [camera] },
+    data: {
+      alerts,
+      zones: [zone],
+      gateways: [buildGateway({ id: 'gateway-1' })],
+      devices: [camera, door],
+    },
   });
 }
 
@@ -33,6 +46,7 @@ it('adds an acknowledgement to the history', async () => {
 it.each([
   ['Dock', { name: 'ZoneDetail', params: { zoneId: zone.id } }],
   ['Bay camera', { name: 'CameraView', params: { deviceId: camera.id } }],
+  ['Bay door', { name: 'DeviceDetail', params: { deviceId: door.id } }],
   ['Door log', { name: 'AccessHistory', params: { deviceId: 'door-1' } }],
 ])('links to %s', async (label, expectedRoute) => {
   const { navigation } = await renderAlert();
@@ -42,14 +56,14 @@ it.each([
   expect(navigation.getCurrentRoute()).toMatchObject(expectedRoute);
 });
 
-it('links an offline gateway to Settings', async () => {
+it('links an offline gateway to its page', async () => {
   const { navigation } = await renderAlert([
     buildAlert({ id: alert.id, kind: 'offline', gatewayId: 'gateway-1' }),
   ]);
 
   await userEvent.press(await screen.findByText('Gateway settings'));
 
-  expect(navigation.getCurrentRoute().name).toBe('Settings');
+  expect(navigation.getCurrentRoute().name).toBe('GatewayDetail');
 });
 
 it('explains an alert that does not exist', async () => {

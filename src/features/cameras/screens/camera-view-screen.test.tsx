@@ -55,3 +55,14 @@ test('an unknown deviceId shows "Camera removed"', async () => {
 
   expect(await screen.findByText('Camera removed')).toBeOnTheScreen();
 });
+
+test("the header button opens the camera's device page", async () => {
+  const { navigation } = await renderCameraView();
+
+  await userEvent.press(await screen.findByLabelText('Camera settings'));
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'DeviceDetail',
+    params: { deviceId: camera.id },
+  });
+});

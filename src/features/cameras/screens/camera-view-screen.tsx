@@ -7,6 +7,7 @@ import { QueryView } from '@/components/query-view';
 import {
   DeviceImage,
   EmptyState,
+  IconButton,
   ListGroup,
   Screen,
   ScreenHeader,
@@ -61,6 +62,15 @@ export function CameraViewScreen({ navigation, route }: RootScreenProps<'CameraV
         title={camera?.name ?? t('devices.types.camera')}
         subtitle={zone?.name}
         onBack={navigation.goBack}
+        action={
+          camera && (
+            <IconButton
+              icon="dots-horizontal"
+              label={t('cameras.settings')}
+              onPress={() => navigation.navigate('DeviceDetail', { siteId, deviceId })}
+            />
+          )
+        }
       />
       {/* `key` resets the scroll position when another camera is selected. */}
       <ScreenScrollView key={deviceId}>

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Device } from '@/api/generated';
+import { Card, SwitchRow } from '@/components/ui';
+import { useCommand } from '@/features/commands/hooks/use-command';
+import { DeviceHero } from '@/features/device-detail/components/device-hero';
+
+export function AirconSection({ device }: { device: Device }) {
+  const { t } = useTranslation();
+  const { sendCommand, pendingCommand, isPending, isDisabled } = useCommand();
+
+  return (
+    <>
+      <DeviceHero device={device} />
+      <Card>
+        <SwitchRow
+          label={t('deviceDetail.power')}
+          description={t('deviceDetail.powerHint')}
+          isOn={pendingCommand ? pendingCommand.action === 'on' : device.lastReading.on === true}
+          isLoading={isPending}
+          isDisabled={isDisabled || device.state !== 'online'}
+          onChange={(isOn) => sendCommand({ deviceId: device.id, action: isOn ? 'on' : 'off' })}
+        />
+      </Card>
+    </>
+  );
+}

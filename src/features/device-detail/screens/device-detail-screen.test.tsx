@@ -1,0 +1,156 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { fireAccessibilityAction } from '@/components/ui/gesture-test-utils';
+import { emitCommandUpdate, waitForCommand } from '@/features/commands/test-utils';
+import { renderApp } from '@/lib/test-utils';
+import {
+  buildApiError,
+  buildDevice,
+  buildDoor,
+  buildZone,
+  NETWORK_ERROR,
+  SITE_ID,
+} from '@dev/fake-api';
+import { getMountedPlayers } from '@dev/jest/expo-video';
+
+const zones = [buildZone({ name: 'Dock' }), buildZone({ name: 'Lobby' })];
+const device = buildDevice({ zoneId: zones[0].id });
+const history = [null, 0.2, 0.8].map((value, index) => ({
+  start: `2027-01-04T1${index}:00:00+07:00`,
+  value,
+}));
+
+async function renderDevice(overrides = {}) {
+  const app = await renderApp({
+    route: { name: 'DeviceDetail', params: { siteId: SITE_ID, deviceId: device.id } },
+    data: { zones, devices: [{ ...device, ...overrides }], doors: [buildDoor({ id: device.id })] },
+    prepareApi: (api) => api.respond('getDeviceHistory', () => history),
+  });
+  await screen.findByText(device.serial);
+  return app;
+}
+
+const pressText = async (text) => userEvent.press(await screen.findByText(text));
+
+async function saveSetting(title, label, text) {
+  await pressText(title);
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await pressText('Save');
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+test.each([
+  ['temp', /Low 0.2 °C, Average 0.5 °C, High 0.8 °C/],
+  ['pir', /Average 50%/],
+  ['lux', /High 1 lx/],
+  ['meter', /Total 1 kWh/],
+])('the %s chart treats null as missing data', async (type, expectedLabel) => {
+  await renderDevice({ type });
+
+  await fireAccessibilityAction(await screen.findByLabelText(expectedLabel), 'increment');
+
+  expect(screen.getByLabelText(expectedLabel)).toHaveAccessibilityValue({ text: '10:00: No data' });
+});
+
+test('flags a low battery', async () => {
+  await renderDevice({ lastReading: { batteryPercent: 15 } });
+
+  expect(screen.getByText('15% · Replace soon')).toBeOnTheScreen();
+});
+
+test('reports a refused Blink', async () => {
+  const { api } = await renderDevice();
+  api.fail('identifyDevice', buildApiError(409, 'device_offline'));
+
+  await pressText('Blink');
+
+  expect(await screen.findByText("Couldn't blink the light")).toBeOnTheScreen();
+});
+
+test('switches one air-con on', async () => {
+  const app = await renderDevice({ type: 'aircon' });
+
+  await userEvent.press(screen.getByLabelText('Power'));
+
+  expect(await waitForCommand(app.api)).toMatchObject({ deviceId: device.id, action: 'on' });
+  await emitCommandUpdate(app, { status: 'done' });
+});
+
+test("opens a door's history", async () => {
+  const { navigation } = await renderDevice({ type: 'door' });
+
+  await pressText('History of this door');
+
+  expect(navigation.getCurrentRoute().name).toBe('AccessHistory');
+});
+
+test('renames the device', async () => {
+  await renderDevice();
+
+  await saveSetting('Rename device', 'Name', ' Desk ');
+
+  expect(await screen.findAllByText('Desk')).toHaveLength(2);
+});
+
+test('moves the device to another zone', async () => {
+  const { api } = await renderDevice();
+
+  await pressText('Move to another zone');
+  await userEvent.press(await screen.findByLabelText(/^Zone\b/));
+  await pressText('Lobby');
+  await pressText('Save');
+
+  await screen.findByText('Device saved');
+  expect(api.data.devices[0].zoneId).toBe(zones[1].id);
+});
+
+test('saves a negative limit with a decimal comma', async () => {
+  await renderDevice({ type: 'temp' });
+
+  await saveSetting('Temperature limits', 'Lowest (°C)', '-18,5');
+
+  expect(await screen.findByText('-18.5 to 35 °C · alerts at once')).toBeOnTheScreen();
+});
+
+test('plays an edited stream address', async () => {
+  await renderDevice({ type: 'camera', streamUrl: 'https://a.example.com' });
+
+  await saveSetting('Stream address', 'Stream address', 'https://b.example.com');
+
+  await waitFor(() =>
+    expect(getMountedPlayers()).toMatchObject([{ source: 'https://b.example.com' }]),
+  );
+});
+
+test('removes the device after confirmation', async () => {
+  const { api } = await renderDevice();
+
+  await pressText('Remove device');
+  await screen.findByText(/history is kept, and its serial is freed/);
+  await pressText('Remove');
+
+  expect(await screen.findByText('Device removed')).toBeOnTheScreen();
+  expect(api.data.devices).toEqual([]);
+});
+
+test('closes when another phone removes the device', async () => {
+  const { socket, navigation } = await renderDevice();
+
+  await socket.emit('device:state', {
+    siteId: SITE_ID,
+    devices: [{ ...device, state: 'removed', revision: 2 }],
+  });
+
+  await screen.findByText('Device removed');
+  expect(navigation.getCurrentRoute().name).toBe('Zones');
+});
+
+test('disables changes while the API is unreachable', async () => {
+  const { api } = await renderDevice();
+  api.fail('identifyDevice', NETWORK_ERROR);
+
+  await pressText('Blink');
+
+  await waitFor(() => expect(screen.getByLabelText('Remove device')).toBeDisabled());
+});
