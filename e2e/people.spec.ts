@@ -4,7 +4,7 @@ import { createAccessGroup, listDoors, openDoor } from '@/api/generated';
 
 import { grantDoor } from './support/access-data';
 import { expect, test } from './support/fixtures';
-import { waitForInviteCode } from './support/mailbox';
+import { waitForMailedCode } from './support/mailbox';
 
 test('an invited person signs up with the mailed code and opens a door', async ({
   app,
@@ -39,7 +39,7 @@ test('an invited person signs up with the mailed code and opens a door', async (
   await test.step('the person signs up on their own phone', async () => {
     await secondApp.launchApp();
     await secondApp.getButton('Use invite code').click();
-    await secondApp.getField('Invite code').fill(await waitForInviteCode(email));
+    await secondApp.getField('Invite code').fill(await waitForMailedCode(email));
     await secondApp.getButton('Continue').click();
     await secondApp.getField('Name').fill('Kim Park');
     await secondApp.getField('Password').fill(randomUUID());

@@ -63,6 +63,11 @@ export class AppPage {
     await this.page.getByRole('radio', { name: period, exact: true }).click();
   }
 
+  async openSettings(site: Site): Promise<void> {
+    await this.getCard(site.name).click();
+    await this.page.getByRole('tab', { name: 'Settings' }).click();
+  }
+
   async scanQrCode(content: string): Promise<void> {
     const scanner = this.getField('Simulated QR code');
     await scanner.fill(content);

@@ -9,7 +9,7 @@ import { MAIL_DIRECTORY } from './environment';
 const MESSAGE_SEPARATOR = '-'.repeat(79);
 const CODE_LINE_PATTERN = /^ +(\w{4}-\w{4}-\w{4})$/m;
 
-function findInviteCode(recipient: string): string {
+function findMailedCode(recipient: string): string {
   const fileNames = existsSync(MAIL_DIRECTORY) ? readdirSync(MAIL_DIRECTORY) : [];
   const message = fileNames
     .map((fileName) => readFileSync(path.join(MAIL_DIRECTORY, fileName), 'utf8'))
@@ -18,7 +18,7 @@ function findInviteCode(recipient: string): string {
   return message?.match(CODE_LINE_PATTERN)?.[1] ?? '';
 }
 
-export async function waitForInviteCode(recipient: string): Promise<string> {
-  await expect.poll(() => findInviteCode(recipient), `invite code for ${recipient}`).not.toBe('');
-  return findInviteCode(recipient);
+export async function waitForMailedCode(recipient: string): Promise<string> {
+  await expect.poll(() => findMailedCode(recipient), `code mailed to ${recipient}`).not.toBe('');
+  return findMailedCode(recipient);
 }

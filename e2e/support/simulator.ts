@@ -11,7 +11,7 @@ export type SimulatedDevice = {
   state: { on?: boolean; level?: number; setpointC?: number; locked?: boolean };
 };
 
-type SimulatedGateway = { serial: string; devices: SimulatedDevice[] };
+type SimulatedGateway = { serial: string; isConnected: boolean; devices: SimulatedDevice[] };
 
 type Reading = {
   kind: 'occupancy' | 'temp' | 'lux' | 'kwh';
@@ -28,6 +28,11 @@ export async function createSimulatedGateway(
 ): Promise<SimulatedGateway> {
   const devices = deviceTypes.map((type) => ({ type }));
   return (await httpClient.post<SimulatedGateway>('/gateways', { devices })).data;
+}
+
+export async function isGatewayConnected(serial: string): Promise<boolean> {
+  const { data: gateways } = await httpClient.get<SimulatedGateway[]>('/gateways');
+  return gateways.some((gateway) => gateway.serial === serial && gateway.isConnected);
 }
 
 export async function setGatewayBehaviour(

@@ -47,9 +47,9 @@ export async function createTestSite(client: Client, timezone: string): Promise<
   return (await createSite({ client, body, throwOnError: true })).data;
 }
 
-export async function createTestZone(client: Client, site: Site): Promise<Zone> {
+export async function createTestZone(client: Client, site: Site, name = 'Studio'): Promise<Zone> {
   const path = { siteId: site.id };
-  return (await createZone({ client, path, body: { name: 'Studio' }, throwOnError: true })).data;
+  return (await createZone({ client, path, body: { name }, throwOnError: true })).data;
 }
 
 export async function addOnlineGateway(client: Client, site: Site): Promise<TestGateway> {
