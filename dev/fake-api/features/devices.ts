@@ -1,6 +1,6 @@
 import type { Device, Gateway } from '@/api/generated';
 
-import { generateId, insertEntity, SITE_ID, TIMESTAMP } from '../entities';
+import { findEntity, generateId, insertEntity, SITE_ID, TIMESTAMP } from '../entities';
 import type { Routes } from '../types';
 
 export function buildGateway(overrides: Partial<Gateway> = {}): Gateway {
@@ -57,6 +57,17 @@ export const deviceRoutes: Routes = {
     method: 'get',
     url: '/sites/{siteId}/devices',
     handleRequest: ({ path }, data) => data.devices.filter(({ siteId }) => siteId === path.siteId),
+  },
+  pairDevice: {
+    method: 'post',
+    url: '/devices/{deviceId}/pair',
+    handleRequest: ({ path }, data) => {
+      const device = findEntity(data.devices, path.deviceId);
+      return Object.assign(device, {
+        revision: device.revision + 1,
+        stateChangedAt: new Date().toISOString(),
+      });
+    },
   },
   addDevice: {
     method: 'post',

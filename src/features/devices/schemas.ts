@@ -38,6 +38,17 @@ export function createGatewaySchema(gateways: Gateway[], t: TFunction) {
   });
 }
 
+export function createStreamUrlSchema(t: TFunction) {
+  return z
+    .string()
+    .trim()
+    .refine((url) => !RTSP_URL_PATTERN.test(url), {
+      error: t('devices.form.rtspUnsupported'),
+      abort: true,
+    })
+    .regex(STREAM_URL_PATTERN, t('errors.codes.invalid_stream_url'));
+}
+
 export function createDeviceSchema(t: TFunction) {
   return z
     .object({
@@ -51,10 +62,8 @@ export function createDeviceSchema(t: TFunction) {
       streamUrl: z.string().trim(),
     })
     .superRefine(({ type, streamUrl }, context) => {
-      if (type === 'camera' && !STREAM_URL_PATTERN.test(streamUrl)) {
-        const message = RTSP_URL_PATTERN.test(streamUrl)
-          ? t('devices.form.rtspUnsupported')
-          : t('errors.codes.invalid_stream_url');
+      const message = createStreamUrlSchema(t).safeParse(streamUrl).error?.issues[0]?.message;
+      if (type === 'camera' && message) {
         context.addIssue({ code: 'custom', path: ['streamUrl'], message });
       }
     })

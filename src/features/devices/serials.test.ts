@@ -19,3 +19,17 @@ test.each([
 ])('getSerialKind(%s) is %s', (serial, expectedKind) => {
   expect(getSerialKind(serial)).toBe(expectedKind);
 });
+
+const INSTALL_KEY = '83FED3407A939723A5C639B26916D505C3B5';
+
+test.each([
+  `Z:00124B0029F3A1C7$I:${INSTALL_KEY}%G$M:Vendor`,
+  `00124b0029f3a1c7|${INSTALL_KEY}`,
+  ` |00124B0029F3A1C7|${INSTALL_KEY}|\n`,
+  `G$M:69775$S:680S00003915$A:00124B0029F3A1C7$I:${INSTALL_KEY}`,
+  `HUE:Z:${INSTALL_KEY} M:00124B0029F3A1C7 D:L3B A:1184`,
+  `${'RB01SG'.padEnd(40, '0')}00124B0029F3A1C7DLK${INSTALL_KEY}`,
+  `${'RB01SG'.padEnd(40, '0')}00124B0029F3A1C7DLK${INSTALL_KEY.slice(4)}`,
+])('normalizeSerial returns only the address of the install code %j', (text) => {
+  expect(normalizeSerial(text)).toBe('00124B0029F3A1C7');
+});

@@ -5,13 +5,22 @@ const GATEWAY_SERIAL_PATTERN = /^GW[A-Z2-7]{20}$/;
 // Whitespace, colons, the minus sign, dash punctuation and invisible format characters.
 const SEPARATOR_PATTERN = /[\s:\u2212\p{Pd}\p{Cf}]/gu;
 
-/** Returns `text` in the form that the server stores: upper case, without separators or `0x`. */
+// Zigbee install-code formats. Each captures the IEEE address and never the secret key.
+const INSTALL_CODE_PATTERNS = [
+  /(?:Z|\$A):([0-9A-F]{16})\$I:/,
+  /^\|?([0-9A-F]{16})\|[0-9A-F]+\|?$/,
+  /^HUE:Z:[0-9A-F]+\s*M:([0-9A-F]{16})/,
+  /^[0-9A-Z]{40}([0-9A-F]{16})[0-9A-Z]{3}(?:[0-9A-F]{32}|[0-9A-F]{36})$/,
+];
+
+/**
+ * Returns `text` in the form that the server stores: upper case, without separators or `0x`.
+ * An install code is reduced to its IEEE address.
+ */
 export function normalizeSerial(text: string): string {
-  return text
-    .normalize('NFKC')
-    .toUpperCase()
-    .replace(SEPARATOR_PATTERN, '')
-    .replace(/^(0X)+/, '');
+  const code = text.normalize('NFKC').toUpperCase().trim();
+  const address = INSTALL_CODE_PATTERNS.map((pattern) => pattern.exec(code)?.[1]).find(Boolean);
+  return address ?? code.replace(SEPARATOR_PATTERN, '').replace(/^(0X)+/, '');
 }
 
 /** Returns the kind of hardware that the normalized `serial` identifies, or null if invalid. */
