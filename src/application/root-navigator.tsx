@@ -11,6 +11,7 @@ import { SignUpScreen } from '@/features/auth/screens/sign-up-screen';
 import { useIsSignedIn } from '@/features/auth/session-store';
 import { CameraViewScreen } from '@/features/cameras/screens/camera-view-screen';
 import { CamerasScreen } from '@/features/cameras/screens/cameras-screen';
+import { DeviceDetailScreen } from '@/features/device-detail/screens/device-detail-screen';
 import { AddDeviceScreen } from '@/features/devices/screens/add-device-screen';
 import { AddGatewayScreen } from '@/features/devices/screens/add-gateway-screen';
 import { EnergyPolicyScreen } from '@/features/energy-policy/screens/energy-policy-screen';
@@ -63,6 +64,11 @@ export function RootNavigator() {
           <Stack.Screen
             name="ZoneActivity"
             component={ZoneActivityScreen}
+            layout={renderManagerLayout}
+          />
+          <Stack.Screen
+            name="DeviceDetail"
+            component={DeviceDetailScreen}
             layout={renderManagerLayout}
           />
           <Stack.Screen name="Scenes" component={ScenesScreen} layout={renderManagerLayout} />
