@@ -22,6 +22,7 @@ import { RemoveDeviceButton } from '@/features/device-detail/components/remove-d
 import { SettingRow } from '@/features/device-detail/components/setting-row';
 import { DEVICE_PAGES } from '@/features/device-detail/device-pages';
 import { useDevice } from '@/features/device-detail/hooks/use-device';
+import { PendingDeviceHelp } from '@/features/devices/components/pending-device-help';
 import { useZones } from '@/features/zones/hooks/use-zones';
 import type { RootScreenProps } from '@/lib/navigation';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
@@ -33,6 +34,7 @@ function DeviceContent({ device, zones }: { device: Device; zones: Zone[] }) {
   return (
     <>
       <Section device={device} />
+      {device.state === 'pending' && <PendingDeviceHelp device={device} />}
       {device.state === 'offline' && (
         <Banner icon="cloud-off-outline" message={t('deviceDetail.offlineAdvice')} />
       )}
