@@ -14,6 +14,7 @@ import { CamerasScreen } from '@/features/cameras/screens/cameras-screen';
 import { DeviceDetailScreen } from '@/features/device-detail/screens/device-detail-screen';
 import { AddDeviceScreen } from '@/features/devices/screens/add-device-screen';
 import { AddGatewayScreen } from '@/features/devices/screens/add-gateway-screen';
+import { DiscoveredDevicesScreen } from '@/features/devices/screens/discovered-devices-screen';
 import { EnergyPolicyScreen } from '@/features/energy-policy/screens/energy-policy-screen';
 import { GroupScreen } from '@/features/groups/screens/group-screen';
 import { JoinSiteScreen } from '@/features/invitations/screens/join-site-screen';
@@ -69,6 +70,11 @@ export function RootNavigator() {
           <Stack.Screen
             name="DeviceDetail"
             component={DeviceDetailScreen}
+            layout={renderManagerLayout}
+          />
+          <Stack.Screen
+            name="DiscoveredDevices"
+            component={DiscoveredDevicesScreen}
             layout={renderManagerLayout}
           />
           <Stack.Screen name="Scenes" component={ScenesScreen} layout={renderManagerLayout} />
