@@ -1,6 +1,8 @@
+import { listDevices } from '@/api/generated';
+
 import { expect, test } from './support/fixtures';
 import { setGatewayBehaviour } from './support/simulator';
-import { getDeviceSerial } from './support/test-data';
+import { createTestZone, getDeviceSerial } from './support/test-data';
 
 test('Acceptance check 2: add a device', async ({ app, page, account, site, zone, gateway }) => {
   await app.signIn(account);
@@ -16,4 +18,33 @@ test('Acceptance check 2: add a device', async ({ app, page, account, site, zone
 
   await setGatewayBehaviour(gateway.serial, 'acknowledge');
   await expect(app.getText('Online')).toBeVisible();
+});
+
+test('a device is moved to another zone and removed', async ({
+  app,
+  page,
+  account,
+  client,
+  site,
+  gateway,
+  light,
+}) => {
+  const targetZone = await createTestZone(client, site, 'Workshop');
+  const fetchDevices = async () => (await listDevices({ client, path: { siteId: site.id } })).data;
+  await app.signIn(account);
+  await app.openSettings(site);
+  await app.getCard(gateway.name).click();
+  await app.getCard(light.name).click();
+
+  await app.getCard('Move to another zone').click();
+  await page.getByRole('dialog').getByRole('button', { name: /^Zone/ }).click();
+  await page.getByRole('radio', { name: targetZone.name }).click();
+  await app.getButton('Save').click();
+  await expect(app.getCard('Move to another zone')).toContainText(targetZone.name);
+  expect(await fetchDevices()).toMatchObject([{ zoneId: targetZone.id }]);
+
+  await app.getButton('Remove device').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Remove', exact: true }).click();
+  await expect(app.getText(/^No devices yet/)).toBeVisible();
+  expect(await fetchDevices()).toEqual([]);
 });
