@@ -13,7 +13,7 @@ test('Acceptance check 2: add a device', async ({ app, page, account, site, zone
   await page.getByRole('radio', { name: 'Light', exact: true }).click();
   // A connected gateway confirms too quickly for the pending state to be observed.
   await setGatewayBehaviour(gateway.serial, 'disconnect');
-  await app.getButton('Add device').click();
+  await app.getButton('Add and scan next').click();
   await expect(app.getText('Pending')).toBeVisible();
 
   await setGatewayBehaviour(gateway.serial, 'acknowledge');
@@ -47,4 +47,31 @@ test('a device is moved to another zone and removed', async ({
   await page.getByRole('dialog').getByRole('button', { name: 'Remove', exact: true }).click();
   await expect(app.getText(/^No devices yet/)).toBeVisible();
   expect(await fetchDevices()).toEqual([]);
+});
+
+test('devices found by the gateway are added together', async ({
+  app,
+  page,
+  account,
+  client,
+  site,
+  zone,
+  gateway,
+}) => {
+  await app.signIn(account);
+  await app.openZone(site, zone);
+  await app.getButton('Add device').click();
+  await app.getCard('Found by the gateway').click();
+
+  await page.getByRole('checkbox', { name: getDeviceSerial(gateway, 'light') }).click();
+  await page.getByRole('checkbox', { name: getDeviceSerial(gateway, 'pir') }).click();
+  await app.getButton('Add 2 devices').click();
+
+  await expect(app.getText('0 of 3 selected')).toBeVisible();
+  await expect
+    .poll(async () => (await listDevices({ client, path: { siteId: site.id } })).data)
+    .toMatchObject([
+      { name: 'Light 1', zoneId: zone.id, state: 'online' },
+      { name: 'Motion sensor 1', zoneId: zone.id, state: 'online' },
+    ]);
 });
