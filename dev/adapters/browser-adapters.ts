@@ -59,6 +59,17 @@ async function downloadFile({ fileName, mimeType, content }: SharedFile): Promis
   URL.revokeObjectURL(link.href);
 }
 
+function pickPhoto(): Promise<File | null> {
+  return new Promise((resolve) => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.accept = 'image/jpeg,image/png,image/webp';
+    input.addEventListener('change', () => resolve(input.files?.[0] ?? null));
+    input.addEventListener('cancel', () => resolve(null));
+    input.click();
+  });
+}
+
 function openSystemSettings(): void {
   showToast({ title: 'On a phone, this opens the system settings' });
 }
@@ -70,6 +81,7 @@ export const browserAdapters: Adapters = {
   openSystemSettings,
   QrScanner: BrowserQrScanner,
   DateTimePicker: BrowserDateTimePicker,
+  pickPhoto,
   shareText,
   shareFile: downloadFile,
 };

@@ -7,6 +7,7 @@ import type {
   DateTimePickerProps,
   PositionResult,
   QrScannerProps,
+  UploadFile,
 } from '@/platform';
 
 import { type FakeNotificationOptions, FakeNotifications } from './fake-notifications';
@@ -16,6 +17,8 @@ export type FakeAdapterOptions = {
   position?: PositionResult;
   cameraStatus?: CameraStatus;
   notifications?: FakeNotificationOptions;
+  /** The result of the photo picker. By default the user cancels it. */
+  photo?: UploadFile | null;
 };
 
 export type FakeAdapters = Adapters & {
@@ -48,6 +51,7 @@ export function createFakeAdapters({
   position = { status: 'unavailable' },
   cameraStatus = 'ready',
   notifications,
+  photo = null,
 }: FakeAdapterOptions = {}): FakeAdapters {
   let storedToken = token;
   const mountedScanners = new Set<QrScannerProps>();
@@ -87,6 +91,7 @@ export function createFakeAdapters({
     emitPosition: (result) => positionListeners.forEach((listener) => listener(result)),
     notifications: new FakeNotifications(notifications),
     DateTimePicker: FakeDateTimePicker,
+    pickPhoto: jest.fn().mockResolvedValue(photo),
     shareText: jest.fn().mockResolvedValue(undefined),
     shareFile: jest.fn().mockResolvedValue(undefined),
     openSystemSettings: jest.fn(),

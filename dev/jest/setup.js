@@ -3,6 +3,9 @@ process.env.EXPO_PUBLIC_API_URL = 'https://api.example.com';
 
 require('react-native-reanimated').setUpTests();
 
+// Node's FormData does not accept `{ uri }` files. axios reads this global when it loads.
+global.FormData = require('react-native/Libraries/Network/FormData').default;
+
 // The default of 1 s is too short for `findBy*` and `waitFor` on a busy machine.
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
 

@@ -40,6 +40,9 @@ export type DateTimePickerProps = {
 
 export type SharedFile = { fileName: string; mimeType: string; content: string };
 
+/** A file for `FormData`. React Native reads the content from `uri`. */
+export type UploadFile = { uri: string; name: string; type: string } | Blob;
+
 /** `requestable`: the system dialog can be shown. `refused`: only the system settings can grant it. */
 export type NotificationPermission = 'requestable' | 'granted' | 'refused';
 
@@ -67,6 +70,8 @@ export type Adapters = {
   /** Requests the camera permission on mount, and fills its parent with the preview. */
   QrScanner: ComponentType<QrScannerProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Opens the system photo picker, which needs no permission. Returns null if cancelled. */
+  pickPhoto: () => Promise<UploadFile | null>;
   /** Opens the system share sheet. Cancelling it is not an error. */
   shareText: (text: string) => Promise<void>;
   /** Like `shareText`, for a UTF-8 file. */

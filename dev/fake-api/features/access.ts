@@ -30,6 +30,7 @@ export function buildAccessEvent(overrides: Partial<AccessEvent> = {}): AccessEv
     doorName: 'Main entrance',
     userId: generateId('user'),
     personName: 'Rosa Santos',
+    photoPath: null,
     result: 'granted',
     method: 'app',
     reason: null,

@@ -12,12 +12,13 @@ export function buildUser(overrides: Partial<User> = {}): User {
     email: 'alex@example.com',
     displayName: 'Alex Tran',
     locale: 'en',
+    photoPath: null,
     createdAt: TIMESTAMP,
     ...overrides,
   };
 }
 
-function startSession(data: FakeData, inviteCode: string | undefined): Session {
+function startSession(data: FakeData, inviteCode?: string): Session {
   if (inviteCode) {
     insertInvitedSite(data);
   }
@@ -40,4 +41,39 @@ export const authRoutes: Routes = {
   },
   signOut: { method: 'post', url: '/auth/signout', handleRequest: () => undefined },
   getCurrentUser: { method: 'get', url: '/me', handleRequest: (_request, data) => data.user },
+  updateCurrentUser: {
+    method: 'patch',
+    url: '/me',
+    handleRequest: ({ body }, data) => Object.assign(data.user, body),
+  },
+  uploadPhoto: {
+    method: 'put',
+    url: '/me/photo',
+    handleRequest: (_request, { user }) =>
+      Object.assign(user, { photoPath: `/users/${user.id}/photo` }),
+  },
+  deletePhoto: {
+    method: 'delete',
+    url: '/me/photo',
+    handleRequest: (_request, { user }) => {
+      user.photoPath = null;
+    },
+  },
+  changePassword: { method: 'post', url: '/me/password', handleRequest: () => undefined },
+  deleteAccount: { method: 'post', url: '/me/delete', handleRequest: () => undefined },
+  signOutEverywhere: {
+    method: 'post',
+    url: '/auth/signout-everywhere',
+    handleRequest: () => undefined,
+  },
+  requestPasswordReset: {
+    method: 'post',
+    url: '/auth/password-reset',
+    handleRequest: () => undefined,
+  },
+  resetPassword: {
+    method: 'post',
+    url: '/auth/password-reset/confirm',
+    handleRequest: (_request, data) => startSession(data),
+  },
 };

@@ -14,6 +14,7 @@ export function buildMembership(overrides: Partial<MembershipDetail> = {}): Memb
     userId: generateId('user'),
     email: 'rosa@example.com',
     displayName: 'Rosa Santos',
+    photoPath: null,
     role: 'occupant',
     status: 'active',
     zoneId: null,

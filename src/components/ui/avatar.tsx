@@ -1,17 +1,24 @@
-import { View } from 'react-native';
+import { Image, type ImageSource } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from './text';
 import { type Tone, TONES } from './tones';
 import { tv } from './variants';
 
 const avatarVariants = tv({
-  base: 'items-center justify-center rounded-full',
+  base: 'items-center justify-center overflow-hidden rounded-full',
   variants: { size: { regular: 'size-11', large: 'size-19' } },
 });
 
 const NAME_TONES = ['secondary', 'warning', 'success', 'info', 'danger'] as const;
 
-type AvatarProps = { name: string; size?: 'regular' | 'large'; tone?: Tone };
+type AvatarProps = {
+  name: string;
+  /** Covers the initials once it has loaded. */
+  photo?: ImageSource;
+  size?: 'regular' | 'large';
+  tone?: Tone;
+};
 
 function getInitials(name: string): string {
   const [first = '', ...others] = name.normalize().match(/(?<!\S)\S/gu) ?? [];
@@ -25,7 +32,7 @@ function getNameTone(name: string): Tone {
   return NAME_TONES[hash % NAME_TONES.length] ?? 'secondary';
 }
 
-export function Avatar({ name, size = 'regular', tone = getNameTone(name) }: AvatarProps) {
+export function Avatar({ name, photo, size = 'regular', tone = getNameTone(name) }: AvatarProps) {
   const { color, surface } = TONES[tone];
 
   return (
@@ -37,6 +44,14 @@ export function Avatar({ name, size = 'regular', tone = getNameTone(name) }: Ava
       >
         {getInitials(name)}
       </Text>
+      {photo && (
+        <Image
+          testID="avatar-photo"
+          source={photo}
+          recyclingKey={photo.uri}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }

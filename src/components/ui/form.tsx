@@ -27,7 +27,7 @@ function useBoundField() {
 }
 
 // `field.handleBlur` is not bound: it would clear a server error that the user has not corrected.
-function BoundTextField(props: Omit<TextFieldProps, BoundProps>) {
+export function BoundTextField(props: Omit<TextFieldProps, BoundProps>) {
   const { field, ...state } = useBoundField();
 
   return <TextField onChangeText={field.handleChange} {...state} {...props} />;

@@ -16,7 +16,7 @@ export { FieldButton } from './field-button';
 export { FieldMessage } from './field-message';
 export { filterOptions } from './filter-options';
 export { FloatingTabBar } from './floating-tab-bar';
-export { getErrorText, useAppForm, withFieldGroup, withForm } from './form';
+export { BoundTextField, getErrorText, useAppForm, withFieldGroup, withForm } from './form';
 export { FormScrollView } from './form-scroll-view';
 export { Halo } from './halo';
 export { Icon, type IconName } from './icon';

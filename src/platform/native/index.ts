@@ -5,6 +5,7 @@ import type { Adapters } from '@/platform';
 import { DateTimePicker } from './date-time-picker';
 import { location } from './location';
 import { notifications } from './notifications';
+import { pickPhoto } from './photo-picker';
 import { QrScanner } from './qr-scanner';
 import { shareFile, shareText } from './sharing';
 import { tokenStorage } from './token-storage';
@@ -16,6 +17,7 @@ export const nativeAdapters: Adapters = {
   openSystemSettings: () => void Linking.openSettings(),
   QrScanner,
   DateTimePicker,
+  pickPhoto,
   shareText,
   shareFile,
 };

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AccessEvent } from '@/api/generated';
-import { Avatar, Badge, IconTile, Text, type Tone, TONES } from '@/components/ui';
+import { Badge, IconTile, Text, type Tone, TONES } from '@/components/ui';
+import { UserAvatar } from '@/features/auth/components/user-avatar';
 import { formatDate, formatSiteTime } from '@/lib/time';
 
 const METHOD_ICONS = {
@@ -59,7 +60,7 @@ export const AccessEventRow = memo(function AccessEventRow({
     <View accessible className="min-h-16 flex-row items-center gap-3 py-3">
       <View className="w-11 items-center">
         {personName ? (
-          <Avatar name={personName} />
+          <UserAvatar name={personName} photoPath={event.photoPath} />
         ) : (
           <IconTile
             icon={isForced ? 'door-open' : METHOD_ICONS[method]}

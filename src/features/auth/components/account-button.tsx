@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
-import { Avatar, IconButton } from '@/components/ui';
+import { IconButton } from '@/components/ui';
+import { UserAvatar } from '@/features/auth/components/user-avatar';
 import { useCurrentUser } from '@/features/auth/hooks/use-current-user';
 import { getUserName } from '@/features/auth/user-name';
 
@@ -15,7 +16,7 @@ export function AccountButton({ onPress }: { onPress: () => void }) {
   }
   return (
     <Pressable role="button" aria-label={label} onPress={onPress} className="active:opacity-70">
-      <Avatar name={getUserName(user)} />
+      <UserAvatar name={getUserName(user)} photoPath={user.photoPath} />
     </Pressable>
   );
 }

@@ -6,13 +6,16 @@ import type { TextInput } from 'react-native';
 import { setServerErrors } from '@/api/errors';
 import { signIn } from '@/api/generated';
 import { FormErrorBanner } from '@/components/form-error-banner';
-import { Card, useAppForm } from '@/components/ui';
+import { Button, Card, useAppForm } from '@/components/ui';
 import type { AuthFormProps } from '@/features/auth/auth-form-props';
+import { EmailField } from '@/features/auth/components/email-field';
+import { PasswordField } from '@/features/auth/components/password-field';
 import { useStartSession } from '@/features/auth/hooks/use-start-session';
-import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from '@/features/auth/input-props';
 import { createSignInSchema } from '@/features/auth/schemas';
 
-export function SignInForm({ invitation, onAuthenticated }: AuthFormProps) {
+type SignInFormProps = AuthFormProps & { onForgotPassword?: (email: string) => void };
+
+export function SignInForm({ invitation, onAuthenticated, onForgotPassword }: SignInFormProps) {
   const { t } = useTranslation();
   const startSession = useStartSession();
   const passwordInput = useRef<TextInput>(null);
@@ -37,31 +40,31 @@ export function SignInForm({ invitation, onAuthenticated }: AuthFormProps) {
   return (
     <Card className="gap-3">
       <form.AppField name="email">
-        {(field) => (
-          <field.TextField
-            {...EMAIL_INPUT_PROPS}
-            label={t('auth.fields.email')}
-            hint={invitation && t('auth.fields.invitedEmailHint')}
-            readOnly={Boolean(invitation)}
+        {() => (
+          <EmailField
+            isInvited={Boolean(invitation)}
             onSubmitEditing={() => passwordInput.current?.focus()}
           />
         )}
       </form.AppField>
       <form.AppField name="password">
-        {(field) => (
-          <field.TextField
-            {...PASSWORD_INPUT_PROPS}
-            ref={passwordInput}
-            label={t('auth.fields.password')}
-            autoComplete="current-password"
-            onSubmitEditing={() => void form.handleSubmit()}
-          />
+        {() => (
+          <PasswordField ref={passwordInput} onSubmitEditing={() => void form.handleSubmit()} />
         )}
       </form.AppField>
       <FormErrorBanner form={form} />
       <form.AppForm>
         <form.SubmitButton label={t('auth.signIn.submit')} />
       </form.AppForm>
+      {onForgotPassword && (
+        <Button
+          variant="ghost"
+          size="small"
+          className="-my-2"
+          label={t('auth.signIn.forgotPassword')}
+          onPress={() => onForgotPassword(form.getFieldValue('email'))}
+        />
+      )}
     </Card>
   );
 }

@@ -9,9 +9,10 @@ import { DiscardGuard } from '@/components/discard-guard';
 import { FormErrorBanner } from '@/components/form-error-banner';
 import { Card, useAppForm } from '@/components/ui';
 import type { AuthFormProps } from '@/features/auth/auth-form-props';
+import { EmailField } from '@/features/auth/components/email-field';
+import { PasswordField } from '@/features/auth/components/password-field';
 import { useStartSession } from '@/features/auth/hooks/use-start-session';
-import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from '@/features/auth/input-props';
-import { createSignUpSchema, MIN_PASSWORD_LENGTH } from '@/features/auth/schemas';
+import { createSignUpSchema } from '@/features/auth/schemas';
 
 export function SignUpForm({ invitation, onAuthenticated }: AuthFormProps) {
   const { t } = useTranslation();
@@ -52,25 +53,19 @@ export function SignUpForm({ invitation, onAuthenticated }: AuthFormProps) {
         )}
       </form.AppField>
       <form.AppField name="email">
-        {(field) => (
-          <field.TextField
-            {...EMAIL_INPUT_PROPS}
+        {() => (
+          <EmailField
             ref={emailInput}
-            label={t('auth.fields.email')}
-            hint={invitation && t('auth.fields.invitedEmailHint')}
-            readOnly={Boolean(invitation)}
+            isInvited={Boolean(invitation)}
             onSubmitEditing={() => passwordInput.current?.focus()}
           />
         )}
       </form.AppField>
       <form.AppField name="password">
-        {(field) => (
-          <field.TextField
-            {...PASSWORD_INPUT_PROPS}
+        {() => (
+          <PasswordField
+            isNew
             ref={passwordInput}
-            label={t('auth.fields.password')}
-            hint={t('auth.fields.passwordHint', { count: MIN_PASSWORD_LENGTH })}
-            autoComplete="new-password"
             onSubmitEditing={() => void form.handleSubmit()}
           />
         )}

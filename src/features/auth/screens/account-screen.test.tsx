@@ -1,8 +1,9 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
+import { fillField, pressButton } from '@/lib/input-test-utils';
 import { accountStorage } from '@/lib/storage';
 import { renderApp } from '@/lib/test-utils';
-import { buildUser, SESSION_TOKEN } from '@dev/fake-api';
+import { buildApiError, buildUser, SESSION_TOKEN } from '@dev/fake-api';
 
 const EMAIL = 'minh@example.com';
 
@@ -36,6 +37,38 @@ describe('AccountScreen', () => {
     await renderAccount('');
 
     expect(screen.getAllByText(EMAIL)).toHaveLength(1);
+  });
+
+  it('shows the trimmed name after a change', async () => {
+    const { api } = await renderAccount();
+
+    await pressButton(/Change name/);
+    await fillField('Name', ' Minh Tran ');
+    await pressButton('Save');
+
+    await screen.findByText('Minh Tran');
+    expect(api.data.user.displayName).toBe('Minh Tran');
+  });
+
+  it('signs out on every phone', async () => {
+    const { api } = await renderAccount();
+
+    await pressButton(/Sign out on every phone/);
+    await pressButton('Sign out everywhere');
+
+    await screen.findByText('Welcome back');
+    expect(api.getRequests('signOutEverywhere')).toHaveLength(1);
+  });
+
+  it('keeps the session when signing out on every phone fails', async () => {
+    const { adapters, api } = await renderAccount();
+    api.fail('signOutEverywhere', buildApiError(500, 'error'));
+
+    await pressButton(/Sign out on every phone/);
+    await pressButton('Sign out everywhere');
+
+    await screen.findByText(/The server has a problem/);
+    expect(await adapters.tokenStorage.getToken()).toBe(SESSION_TOKEN);
   });
 
   it('revokes the token, deletes it and closes the socket on sign-out', async () => {

@@ -1,58 +1,56 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '@/components/offline-banner';
 import { QueryView } from '@/components/query-view';
-import {
-  ConfirmSheet,
-  IconTile,
-  ListGroup,
-  ListRow,
-  Screen,
-  ScreenHeader,
-  ScreenScrollView,
-} from '@/components/ui';
-import { ProfileCard, ProfileCardSkeleton } from '@/features/auth/components/profile-card';
-import { endSession } from '@/features/auth/end-session';
+import { ListGroup, Screen, ScreenHeader, ScreenScrollView, SectionHeader } from '@/components/ui';
+import { ChangePasswordRow } from '@/features/account/components/change-password-row';
+import { DeleteAccountRow } from '@/features/account/components/delete-account-row';
+import { DisplayNameRow } from '@/features/account/components/display-name-row';
+import { ProfileCard, ProfileCardSkeleton } from '@/features/account/components/profile-card';
+import { SignOutEverywhereRow, SignOutRow } from '@/features/account/components/sign-out-rows';
 import { useCurrentUser } from '@/features/auth/hooks/use-current-user';
 import { PositioningRow } from '@/features/positioning/components/positioning-row';
+import { AppearanceRow } from '@/features/settings/components/appearance-row';
+import { LanguageRow } from '@/features/settings/components/language-row';
 import { LeaveSiteSection } from '@/features/sites/components/leave-site-section';
 import type { RootScreenProps } from '@/lib/navigation';
 
 export function AccountScreen({ navigation, route }: RootScreenProps<'Account'>) {
   const { t } = useTranslation();
   const userQuery = useCurrentUser();
-  const [isSignOutSheetOpen, setIsSignOutSheetOpen] = useState(false);
 
   return (
     <Screen>
-      <ScreenHeader title={t('auth.account.title')} onBack={navigation.goBack} />
+      <ScreenHeader title={t('account.title')} onBack={navigation.goBack} />
       <ScreenScrollView>
         <OfflineBanner />
         <QueryView query={userQuery} skeleton={<ProfileCardSkeleton />}>
-          {(user) => <ProfileCard user={user} />}
+          {(user) => (
+            <>
+              <ProfileCard user={user} />
+              <ListGroup>
+                <DisplayNameRow displayName={user.displayName} />
+              </ListGroup>
+            </>
+          )}
         </QueryView>
+        <SectionHeader title={t('account.sections.preferences')} />
         <ListGroup>
+          <LanguageRow />
+          <AppearanceRow />
           <PositioningRow />
+        </ListGroup>
+        <SectionHeader title={t('account.sections.security')} />
+        <ListGroup>
+          <ChangePasswordRow />
+          <SignOutEverywhereRow />
+          <SignOutRow />
         </ListGroup>
         {route.params && <LeaveSiteSection siteId={route.params.siteId} />}
         <ListGroup>
-          <ListRow
-            isDestructive
-            title={t('auth.signOut.action')}
-            leading={<IconTile icon="logout" tone="danger" />}
-            onPress={() => setIsSignOutSheetOpen(true)}
-          />
+          <DeleteAccountRow />
         </ListGroup>
       </ScreenScrollView>
-      <ConfirmSheet
-        isOpen={isSignOutSheetOpen}
-        title={t('auth.signOut.title')}
-        message={t('auth.signOut.message')}
-        confirmLabel={t('auth.signOut.action')}
-        onConfirm={endSession}
-        onClose={() => setIsSignOutSheetOpen(false)}
-      />
     </Screen>
   );
 }

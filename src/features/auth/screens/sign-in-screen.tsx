@@ -11,7 +11,7 @@ import type { RootScreenProps } from '@/lib/navigation';
 const MIN_ARTWORK_WIDTH = 120;
 const MAX_ARTWORK_WIDTH = 264;
 /** The height of everything but the artwork, which shrinks so that the screen fits. */
-const CONTENT_HEIGHT = 490;
+const CONTENT_HEIGHT = 530;
 /** The height of the password field and the button, which stay above the keyboard. */
 const KEYBOARD_OFFSET = 120;
 
@@ -33,7 +33,9 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
           subtitle={t('auth.signIn.subtitle')}
         />
         {isSessionExpired && <Banner icon="logout" message={t('auth.signIn.sessionExpired')} />}
-        <SignInForm />
+        <SignInForm
+          onForgotPassword={(email) => navigation.navigate('ForgotPassword', { email })}
+        />
         <View className="flex-row flex-wrap gap-3">
           <Button
             variant="card"

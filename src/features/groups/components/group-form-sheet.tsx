@@ -1,16 +1,13 @@
-import { revalidateLogic, useStore } from '@tanstack/react-form';
-import { useEffect } from 'react';
+import { revalidateLogic } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { setServerErrors } from '@/api/errors';
 import type { AccessGroup, AccessGroupInput } from '@/api/generated';
-import { FormErrorBanner } from '@/components/form-error-banner';
-import { OfflineBanner } from '@/components/offline-banner';
-import { Sheet, useAppForm } from '@/components/ui';
+import { FormSheet } from '@/components/form-sheet';
+import { useAppForm } from '@/components/ui';
 import { useGroupMutations } from '@/features/groups/hooks/use-group-mutations';
 import { createNameSchema } from '@/features/sites/name-schema';
-import { useIsOnline } from '@/lib/connection';
 
 type GroupFormSheetProps = {
   siteId: string;
@@ -23,7 +20,6 @@ type GroupFormSheetProps = {
 
 export function GroupFormSheet({ siteId, isOpen, onClose, group, onSaved }: GroupFormSheetProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const { createGroup, updateGroup } = useGroupMutations(siteId);
   const schema = z.object({ name: createNameSchema(t) });
 
@@ -47,31 +43,14 @@ export function GroupFormSheet({ siteId, isOpen, onClose, group, onSaved }: Grou
       }
     },
   });
-  const isDirty = useStore(form.store, (state) => !state.isDefaultValue);
-
-  useEffect(() => {
-    if (isOpen) {
-      form.reset();
-    }
-  }, [form, isOpen]);
-
-  const footer = (
-    <form.AppForm>
-      {isOnline ? <FormErrorBanner form={form} /> : <OfflineBanner />}
-      <form.SubmitButton
-        label={t(group ? 'common.save' : 'groups.form.create')}
-        isDisabled={!isOnline}
-      />
-    </form.AppForm>
-  );
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       isOpen={isOpen}
       onClose={onClose}
       title={t(group ? 'groups.menu.rename' : 'groups.form.createTitle')}
-      isDirty={isDirty}
-      footer={footer}
+      submitLabel={t(group ? 'common.save' : 'groups.form.create')}
     >
       <form.AppField name="name">
         {(field) => (
@@ -85,6 +64,6 @@ export function GroupFormSheet({ siteId, isOpen, onClose, group, onSaved }: Grou
           />
         )}
       </form.AppField>
-    </Sheet>
+    </FormSheet>
   );
 }

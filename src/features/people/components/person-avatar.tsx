@@ -2,14 +2,15 @@ import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
 import type { Membership } from '@/api/generated';
-import { Avatar, Icon } from '@/components/ui';
+import { Icon } from '@/components/ui';
+import { UserAvatar } from '@/features/auth/components/user-avatar';
 
 type PersonAvatarProps = { person: Membership; size?: 'regular' | 'large' };
 
-/** A member's initials, or an envelope for a person who has not joined and so has no name. */
+/** A member's avatar, or an envelope for a person who has not joined and so has no name. */
 export function PersonAvatar({ person, size = 'regular' }: PersonAvatarProps) {
   if (person.status !== 'invited') {
-    return <Avatar name={person.displayName} size={size} />;
+    return <UserAvatar name={person.displayName} photoPath={person.photoPath} size={size} />;
   }
   const isLarge = size === 'large';
 

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { User } from '@/api/generated';
-import { Avatar, Card, Skeleton, Text } from '@/components/ui';
+import { Card, Skeleton, Text } from '@/components/ui';
+import { PhotoButton } from '@/features/account/components/photo-button';
 import { getUserName } from '@/features/auth/user-name';
 import { formatSiteTime } from '@/lib/time';
 
@@ -12,7 +13,7 @@ export function ProfileCard({ user }: { user: User }) {
 
   return (
     <Card className="items-center gap-3 py-6">
-      <Avatar name={name} size="large" />
+      <PhotoButton user={user} />
       <View className="w-full gap-1">
         <Text variant="title" className="text-center">
           {name}
@@ -24,7 +25,7 @@ export function ProfileCard({ user }: { user: User }) {
         )}
       </View>
       <Text variant="caption" color="muted">
-        {t('auth.account.memberSince', { date: formatSiteTime(user.createdAt, 'MMMM YYYY') })}
+        {t('account.memberSince', { date: formatSiteTime(user.createdAt, 'MMMM YYYY') })}
       </Text>
     </Card>
   );

@@ -1,0 +1,73 @@
+import { revalidateLogic } from '@tanstack/react-form';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+
+import { setServerErrors } from '@/api/errors';
+import { resetPassword } from '@/api/generated';
+import { DiscardGuard } from '@/components/discard-guard';
+import { FormErrorBanner } from '@/components/form-error-banner';
+import { Card, showToast, useAppForm } from '@/components/ui';
+import { PasswordField } from '@/features/auth/components/password-field';
+import { useStartSession } from '@/features/auth/hooks/use-start-session';
+import { createResetSchema } from '@/features/auth/schemas';
+
+export function ResetPasswordForm({ email }: { email: string }) {
+  const { t } = useTranslation();
+  const startSession = useStartSession();
+  const passwordInput = useRef<TextInput>(null);
+  const schema = createResetSchema(t);
+
+  const form = useAppForm({
+    defaultValues: { code: '', password: '' },
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: schema },
+    onSubmit: async ({ value, formApi }) => {
+      try {
+        const body = { ...schema.parse(value), email };
+        const response = await resetPassword({ body, throwOnError: true });
+        await startSession(response.data);
+        showToast({
+          title: t('auth.passwordChanged.title'),
+          message: t('auth.passwordChanged.message'),
+        });
+      } catch (error) {
+        setServerErrors(formApi, error);
+      }
+    },
+  });
+
+  return (
+    <Card className="gap-3">
+      <form.AppField name="code">
+        {(field) => (
+          <field.TextField
+            label={t('auth.fields.resetCode')}
+            placeholder={t('invitations.code.placeholder')}
+            autoCapitalize="characters"
+            autoComplete="one-time-code"
+            autoCorrect={false}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => passwordInput.current?.focus()}
+          />
+        )}
+      </form.AppField>
+      <form.AppField name="password">
+        {() => (
+          <PasswordField
+            isNew
+            ref={passwordInput}
+            label={t('auth.fields.newPassword')}
+            onSubmitEditing={() => void form.handleSubmit()}
+          />
+        )}
+      </form.AppField>
+      <FormErrorBanner form={form} />
+      <form.AppForm>
+        <form.SubmitButton label={t('auth.reset.submit')} />
+      </form.AppForm>
+      <DiscardGuard form={form} />
+    </Card>
+  );
+}

@@ -1,0 +1,91 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '@/api/errors';
+import { requestPasswordResetMutation } from '@/api/generated/@tanstack/react-query.gen';
+import {
+  Button,
+  FormScrollView,
+  Screen,
+  ScreenHeader,
+  showToast,
+  ZoneArtwork,
+} from '@/components/ui';
+import { AuthHeading } from '@/features/auth/components/auth-heading';
+import { ResetPasswordForm } from '@/features/auth/components/reset-password-form';
+import { ResetRequestForm } from '@/features/auth/components/reset-request-form';
+import type { RootScreenProps } from '@/lib/navigation';
+
+/** The height of the button, which stays above the keyboard. */
+const KEYBOARD_OFFSET = 64;
+
+function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail: () => void }) {
+  const { t } = useTranslation();
+  const resendCode = useMutation({
+    ...requestPasswordResetMutation(),
+    onSuccess: () =>
+      showToast({ title: t('auth.reset.resent'), message: t('auth.reset.spamHint') }),
+    onError: (error) => showToast({ tone: 'danger', title: getErrorMessage(error) }),
+  });
+
+  return (
+    <>
+      <AuthHeading
+        artwork={<ZoneArtwork kind="lobby" width={160} hasHalo />}
+        title={t('auth.reset.codeTitle')}
+        subtitle={t('auth.reset.codeSubtitle', { email })}
+      />
+      <ResetPasswordForm email={email} />
+      <View className="flex-row flex-wrap gap-3">
+        <Button
+          variant="card"
+          size="small"
+          className="grow"
+          label={t('auth.reset.resend')}
+          isLoading={resendCode.isPending}
+          onPress={() => resendCode.mutate({ body: { email } })}
+        />
+        <Button
+          variant="card"
+          size="small"
+          className="grow"
+          label={t('auth.reset.changeEmail')}
+          onPress={onChangeEmail}
+        />
+      </View>
+    </>
+  );
+}
+
+export function ForgotPasswordScreen({ navigation, route }: RootScreenProps<'ForgotPassword'>) {
+  const { t } = useTranslation();
+  const [email, setEmail] = useState(route.params?.email ?? '');
+  const [step, setStep] = useState<'email' | 'code'>('email');
+
+  function openCodeStep(submittedEmail: string) {
+    setEmail(submittedEmail);
+    setStep('code');
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('common.appName')} onBack={navigation.goBack} />
+      <FormScrollView keyboardOffset={KEYBOARD_OFFSET}>
+        {step === 'code' ? (
+          <CodeStep email={email} onChangeEmail={() => setStep('email')} />
+        ) : (
+          <>
+            <AuthHeading
+              artwork={<ZoneArtwork kind="lobby" width={200} level={0} />}
+              title={t('auth.reset.title')}
+              subtitle={t('auth.reset.subtitle')}
+            />
+            <ResetRequestForm defaultEmail={email} onContinue={openCodeStep} />
+          </>
+        )}
+      </FormScrollView>
+    </Screen>
+  );
+}
