@@ -58,6 +58,17 @@ export const deviceRoutes: Routes = {
     url: '/sites/{siteId}/devices',
     handleRequest: ({ path }, data) => data.devices.filter(({ siteId }) => siteId === path.siteId),
   },
+  listDiscoveredDevices: {
+    method: 'get',
+    url: '/sites/{siteId}/discovered-devices',
+    handleRequest: () => [],
+  },
+  addDevices: {
+    method: 'post',
+    url: '/sites/{siteId}/devices/batch',
+    handleRequest: ({ path, body }, data) =>
+      body.devices.map((input) => insertEntity(data.devices, buildDevice({ ...path, ...input }))),
+  },
   pairDevice: {
     method: 'post',
     url: '/devices/{deviceId}/pair',

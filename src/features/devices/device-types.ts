@@ -10,7 +10,7 @@ type DeviceTypeDefinition = {
   describeState: (reading: Device['lastReading'], t: TFunction) => string | null;
   /** Rendered in the corner of an online device's tile. */
   TileControl?: ComponentType<{ device: Device }>;
-  /** Rendered in the sheet that the tile opens. Without it, the tile is not pressable. */
+  /** Rendered in the sheet that the tile opens. Without it, the tile opens a screen. */
   ControlPanel?: ComponentType<{ device: Device }>;
 };
 
@@ -60,5 +60,16 @@ export const DEVICE_TYPE_REGISTRY: Record<Device['type'], DeviceTypeDefinition> 
   },
   camera: { describeState: (_reading, t) => t('devices.states.online') },
 };
+
+/** Returns what the tile of `device` opens. Both `controls` and `liveView` link to `details`. */
+export function getTileTarget({ type, state }: Device): 'controls' | 'liveView' | 'details' {
+  if (state === 'pending') {
+    return 'details';
+  }
+  if (type === 'camera') {
+    return 'liveView';
+  }
+  return DEVICE_TYPE_REGISTRY[type].ControlPanel ? 'controls' : 'details';
+}
 
 export const DEVICE_TYPES = Object.keys(DEVICE_TYPE_REGISTRY) as Device['type'][];

@@ -13,14 +13,19 @@ const INSTALL_CODE_PATTERNS = [
   /^[0-9A-Z]{40}([0-9A-F]{16})[0-9A-Z]{3}(?:[0-9A-F]{32}|[0-9A-F]{36})$/,
 ];
 
-/**
- * Returns `text` in the form that the server stores: upper case, without separators or `0x`.
- * An install code is reduced to its IEEE address.
- */
+/** Returns the IEEE address in `text`, or undefined if `text` is not an install code. */
+export function parseInstallCode(text: string): string | undefined {
+  const code = text.toUpperCase().trim();
+  return INSTALL_CODE_PATTERNS.map((pattern) => pattern.exec(code)?.[1]).find(Boolean);
+}
+
+/** Returns the serial in `text` as the server stores it: upper case, without separators or `0x`. */
 export function normalizeSerial(text: string): string {
-  const code = text.normalize('NFKC').toUpperCase().trim();
-  const address = INSTALL_CODE_PATTERNS.map((pattern) => pattern.exec(code)?.[1]).find(Boolean);
-  return address ?? code.replace(SEPARATOR_PATTERN, '').replace(/^(0X)+/, '');
+  return (parseInstallCode(text) ?? text)
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(SEPARATOR_PATTERN, '')
+    .replace(/^(0X)+/, '');
 }
 
 /** Returns the kind of hardware that the normalized `serial` identifies, or null if invalid. */

@@ -18,7 +18,7 @@ export function suggestGatewayName(gateways: Gateway[], t: TFunction): string {
 
 export function suggestDeviceName(
   { type, zoneId }: Pick<Device, 'type' | 'zoneId'>,
-  devices: Device[],
+  devices: Pick<Device, 'type' | 'zoneId' | 'name'>[],
   t: TFunction,
 ): string {
   const siblings = devices.filter((device) => device.type === type && device.zoneId === zoneId);

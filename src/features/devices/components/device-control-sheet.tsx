@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Device } from '@/api/generated';
 import { OfflineBanner } from '@/components/offline-banner';
-import { Banner, Sheet } from '@/components/ui';
+import { Banner, Button, Sheet } from '@/components/ui';
 import { DEVICE_TYPE_REGISTRY } from '@/features/devices/device-types';
 import { useDeviceStateText } from '@/features/devices/hooks/use-device-state-text';
 
@@ -10,8 +11,14 @@ type DeviceControlSheetProps = { device: Device; isOpen: boolean; onClose: () =>
 
 export function DeviceControlSheet({ device, isOpen, onClose }: DeviceControlSheetProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const stateText = useDeviceStateText(device);
   const { ControlPanel } = DEVICE_TYPE_REGISTRY[device.type];
+
+  function openDetails() {
+    onClose();
+    navigation.navigate('DeviceDetail', { siteId: device.siteId, deviceId: device.id });
+  }
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={device.name} subtitle={stateText}>
@@ -20,6 +27,12 @@ export function DeviceControlSheet({ device, isOpen, onClose }: DeviceControlShe
         <Banner icon="cloud-off-outline" message={t('devices.offlineAdvice')} />
       )}
       {ControlPanel && <ControlPanel key={device.id} device={device} />}
+      <Button
+        variant="secondary"
+        icon="cog-outline"
+        label={t('devices.device.details')}
+        onPress={openDetails}
+      />
     </Sheet>
   );
 }

@@ -1,14 +1,13 @@
 import { useStore } from '@tanstack/react-form';
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Gateway } from '@/api/generated';
-import { listZonesOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { DeviceImage } from '@/components/ui';
 import { DEVICE_TYPES } from '@/features/devices/device-types';
 import { getGatewayStatus } from '@/features/devices/gateway-status';
 import type { useAddDeviceForm } from '@/features/devices/hooks/use-add-device-form';
+import { useZoneOptions } from '@/features/zones/hooks/use-zone-options';
 
 type DeviceFieldsProps = {
   form: ReturnType<typeof useAddDeviceForm>;
@@ -19,10 +18,7 @@ type DeviceFieldsProps = {
 export function DeviceFields({ form, siteId, gateways }: DeviceFieldsProps) {
   const { t } = useTranslation();
   const isCamera = useStore(form.store, (state) => state.values.type === 'camera');
-  const { data: zoneOptions = [] } = useQuery({
-    ...listZonesOptions({ path: { siteId } }),
-    select: (zones) => zones.map((zone) => ({ value: zone.id, label: zone.name })),
-  });
+  const zoneOptions = useZoneOptions(siteId);
   const typeOptions = DEVICE_TYPES.map((type) => ({
     value: type,
     label: t(`devices.types.${type}`),

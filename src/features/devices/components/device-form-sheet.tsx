@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { FormErrorBanner } from '@/components/form-error-banner';
 import { OfflineBanner } from '@/components/offline-banner';
-import { Banner, Sheet } from '@/components/ui';
+import { Banner, Button, Sheet } from '@/components/ui';
 import { DeviceFields } from '@/features/devices/components/device-fields';
 import {
   type AddDeviceFormOptions,
   useAddDeviceForm,
 } from '@/features/devices/hooks/use-add-device-form';
 import { SERIAL_INPUT_PROPS } from '@/features/devices/serial-input-props';
-import { normalizeSerial } from '@/features/devices/serials';
+import { normalizeSerial, parseInstallCode } from '@/features/devices/serials';
 import { useIsOnline } from '@/lib/connection';
 
 type DeviceFormSheetProps = AddDeviceFormOptions & { onClose: () => void };
@@ -24,7 +24,16 @@ export function DeviceFormSheet({ onClose, ...formOptions }: DeviceFormSheetProp
   const serial = normalizeSerial(values.serial);
   const gateway = gateways.find(({ id }) => id === values.gatewayId);
   // Not an error: a multi-sensor is added once for each of its types.
-  const knownDevice = devices.find((device) => device.serial === serial);
+  const knownDevices = devices.filter((device) => device.serial === serial);
+  const duplicateDevice = knownDevices.find(({ type }) => type === values.type);
+  const knownDevice = duplicateDevice ?? knownDevices.at(0);
+
+  function stripInstallKey({ value }: { value: string }) {
+    const address = parseInstallCode(value);
+    if (address) {
+      form.setFieldValue('serial', address);
+    }
+  }
 
   return (
     <Sheet
@@ -36,13 +45,17 @@ export function DeviceFormSheet({ onClose, ...formOptions }: DeviceFormSheetProp
       footer={
         <form.AppForm>
           <FormErrorBanner form={form} />
-          <form.SubmitButton label={t('devices.device.add')} isDisabled={!isOnline} />
+          {duplicateDevice && !isSubmitting ? (
+            <Button label={t('devices.device.scanNext')} onPress={onClose} />
+          ) : (
+            <form.SubmitButton label={t('devices.device.addAndScanNext')} isDisabled={!isOnline} />
+          )}
         </form.AppForm>
       }
     >
       <OfflineBanner />
       {scannedSerial === null && (
-        <form.AppField name="serial">
+        <form.AppField name="serial" listeners={{ onChange: stripInstallKey }}>
           {(field) => (
             <field.TextField
               label={t('devices.form.serial')}

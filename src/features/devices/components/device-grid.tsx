@@ -17,6 +17,7 @@ import {
 } from '@/components/ui';
 import { DeviceControlSheet } from '@/features/devices/components/device-control-sheet';
 import { DeviceTile } from '@/features/devices/components/device-tile';
+import { getTileTarget } from '@/features/devices/device-types';
 import { useZoneDevices } from '@/features/devices/hooks/use-devices';
 import { useIsOnline } from '@/lib/connection';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
@@ -64,11 +65,15 @@ export function DeviceGrid({ siteId, zoneId, header }: DeviceGridProps) {
   const [sheet, setSheet] = useState<{ deviceId?: string; isOpen: boolean }>({ isOpen: false });
   const selectedDevice = devicesQuery.data?.find((device) => device.id === sheet.deviceId);
   const openDevice = useCallback(
-    ({ id: deviceId, type }: Device) => {
-      if (type === 'camera') {
-        navigation.navigate('CameraView', { siteId, deviceId });
+    (device: Device) => {
+      const target = getTileTarget(device);
+      if (target === 'controls') {
+        setSheet({ deviceId: device.id, isOpen: true });
       } else {
-        setSheet({ deviceId, isOpen: true });
+        navigation.navigate(target === 'liveView' ? 'CameraView' : 'DeviceDetail', {
+          siteId,
+          deviceId: device.id,
+        });
       }
     },
     [navigation, siteId],

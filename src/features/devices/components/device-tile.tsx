@@ -6,7 +6,7 @@ import { cn } from 'tailwind-variants';
 import type { Device } from '@/api/generated';
 import { Card, DeviceImage, Text } from '@/components/ui';
 import { StatusBadge } from '@/features/devices/components/status-badge';
-import { DEVICE_TYPE_REGISTRY } from '@/features/devices/device-types';
+import { DEVICE_TYPE_REGISTRY, getTileTarget } from '@/features/devices/device-types';
 import { useDeviceStateText } from '@/features/devices/hooks/use-device-state-text';
 
 function TileContent({ device }: { device: Device }) {
@@ -36,26 +36,19 @@ type DeviceTileProps = { device: Device; onOpen: (device: Device) => void };
 
 export const DeviceTile = memo(function DeviceTile({ device, onOpen }: DeviceTileProps) {
   const { t } = useTranslation();
-  const { TileControl, ControlPanel } = DEVICE_TYPE_REGISTRY[device.type];
-  const isCamera = device.type === 'camera';
+  const { TileControl } = DEVICE_TYPE_REGISTRY[device.type];
   const isOnline = device.state === 'online';
 
   return (
     <Card role="listitem" variant={isOnline ? 'tile' : 'dashed'} className="min-h-33 grow p-0">
-      {ControlPanel || isCamera ? (
-        <Pressable
-          role="button"
-          accessibilityHint={t(isCamera ? 'devices.openLiveViewHint' : 'devices.openControlsHint')}
-          onPress={() => onOpen(device)}
-          className="grow active:opacity-70"
-        >
-          <TileContent device={device} />
-        </Pressable>
-      ) : (
-        <View accessible>
-          <TileContent device={device} />
-        </View>
-      )}
+      <Pressable
+        role="button"
+        accessibilityHint={t(`devices.tileHints.${getTileTarget(device)}`)}
+        onPress={() => onOpen(device)}
+        className="grow active:opacity-70"
+      >
+        <TileContent device={device} />
+      </Pressable>
       {/* A sibling of the button, because a screen reader cannot focus a nested control. */}
       <View className="absolute top-3 right-3">
         {isOnline && TileControl && <TileControl device={device} />}

@@ -12,7 +12,6 @@ type EnrollmentResultSheetProps = {
   image: ReactNode;
   status: HardwareStatus;
   message: string;
-  onAddAnother?: () => void;
 };
 
 export function EnrollmentResultSheet({
@@ -21,7 +20,6 @@ export function EnrollmentResultSheet({
   image,
   status,
   message,
-  onAddAnother,
 }: EnrollmentResultSheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -38,18 +36,7 @@ export function EnrollmentResultSheet({
       isOpen
       title={title}
       onClose={closeScreen}
-      footer={
-        <>
-          <Button label={t('devices.result.done')} onPress={closeScreen} />
-          {onAddAnother && (
-            <Button
-              variant="secondary"
-              label={t('devices.result.addAnother')}
-              onPress={onAddAnother}
-            />
-          )}
-        </>
-      }
+      footer={<Button label={t('devices.result.done')} onPress={closeScreen} />}
     >
       <View className="items-center gap-2 pb-3">
         <View className="rounded-sheet bg-fill p-3">{image}</View>

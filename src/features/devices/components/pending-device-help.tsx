@@ -6,12 +6,11 @@ import { getErrorMessage } from '@/api/errors';
 import type { Device } from '@/api/generated';
 import { pairDeviceMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { Banner, Button, Card, Text } from '@/components/ui';
+import { getPairingStatus } from '@/features/devices/pairing';
 import { useIsOnline } from '@/lib/connection';
 import { useNowSelector } from '@/lib/time';
 
-const PAIRING_TIMEOUT_MS = 5 * 60_000;
-
-/** Renders nothing until `device` has been pending for `PAIRING_TIMEOUT_MS`. */
+/** Renders nothing until the pairing of `device` has timed out. */
 export function PendingDeviceHelp({ device }: { device: Device }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -20,9 +19,7 @@ export function PendingDeviceHelp({ device }: { device: Device }) {
     ...pairDeviceMutation(),
     onSuccess: (updatedDevice) => storeDevices(queryClient, device.siteId, [updatedDevice]),
   });
-  const pairingStatus = useNowSelector((now) =>
-    now - Date.parse(device.stateChangedAt) < PAIRING_TIMEOUT_MS ? 'active' : 'timedOut',
-  );
+  const pairingStatus = useNowSelector((now) => getPairingStatus(device, now));
 
   if (device.state !== 'pending' || pairingStatus === 'active') {
     return null;

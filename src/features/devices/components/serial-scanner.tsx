@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,9 +11,15 @@ import { useAdapters } from '@/platform';
 
 const HELP_IMAGES = { device: 'pir', gateway: 'gateway' } as const;
 
-type SerialScannerProps = SerialScanOptions & { camera: Camera; onTypeSerial: () => void };
+type SerialScannerProps = SerialScanOptions &
+  PropsWithChildren<{ camera: Camera; onTypeSerial: () => void }>;
 
-export function SerialScanner({ camera, onTypeSerial, ...scanOptions }: SerialScannerProps) {
+export function SerialScanner({
+  camera,
+  onTypeSerial,
+  children,
+  ...scanOptions
+}: SerialScannerProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { openSystemSettings } = useAdapters();
@@ -59,13 +66,16 @@ export function SerialScanner({ camera, onTypeSerial, ...scanOptions }: SerialSc
           />
         )}
       </View>
-      <ListGroup>
-        <ListRow
-          leading={<DeviceImage type={HELP_IMAGES[kind]} size={48} />}
-          title={t('devices.scanner.helpTitle')}
-          subtitle={t(`devices.${kind}.help`)}
-        />
-      </ListGroup>
+      <View className="gap-3">
+        {children}
+        <ListGroup>
+          <ListRow
+            leading={<DeviceImage type={HELP_IMAGES[kind]} size={48} />}
+            title={t('devices.scanner.helpTitle')}
+            subtitle={t(`devices.${kind}.help`)}
+          />
+        </ListGroup>
+      </View>
     </View>
   );
 }

@@ -15,6 +15,7 @@ export type AddDeviceFormOptions = {
   siteId: string;
   zoneId?: string;
   type?: DeviceType;
+  gatewayId?: string;
   scannedSerial: string | null;
   devices: Device[];
   gateways: Gateway[];
@@ -25,6 +26,7 @@ export function useAddDeviceForm({
   siteId,
   zoneId = '',
   type = 'light',
+  gatewayId,
   scannedSerial,
   devices,
   gateways,
@@ -42,7 +44,7 @@ export function useAddDeviceForm({
     type,
     name: suggestDeviceName({ type, zoneId }, devices, t),
     zoneId,
-    gatewayId: suggestGatewayId(zoneId, devices, gateways),
+    gatewayId: gatewayId ?? suggestGatewayId(zoneId, devices, gateways),
     streamUrl: '',
   }));
   const schema = createDeviceSchema(t);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Device } from '@/api/generated';
 import { DEVICE_TYPE_REGISTRY } from '@/features/devices/device-types';
+import { getPairingStatus } from '@/features/devices/pairing';
 import { formatElapsedTime, useNowSelector } from '@/lib/time';
 
 function describeDeviceState(device: Device, now: number, t: TFunction): string {
@@ -10,7 +11,9 @@ function describeDeviceState(device: Device, now: number, t: TFunction): string 
     return t('devices.offlineFor', { duration: formatElapsedTime(device.stateChangedAt, now, t) });
   }
   if (device.state === 'pending') {
-    return t('devices.awaitingGateway');
+    return getPairingStatus(device, now) === 'active'
+      ? t('devices.awaitingGateway')
+      : t('devices.pendingHelp.summary');
   }
   const { describeState } = DEVICE_TYPE_REGISTRY[device.type];
   return describeState(device.lastReading, t) ?? t('devices.states.online');

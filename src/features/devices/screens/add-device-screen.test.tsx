@@ -20,8 +20,8 @@ async function renderScannedForm(data) {
 }
 
 async function submitForm(api) {
-  await pressButton('Add device');
-  await screen.findByText('Device added');
+  await pressButton('Add and scan next');
+  await screen.findByText(/devices? added/);
   return api.getRequests('addDevice').at(-1).body;
 }
 
@@ -95,7 +95,7 @@ describe('form', () => {
   it('requires a stream address for a camera', async () => {
     const { api } = await renderScannedForm();
     await selectOption('Camera');
-    await pressButton('Add device');
+    await pressButton('Add and scan next');
     await screen.findByText(/starts with http/);
 
     await fillField('Stream address', ' https://example.com/live.m3u8 ');
@@ -123,7 +123,7 @@ describe('form', () => {
     await selectOption('Camera');
     await fillField('Stream address', 'RTSP://camera.example.com/live');
 
-    await pressButton('Add device');
+    await pressButton('Add and scan next');
 
     expect(await screen.findByText(/can't play RTSP. Enter the http/)).toBeOnTheScreen();
     expect(api.getRequests('addDevice')).toEqual([]);
@@ -132,7 +132,7 @@ describe('form', () => {
   it('drops an invalid stream address when the type is no longer a camera', async () => {
     const { api } = await renderScannedForm();
     await selectOption('Camera');
-    await pressButton('Add device');
+    await pressButton('Add and scan next');
 
     await selectOption('Meter');
 
@@ -145,6 +145,24 @@ describe('form', () => {
     expect(screen.getByText(/Already added as “Table pendant”/)).toBeOnTheScreen();
   });
 
+  it('adds a known serial only as another type', async () => {
+    const { api } = await renderScannedForm({ devices: [buildDevice({ serial: SERIAL })] });
+    expect(screen.queryByText('Add and scan next')).not.toBeOnTheScreen();
+
+    await selectOption('Motion');
+
+    expect(await submitForm(api)).toMatchObject({ serial: SERIAL, type: 'pir' });
+  });
+
+  it('strips the key from a pasted install code', async () => {
+    await renderScanner({ route, data: siteData });
+    await pressButton('Type the serial instead');
+
+    await fillField('Serial', `${SERIAL}|83FED3407A939723`);
+
+    expect(screen.getByLabelText('Serial')).toHaveDisplayValue(SERIAL);
+  });
+
   it.each([
     ['serial_in_other_site', /belongs to another site/],
     ['device_already_added', /has already been added/],
@@ -152,7 +170,7 @@ describe('form', () => {
     const { api } = await renderScannedForm();
     api.fail('addDevice', buildApiError(400, code, 'serial'));
 
-    await pressButton('Add device');
+    await pressButton('Add and scan next');
 
     expect(await screen.findByText(expectedError)).toBeOnTheScreen();
   });
@@ -162,7 +180,7 @@ describe('form', () => {
 
     await socket.disconnect();
 
-    expect(screen.getByRole('button', { name: 'Add device' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Add and scan next' })).toBeDisabled();
   });
 });
 
@@ -186,14 +204,17 @@ describe('result', () => {
     expect(screen.getByText(/Its gateway isn't connected/)).toBeOnTheScreen();
   });
 
-  it('leads back to the scanner for another device', async () => {
+  it('keeps the zone and type for the next scan', async () => {
     const { api, adapters } = await renderScannedForm();
+    await selectOption('Meter');
+    await pressButton('Zone');
+    await selectOption('Lobby');
     await submitForm(api);
 
-    await pressButton('Add another device');
     await scanQrCode(adapters, 'AAAA1111');
 
-    expect(await submitForm(api)).toMatchObject({ serial: 'AAAA1111', name: 'Light 2' });
+    expect(await submitForm(api)).toMatchObject({ name: 'Meter 2', zoneId: lobby.id });
+    expect(await screen.findByText('2 devices added')).toBeOnTheScreen();
   });
 });
 

@@ -1,7 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildLitZone, renderZoneDetail } from '@/features/zones/test-utils';
-import { buildApiError, buildDevice } from '@dev/fake-api';
+import { pressButton, selectOption } from '@/lib/input-test-utils';
+import { renderScreen } from '@/lib/test-utils';
+import { buildApiError, buildDevice, buildZone } from '@dev/fake-api';
+
+import { DeleteZoneSheet } from './delete-zone-sheet';
 
 jest.useFakeTimers();
 
@@ -35,6 +39,19 @@ it('deletes the zone and returns to the list', async () => {
 
   expect(await screen.findByText('Add your first zone')).toBeOnTheScreen();
   expect(api.data.zones).toEqual([]);
+});
+
+it('moves the devices to the selected zone', async () => {
+  const lobby = buildZone({ name: 'Lobby' });
+  const { api } = await renderScreen(<DeleteZoneSheet zone={zone} isOpen onClose={jest.fn()} />, {
+    data: { zones: [zone, lobby], devices },
+  });
+  await pressButton('Its devices');
+  await selectOption('Move to Lobby');
+
+  await pressButton('Delete');
+
+  expect(api.getRequests('deleteZone')).toMatchObject([{ query: { moveDevicesTo: lobby.id } }]);
 });
 
 it('deletes nothing on Cancel', async () => {

@@ -4,6 +4,7 @@ import { removeZone, storeZones } from '@/api/cache';
 import {
   createZoneMutation,
   deleteZoneMutation,
+  listDevicesOptions,
   updateZoneMutation,
 } from '@/api/generated/@tanstack/react-query.gen';
 
@@ -27,6 +28,11 @@ export function useDeleteZone(siteId: string) {
   const queryClient = useQueryClient();
   return useMutation({
     ...deleteZoneMutation(),
-    onSuccess: (_, { path }) => removeZone(queryClient, siteId, path.zoneId),
+    onSuccess: (_, { path, query }) => {
+      removeZone(queryClient, siteId, path.zoneId);
+      if (query?.moveDevicesTo) {
+        void queryClient.invalidateQueries(listDevicesOptions({ path: { siteId } }));
+      }
+    },
   });
 }
