@@ -69,6 +69,19 @@ const config: ExpoConfig = {
       backgroundColor: getThemeColors('foreground').light,
     },
   },
+  locales: {
+    vi: {
+      ios: {
+        NSCameraUsageDescription:
+          'Luxward dùng camera để quét mã QR trên bộ trung tâm và thiết bị.',
+        NSLocalNetworkUsageDescription:
+          'Luxward dùng mạng cục bộ để phát trực tiếp camera của bạn.',
+        NSLocationWhenInUseUsageDescription:
+          'Luxward dùng vị trí của bạn để đặt vị trí cơ sở hoặc cửa và hiện cửa gần bạn nhất.',
+        NSPhotoLibraryUsageDescription: 'Luxward dùng ảnh bạn chọn làm ảnh đại diện.',
+      },
+    },
+  },
   plugins: [
     [
       'expo-camera',
@@ -117,7 +130,7 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-icon.png', backgroundColor: background.dark },
       },
     ],
-    'expo-localization',
+    ['expo-localization', { supportedLocales: ['en', 'vi'] }],
     ['expo-notifications', { icon: './assets/adaptive-icon.png' }],
   ],
 };

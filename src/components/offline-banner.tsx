@@ -33,7 +33,10 @@ function LastUpdatedBanner({ className }: OfflineBannerProps) {
   if (lastUpdateTime) {
     const updatedAt = dayjs(lastUpdateTime);
     const key = updatedAt.isSame(dayjs(), 'day') ? 'lastUpdatedToday' : 'lastUpdatedEarlier';
-    const values = { date: updatedAt.format('D MMM'), time: updatedAt.format('HH:mm') };
+    const values = {
+      date: updatedAt.format(t('time.dateFormat')),
+      time: updatedAt.format('HH:mm'),
+    };
     lines.unshift(t(`errors.offline.${key}`, values));
   }
 

@@ -2,6 +2,7 @@ import NativeDateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useUniwind } from 'uniwind';
 
@@ -51,6 +52,7 @@ function AndroidPicker({ mode, value, onChange, isOpen, onClose }: DateTimePicke
 }
 
 function IosPicker({ mode, ...sheetProps }: DateTimePickerProps) {
+  const { i18n } = useTranslation();
   const accentColor = useThemeColor('success');
   const { theme } = useUniwind();
 
@@ -62,6 +64,7 @@ function IosPicker({ mode, ...sheetProps }: DateTimePickerProps) {
           display={mode === 'date' ? 'inline' : 'spinner'}
           value={parseValue(mode, draftValue)}
           timeZoneName={TIME_ZONE_NAME}
+          locale={i18n.language}
           accentColor={accentColor}
           themeVariant={theme === 'dark' ? 'dark' : 'light'}
           onValueChange={(_event, date) => setDraftValue(formatValue(mode, date))}

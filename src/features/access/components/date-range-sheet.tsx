@@ -27,7 +27,7 @@ function DateRangeForm({ value, today, onChange }: DateRangeFormProps) {
             variant="secondary"
             size="small"
             className="grow"
-            label={t('access.filters.lastDays', { count })}
+            label={count === 1 ? t('time.today') : t('access.filters.lastDays', { count })}
             onPress={() => onChange({ firstDate: addDays(today, 1 - count), lastDate: today })}
           />
         ))}

@@ -25,7 +25,9 @@ export function ProfileCard({ user }: { user: User }) {
         )}
       </View>
       <Text variant="caption" color="muted">
-        {t('account.memberSince', { date: formatSiteTime(user.createdAt, 'MMMM YYYY') })}
+        {t('account.memberSince', {
+          date: formatSiteTime(user.createdAt, t('time.monthAndYearFormat')),
+        })}
       </Text>
     </Card>
   );

@@ -5,6 +5,8 @@ import { PersonAvatar } from '@/features/people/components/person-avatar';
 import { renderScreen } from '@/lib/test-utils';
 import { buildAccessEvent, buildMembership } from '@dev/fake-api';
 
+jest.useFakeTimers();
+
 const photoPath = '/users/user-1/photo';
 
 it.each([
