@@ -2,19 +2,19 @@ from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Q
+from django.db.models import Q, prefetch_related_objects
 from django.utils import timezone
 
 from luxward.accounts.models import User
 from luxward.alerts.conditions import Condition, check_temperature
 from luxward.alerts.models import Alert, AlertKind, AlertState
 from luxward.alerts.serializers import AlertSerializer
-from luxward.core.models import save_locked_rows
+from luxward.core.bulk_writes import save_locked_rows
+from luxward.devices.locks import lock_gateways
 from luxward.devices.models import Device, Gateway
 from luxward.devices.selectors import list_installed_devices
 from luxward.devices.services import save_devices
 from luxward.sites.events import publish_site_event
-from luxward.zones.locks import lock_zones
 from luxward.zones.models import Zone
 
 ALERT = "alert"
@@ -60,14 +60,13 @@ def acknowledge_alert(*, alert_id: UUID, user: User) -> Alert:
 def raise_delayed_alerts() -> None:
     now = timezone.now()
     due_sensors = list_installed_devices().filter(alert_due_at__lte=now)
-    zones = lock_zones(Q(id__in=due_sensors.values("zone_id")), skip_locked=True)
-    sensors = list(due_sensors.filter(zone__in=zones).select_related("site"))
+    gateways = lock_gateways(Q(id__in=due_sensors.values("gateway_id")))
+    sensors = list(due_sensors.filter(gateway__in=gateways))
     apply_conditions([item for sensor in sensors for item in check_temperature(sensor, now)])
     save_devices(sensors)
 
 
 def _update_alert(alert: Alert, condition: Condition) -> None:
-    alert.site = condition.source.site
     is_new_episode = condition.episode_started_at and alert.last_at < condition.episode_started_at
     if not condition.is_present:
         alert.is_current, alert.state, alert.cleared_at = False, AlertState.CLEARED, condition.at
@@ -83,7 +82,7 @@ def _update_alert(alert: Alert, condition: Condition) -> None:
 def _build_alert(condition: Condition) -> Alert:
     source = condition.source
     alert = Alert(
-        site=source.site,
+        site_id=source.site_id,
         kind=condition.kind,
         source_id=source.id,
         source_name=source.name,
@@ -103,6 +102,7 @@ def _build_alert(condition: Condition) -> Alert:
 
 
 def _save_alerts(alerts: Collection[Alert]) -> None:
+    prefetch_related_objects(list(alerts), "site")
     for alert in alerts:
         alert.revision += 1
         publish_site_event(ALERT, AlertSerializer, alert, site=alert.site)

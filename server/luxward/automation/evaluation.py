@@ -16,8 +16,8 @@ from luxward.commands.dispatch import dispatch_commands
 from luxward.commands.models import Command
 from luxward.commands.origin import CommandOrigin
 from luxward.commands.selectors import list_pending_commands
-from luxward.core.models import save_locked_rows
-from luxward.devices.models import Device
+from luxward.core.bulk_writes import save_locked_rows
+from luxward.devices.models import Gateway
 from luxward.occupancy.history import list_occupancy_transitions
 from luxward.occupancy.models import Signal, ZoneTransition
 from luxward.schedules.selectors import load_calendars
@@ -32,14 +32,22 @@ from luxward_control.zone_state import ZoneDecision
 def evaluate_zones(
     zones: Collection[Zone], now: datetime, *, parent: Command | None = None
 ) -> list[LiveZone]:
-    """Evaluate, save and publish the locked `zones`, with a constant number of queries.
+    live_zones = load_live_zones(zones)
+    evaluate_live_zones(live_zones, now, parent=parent)
+    return live_zones
+
+
+def evaluate_live_zones(
+    live_zones: list[LiveZone], now: datetime, *, parent: Command | None = None
+) -> None:
+    """Evaluate, save and publish the locked zones, with a constant number of queries.
 
     The resulting commands become children of `parent`. They then ignore any retry delay, and
     an offline device gets a failed one, so that the user learns of it.
     """
-    if not zones:
-        return []
-    live_zones = load_live_zones(zones)
+    if not live_zones:
+        return
+    zones = [live_zone.zone for live_zone in live_zones]
     due_zones = [zone for zone in zones if _needs_calendar(zone, now)]
     calendars = load_calendars(due_zones) if due_zones else {}
     zone_commands = list_pending_commands().filter(zone_id__in=[zone.id for zone in zones])
@@ -72,7 +80,6 @@ def evaluate_zones(
     ZoneTransition.objects.bulk_create(transitions)
     for live_zone in live_zones:
         publish_zone(live_zone)
-    return live_zones
 
 
 @transaction.atomic
@@ -112,7 +119,5 @@ def _advance_evaluation(zone: Zone, at: datetime) -> None:
 
 
 def _exclude_backlogged_gateways(commands: list[Command]) -> list[Command]:
-    is_addressed = Q(id__in=[command.device_id for command in commands])
-    devices = Device.objects.filter(is_addressed, gateway__has_backlog=True)
-    excluded_device_ids = set(devices.values_list("id", flat=True))
-    return [command for command in commands if command.device_id not in excluded_device_ids]
+    gateway_ids = set(Gateway.objects.filter(has_backlog=True).values_list("id", flat=True))
+    return [item for item in commands if item.device and item.device.gateway_id not in gateway_ids]

@@ -7,8 +7,8 @@ from luxward.automation.retries import record_failure
 from luxward.commands.lifecycle import report_progress
 from luxward.commands.models import Command, CommandStatus
 from luxward.commands.selectors import list_pending_commands
+from luxward.core.bulk_writes import save_locked_rows
 from luxward.core.collections import group_by
-from luxward.core.models import save_locked_rows
 from luxward.devices.models import Device
 from luxward.devices.services import save_devices
 from luxward.zones.locks import lock_zones

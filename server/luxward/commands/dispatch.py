@@ -4,9 +4,8 @@ from collections.abc import Collection
 from functools import partial
 from typing import Any
 
-from djangorestframework_camel_case.util import camelize
-
 from luxward.commands.models import Command
+from luxward.core.camel_case import camelize_keys
 from luxward.core.events import publish_event
 from luxward.core.rooms import get_gateway_room
 from luxward.devices.models import Device
@@ -37,6 +36,6 @@ def _build_message(command: Command, device: Device) -> dict[str, Any]:
         type=device.type,
         endpoint=device.endpoint,
         action=command.action,
-        value=camelize(command.value),
+        value=camelize_keys(command.value),
         expires_at=command.expires_at,
     ).to_payload()

@@ -7,7 +7,7 @@ from django.utils import timezone
 from luxward.commands.events import publish_command
 from luxward.commands.models import Command, CommandError, CommandStatus
 from luxward.commands.selectors import list_commands_with_results
-from luxward.core.models import save_locked_rows
+from luxward.core.bulk_writes import save_locked_rows
 
 
 def cancel_commands(commands: Collection[Command]) -> None:

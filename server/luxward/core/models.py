@@ -1,4 +1,4 @@
-from collections.abc import Collection, Mapping
+from collections.abc import Mapping
 from enum import StrEnum
 from typing import TypeVar
 from uuid import uuid4
@@ -21,17 +21,6 @@ class BaseModel(models.Model):
 
 def list_choices(enum_class: type[StrEnum]) -> list[tuple[str, str]]:
     return [(member.value, member.name) for member in enum_class]
-
-
-def save_locked_rows(model: type[ModelT], rows: Collection[ModelT]) -> None:
-    """Write `rows` in one query, several times faster than `bulk_update`.
-
-    The query is an upsert of whole rows, so the caller must have read them under a lock.
-    """
-    fields = [field.name for field in model._meta.concrete_fields if not field.primary_key]
-    model._default_manager.bulk_create(
-        rows, update_conflicts=True, unique_fields=["id"], update_fields=fields
-    )
 
 
 def assign_fields(row: models.Model, values: Mapping[str, object]) -> None:

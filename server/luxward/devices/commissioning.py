@@ -10,7 +10,7 @@ from rest_framework.exceptions import ValidationError
 from luxward.core.events import publish_event
 from luxward.core.rooms import get_gateway_room
 from luxward.devices.events import publish_devices
-from luxward.devices.locks import lock_device
+from luxward.devices.locks import lock_device_for_change
 from luxward.devices.models import Device, DeviceState, GatewayStatus
 from luxward.devices.registry import validate_action
 from luxward.devices.services import request_config_refresh, save_devices
@@ -28,7 +28,7 @@ def identify_light(device: Device) -> None:
 @transaction.atomic
 def retry_pairing(device_id: UUID) -> Device:
     """Open joining again for a pending device. Any other is returned unchanged."""
-    device = lock_device(device_id)
+    device = lock_device_for_change(device_id)
     if device.state != DeviceState.PENDING:
         return device
     if device.gateway.status == GatewayStatus.OFFLINE:

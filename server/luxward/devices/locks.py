@@ -18,3 +18,9 @@ def lock_device(device_id: UUID) -> Device:
     """Lock the device's zone and return the device, or raise `Http404` if it is removed."""
     lock_zones(Q(devices=device_id))
     return get_object_or_404(list_installed_devices(), id=device_id)
+
+
+def lock_device_for_change(device_id: UUID) -> Device:
+    """Like `lock_device`, and also keep out the gateway's readings, which lock no zone."""
+    lock_gateways(Q(id__in=Device.objects.filter(id=device_id).values("gateway_id")))
+    return lock_device(device_id)

@@ -82,7 +82,7 @@ class ConfigRefresh(BaseModel):
 
 
 class Device(BaseModel):
-    """Adding, moving or removing a device needs the locks of its gateway and its zone."""
+    """Adding, editing or removing a device needs the locks of its gateway and its zone."""
 
     site = models.ForeignKey(Site, on_delete=models.CASCADE, related_name="devices")
     gateway = models.ForeignKey(Gateway, on_delete=models.CASCADE, related_name="devices")

@@ -126,7 +126,9 @@ class DeviceSerializer(serializers.Serializer[Any]):
     site_id = serializers.UUIDField()
     gateway_id = serializers.UUIDField()
     zone_id = serializers.UUIDField()
-    revision = serializers.IntegerField(help_text="Rises with every change.")
+    revision = serializers.IntegerField(
+        help_text="Rises with every change except a sensor reading."
+    )
     serial = serializers.CharField()
     endpoint = serializers.CharField()
     type = EnumField(DeviceType)

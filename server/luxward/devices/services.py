@@ -8,8 +8,8 @@ from django.utils import timezone
 from django.utils.translation import gettext as _
 from rest_framework.exceptions import NotFound
 
+from luxward.core.bulk_writes import save_locked_rows
 from luxward.core.errors import FieldError
-from luxward.core.models import save_locked_rows
 from luxward.devices.events import publish_devices, publish_gateways
 from luxward.devices.locks import lock_gateways
 from luxward.devices.models import ConfigRefresh, Device, DeviceState, Gateway

@@ -11,7 +11,7 @@ from luxward.alerts.conditions import Condition
 from luxward.alerts.models import AlertKind
 from luxward.alerts.services import apply_conditions
 from luxward.automation.evaluation import evaluate_zones
-from luxward.core.models import save_locked_rows
+from luxward.core.bulk_writes import save_locked_rows
 from luxward.devices.availability import update_availability
 from luxward.devices.events import publish_devices, publish_gateways
 from luxward.devices.locks import lock_gateways

@@ -11,6 +11,15 @@ from luxward.readings.models import Reading
 from luxward_control import messages
 from luxward_control.devices import DeviceType, ReadingKind
 
+READING_COLUMNS = (
+    "last_reading",
+    "last_seen_at",
+    "reading_at",
+    "reading_changed_at",
+    "is_out_of_range",
+    "alert_due_at",
+)
+
 
 def apply_reading(batch: Batch, device: Device, reading: messages.Reading, at: datetime) -> None:
     """Store `reading`, and make it the device's latest unless a newer one is known."""
@@ -45,10 +54,8 @@ def _apply_latest_reading(
 
 
 def _apply_lux_reading(batch: Batch, sensor: Device, lux: float) -> None:
-    zone = batch.zones[sensor.zone_id]
-    if (
-        zone.memory.lux_loop.is_running
-        and zone.lux_settings
-        and not zone.lux_settings.is_met_by(lux)
-    ):
+    zone = batch.zones.get(sensor.zone_id)
+    if zone is None or zone.lux_settings is None:
+        return
+    if zone.memory.lux_loop.is_running and not zone.lux_settings.is_met_by(lux):
         batch.zones_to_evaluate.add(zone)

@@ -7,17 +7,20 @@ from django.db import transaction
 
 from luxward.access.log.services import record_access_events
 from luxward.alerts.services import apply_conditions
-from luxward.automation.evaluation import evaluate_zones
+from luxward.automation.evaluation import evaluate_live_zones
+from luxward.automation.live_zone import LiveZone
 from luxward.commands.lifecycle import report_progress
 from luxward.commands.models import Command
-from luxward.core.models import save_locked_rows
+from luxward.core.bulk_writes import update_columns
 from luxward.devices.events import publish_devices
-from luxward.devices.models import Gateway
+from luxward.devices.models import Device, Gateway
 from luxward.devices.services import save_devices
 from luxward.energy.rollup import request_late_rollups
 from luxward.ingestion.acknowledgements import apply_ack
-from luxward.ingestion.batch import Batch, load_batch
+from luxward.ingestion.batch import Batch
+from luxward.ingestion.batch_loading import load_batch
 from luxward.ingestion.messages import ReceivedMessage, ReceivedReport
+from luxward.ingestion.readings import READING_COLUMNS
 from luxward.ingestion.reports import apply_report
 from luxward.occupancy.history import store_reported_transitions
 from luxward.readings.models import Reading
@@ -46,16 +49,22 @@ def ingest_messages(messages: Sequence[ReceivedMessage]) -> IngestResult:
             apply_ack(batch, message)
 
     Reading.objects.bulk_create(batch.new_readings)
-    save_devices(batch.devices_with_new_state | batch.devices_with_new_reading)
-    save_locked_rows(Command, batch.changed_commands)
+    save_devices(batch.devices_with_new_state)
+    update_columns(
+        Device, batch.devices_with_new_reading - batch.devices_with_new_state, READING_COLUMNS
+    )
+    update_columns(Command, batch.changed_commands, ["status", "error", "ack_at"])
     request_late_rollups(_list_bucket_changes(batch), batch.now)
     record_activity(batch.new_activity)
     store_reported_transitions(batch.new_transitions, batch.now)
-    save_locked_rows(Gateway, batch.gateways.values())
+    update_columns(Gateway, batch.gateways.values(), ["last_sequence", "has_backlog"])
 
     # Events leave in this order: commands to gateways, new state, and last the settled commands,
     # so that a phone never shows a control's old value between the two.
-    evaluate_zones(batch.zones_to_evaluate, batch.now)
+    live_zones = [
+        LiveZone(zone, batch.devices_by_zone[zone.id]) for zone in batch.zones_to_evaluate
+    ]
+    evaluate_live_zones(live_zones, batch.now)
     publish_devices(batch.devices_with_new_state)
     record_access_events(batch.new_access_events)
     apply_conditions(batch.conditions)

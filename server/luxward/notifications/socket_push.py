@@ -7,10 +7,10 @@ from uuid import UUID, uuid4
 
 from django.utils import timezone
 from django.utils.translation import gettext as _
-from djangorestframework_camel_case.util import camelize
 from rest_framework import serializers
 
 from luxward.accounts.models import User
+from luxward.core.camel_case import camelize_keys
 from luxward.core.events import publish_event
 from luxward.core.rooms import get_user_room
 from luxward.notifications.mail import Mail, cancel_mail, queue_mail
@@ -37,7 +37,9 @@ class SocketPushSender(PushSender):
         event = PushEventSerializer(
             {"id": push_id, "title": title, "body": body, "alert_id": alert_id}
         )
-        publish_event(PUSH, lambda: camelize(event.data), rooms=list(map(get_user_room, user_ids)))
+        publish_event(
+            PUSH, lambda: camelize_keys(event.data), rooms=list(map(get_user_room, user_ids))
+        )
 
         now = timezone.now()
         users = User.objects.filter(id__in=user_ids)

@@ -13,6 +13,7 @@ from luxward.devices.registry import DEVICE_PROFILES
 from luxward.devices.selectors import list_installed_devices
 from luxward.readings.averages import average_last_readings
 from luxward.sites.events import SiteEventSerializer, publish_site_event
+from luxward.sites.models import Site
 from luxward.sites.selectors import list_active_memberships
 from luxward_control.devices import DeviceType, ReadingKind
 
@@ -45,7 +46,10 @@ def publish_readings(device_ids: Collection[UUID]) -> None:
     memberships = list_active_memberships().filter(zone_id__in=zone_ids)
     assigned_zone_ids = set(memberships.values_list("zone_id", flat=True).distinct())
 
-    for site, devices in group_by(sensors.prefetch_related("site"), lambda row: row.site).items():
+    rows = sensors.only("site_id", "zone_id", "type", "state", "last_reading", "reading_at")
+    devices_by_site = group_by(rows, lambda device: device.site_id)
+    for site in Site.objects.filter(id__in=devices_by_site):
+        devices = devices_by_site[site.id]
         readings = [_build_device_reading(device) for device in devices if device.id in device_ids]
         zones = _build_zone_readings(devices)
         event = {"site_id": site.id, "readings": readings, "zones": zones}

@@ -7,8 +7,9 @@ from django.db.models import Q
 from django.shortcuts import get_object_or_404
 from django.utils.translation import gettext as _
 
+from luxward.core.bulk_writes import save_locked_rows
 from luxward.core.errors import FieldError
-from luxward.core.models import assign_fields, save_locked_rows
+from luxward.core.models import assign_fields
 from luxward.core.selectors import get_objects_or_404
 from luxward.core.time_windows import validate_window
 from luxward.schedules.calendar_changes import apply_calendar_change

@@ -3,9 +3,9 @@ from functools import cache
 from typing import Any
 
 from django.utils import timezone
-from djangorestframework_camel_case.util import camelize
 from rest_framework import serializers
 
+from luxward.core.camel_case import camelize_keys
 from luxward.core.events import publish_event
 from luxward.core.rooms import get_site_room, get_user_room
 from luxward.sites.models import Membership, Site
@@ -38,7 +38,7 @@ def publish_site_event(
 
     def build_payload() -> Any:
         with timezone.override(site.tzinfo):
-            return camelize(_get_serializer(serializer_class).to_representation(instance))
+            return camelize_keys(_get_serializer(serializer_class).to_representation(instance))
 
     publish_event(name, build_payload, rooms=rooms or [get_site_room(site.id)])
 

@@ -6,6 +6,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from uuid import UUID
 
+from django.conf import settings
 from django.db import OperationalError
 
 from luxward.ingestion.messages import ReceivedMessage, ReceivedReport
@@ -13,8 +14,6 @@ from luxward.ingestion.services import ingest_messages
 from luxward.sockets.database import run_with_database
 
 logger = logging.getLogger(__name__)
-
-MAX_GROUP_EVENTS = 2000
 
 
 @dataclass(frozen=True)
@@ -41,7 +40,7 @@ class GroupCommitter:
     async def commit_next_group(self) -> None:
         group = [await self._queue.get()]
         event_count = group[0].event_count
-        while not self._queue.empty() and event_count < MAX_GROUP_EVENTS:
+        while not self._queue.empty() and event_count < settings.MAX_GROUP_EVENTS:
             group.append(self._queue.get_nowait())
             event_count += group[-1].event_count
         await self._commit_group(group)

@@ -23,7 +23,7 @@ from luxward.commands.lifecycle import cancel_commands
 from luxward.commands.selectors import list_pending_commands
 from luxward.core.errors import FieldError
 from luxward.devices.events import publish_devices, publish_gateway_removal, publish_gateways
-from luxward.devices.locks import lock_device, lock_gateways
+from luxward.devices.locks import lock_device_for_change, lock_gateways
 from luxward.devices.models import Device, Gateway
 from luxward.devices.registry import DEVICE_PROFILES
 from luxward.devices.selectors import list_installed_devices
@@ -37,7 +37,7 @@ from luxward_control.devices import DeviceType
 def update_device(
     *, device_id: UUID, name: str = "", stream_url: str = "", **settings: Any
 ) -> Device:
-    device = lock_device(device_id)
+    device = lock_device_for_change(device_id)
     device.name = name or device.name
     if DEVICE_PROFILES[device.type].has_stream:
         device.stream_url = stream_url or device.stream_url

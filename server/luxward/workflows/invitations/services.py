@@ -12,9 +12,9 @@ from django.utils import timezone
 from django.utils.translation import gettext as _
 from rest_framework.exceptions import ValidationError
 
+from luxward.core.bulk_writes import save_locked_rows
 from luxward.core.codes import generate_code
 from luxward.core.errors import FieldError
-from luxward.core.models import save_locked_rows
 from luxward.core.selectors import get_objects_or_404
 from luxward.sites.events import publish_rights_change
 from luxward.sites.models import Membership, MembershipStatus
