@@ -2,7 +2,7 @@ from datetime import UTC, timedelta
 
 import pytest
 import time_machine
-from django.core.cache import cache
+from django.core.cache import caches
 from django.utils import timezone, translation
 from hypothesis import settings
 
@@ -74,7 +74,7 @@ def media_directory(settings, tmp_path):
 
 @pytest.fixture(autouse=True)
 def reset_request_state():
-    cache.clear()
+    caches["process"].clear()
     translation.deactivate()
 
 

@@ -48,6 +48,7 @@ MIDDLEWARE = [
 ROOT_URLCONF = "config.urls"
 APPEND_SLASH = False
 DATA_UPLOAD_MAX_MEMORY_SIZE = 256 * 1024
+BODY_LIMITS_BY_PATH = {"/me/photo": 10 * 1024 * 1024}
 
 TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
 
@@ -92,13 +93,17 @@ REDIS_OPTIONS = {
 REDIS_KEY_PREFIX = DATABASES["default"]["NAME"]
 SOCKET_CHANNEL = f"{REDIS_KEY_PREFIX}:sockets"
 
+# Shared throttle counts are in PostgreSQL, so sign-in and doors work while Redis is down.
 CACHES = {
     "default": {
-        "BACKEND": "django.core.cache.backends.redis.RedisCache",
-        "LOCATION": REDIS_URL,
-        "KEY_PREFIX": REDIS_KEY_PREFIX,
-        "OPTIONS": REDIS_OPTIONS,
-    }
+        "BACKEND": "django.core.cache.backends.db.DatabaseCache",
+        "LOCATION": "core_cache",
+        "OPTIONS": {"MAX_ENTRIES": 20_000},
+    },
+    "process": {
+        "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
+        "OPTIONS": {"MAX_ENTRIES": 20_000},
+    },
 }
 
 CELERY_BROKER_URL = REDIS_URL

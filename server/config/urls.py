@@ -15,3 +15,5 @@ urlpatterns = [
     path("", include("luxward.automation.urls")),
     path("", include("luxward.workflows.urls")),
 ]
+
+handler404 = "luxward.core.views.handle_not_found"

@@ -10,6 +10,5 @@ TEST_DATABASE_NAME = f"luxward_pytest_{os.getpid()}"
 DATABASES["default"]["TEST"] = {"NAME": TEST_DATABASE_NAME}
 SOCKET_CHANNEL = f"{TEST_DATABASE_NAME}:sockets"
 
-CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}}
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
 CELERY_TASK_ALWAYS_EAGER = True

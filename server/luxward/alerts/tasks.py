@@ -6,4 +6,4 @@ from luxward.core.task_locks import run_exclusively
 
 @shared_task
 def send_due_pushes() -> None:
-    run_exclusively(push_due_alerts)
+    run_exclusively(push_due_alerts, timeout_seconds=30)

@@ -1,7 +1,7 @@
 """Writes many locked rows in one query, several times faster than `bulk_update`."""
 
 import json
-from collections.abc import Collection, Iterable
+from collections.abc import Collection
 
 from django.db.models import Func, JSONField, TextField, Value
 from django.db.models.functions import Cast
@@ -17,19 +17,21 @@ def save_locked_rows(model: type[ModelT], rows: Collection[ModelT]) -> None:
     )
 
 
-def update_columns(model: type[ModelT], rows: Collection[ModelT], names: Iterable[str]) -> None:
+def update_columns(model: type[ModelT], rows: Collection[ModelT], names: Collection[str]) -> None:
     """Write only the columns `names`, whose values must be JSON data or timestamps."""
     if not rows:
         return
     ids = [str(row.pk) for row in rows]
     columns = {}
-    for name in names:
+    for field in model._meta.concrete_fields:
+        if (name := field.name) not in names:
+            continue
         values = [getattr(row, name) for row in rows]
         if values.count(values[0]) == len(values):
             columns[name] = values[0]
         else:
             text = _select_by_row_id(dict(zip(ids, values, strict=True)))
-            columns[name] = Cast(text, model._meta.get_field(name))
+            columns[name] = Cast(text, field)
     model._base_manager.filter(pk__in=[row.pk for row in rows]).update(**columns)
 
 

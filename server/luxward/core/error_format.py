@@ -9,7 +9,7 @@ from drf_standardized_errors.handler import ExceptionHandler
 from drf_standardized_errors.types import Error
 from pydantic.alias_generators import to_camel
 from rest_framework import serializers
-from rest_framework.exceptions import ParseError
+from rest_framework.exceptions import APIException, ParseError
 from rest_framework.settings import api_settings
 
 from luxward.core.errors import FieldError, RequestTooLargeError
@@ -48,6 +48,12 @@ class ErrorFormatter(ExceptionFormatter):
         if isinstance(self.exc, FieldError) and self.exc.params:
             response["params"] = self.exc.params
         return response
+
+
+def build_error_body(error: APIException) -> dict[str, Any]:
+    """Return the error shape for a refusal that happens outside a DRF view."""
+    detail = {"code": error.get_codes(), "detail": str(error.detail), "attr": None}
+    return {"type": ErrorType.CLIENT_ERROR, "errors": [detail]}
 
 
 class ErrorDetailSerializer(serializers.Serializer[Any]):

@@ -7,6 +7,7 @@ from typing import Any
 
 import socketio
 
+from luxward.core.body_limit import BodyLimitMiddleware
 from luxward.core.events import Event, send_through_redis, set_event_sink
 from luxward.ingestion.uptime import RECORD_INTERVAL, record_uptime
 from luxward.sockets.app_namespace import AppNamespace
@@ -82,7 +83,7 @@ def create_application(http_application: Any) -> socketio.ASGIApp:
     runtime = SocketRuntime()
     return socketio.ASGIApp(
         runtime.server,
-        http_application,
+        BodyLimitMiddleware(http_application),
         on_startup=runtime.start_tasks,
         on_shutdown=runtime.stop_tasks,
     )

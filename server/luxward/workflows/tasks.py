@@ -6,6 +6,7 @@ from luxward.alerts.services import raise_delayed_alerts
 from luxward.automation.evaluation import evaluate_due_zones
 from luxward.automation.expiry import expire_overdue_commands
 from luxward.automation.scheduled_scenes import run_due_scenes
+from luxward.core.health import record_sweep
 from luxward.core.task_locks import run_exclusively
 from luxward.ingestion.config import send_requested_configs
 from luxward.ingestion.heartbeats import mark_silent_gateways_offline
@@ -34,6 +35,7 @@ def sweep_deadlines() -> None:
             step()
         except Exception:
             logger.exception("Sweep step %s failed", step.__name__)
+    record_sweep()
 
 
 @shared_task

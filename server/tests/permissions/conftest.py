@@ -3,6 +3,7 @@ from types import SimpleNamespace
 import pytest
 
 from luxward.accounts.passwords import issue_reset_code
+from luxward.core.health import record_sweep
 from tests.factories import (
     AccessGroupFactory,
     DoorGrantFactory,
@@ -19,6 +20,7 @@ def rows(site, zone, gateway, light, door, occupant, owner_api, media_directory)
     """One object of each kind. The occupant is assigned to `zone` and has a grant for `door`."""
     gateway.send_state(light, batteryPercent=1)
     owner_api.upload_photo(encode_image())
+    record_sweep()
     return SimpleNamespace(
         user=site.owner,
         reset=SimpleNamespace(code=issue_reset_code(site.owner)),

@@ -1,10 +1,18 @@
 import pytest
 
+from luxward.core.throttles import RequestRateThrottle
 from tests.helpers import get_error
 
 
-def test_health_needs_no_token(anonymous_api):
-    assert anonymous_api.get("/health").status_code == 200
+def test_unknown_path_has_the_shared_error_shape(anonymous_api):
+    assert get_error(anonymous_api.get("/zones/42")) == (404, "not_found", None)
+
+
+def test_request_rate_is_limited_for_each_account(monkeypatch, owner_api, manager_api):
+    monkeypatch.setitem(RequestRateThrottle.THROTTLE_RATES, "user", "1/minute")
+    owner_api.get("/me")
+
+    assert [api.get("/me").status_code for api in (owner_api, manager_api)] == [429, 200]
 
 
 @pytest.mark.parametrize("body", ["{", "[" * 5000])

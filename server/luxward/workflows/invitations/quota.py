@@ -16,7 +16,7 @@ def consume_invitation_quota(actor: Membership, invitation_count: int) -> None:
     now = timezone.now()
     seconds_left = (get_day_start(now.date() + ONE_DAY, UTC) - now).total_seconds()
     key = f"invitation_count:{actor.user_id}:{now.date()}"
-    cache.add(key, 0, ONE_DAY.total_seconds())
-    if cache.incr(key, invitation_count) > MAX_DAILY_INVITATIONS:
-        cache.decr(key, invitation_count)
+    total_count = cache.get(key, 0) + invitation_count
+    if total_count > MAX_DAILY_INVITATIONS:
         raise Throttled(seconds_left)
+    cache.set(key, total_count, seconds_left)
