@@ -7,9 +7,12 @@ from luxward.devices.models import Device
 from luxward.ingestion.batch import Batch
 from luxward.ingestion.security import check_intrusion
 from luxward.ingestion.states import apply_motion_change, apply_state, is_outdated, record_contact
+from luxward.readings.averages import average_last_readings
 from luxward.readings.models import Reading
 from luxward_control import messages
 from luxward_control.devices import DeviceType, ReadingKind
+from luxward_control.modes import ZoneMode
+from luxward_control.zone_state import StatusCode
 
 READING_COLUMNS = (
     "last_reading",
@@ -48,14 +51,18 @@ def _apply_latest_reading(
     if has_changed and device.type == DeviceType.PIR:
         apply_motion_change(batch, device, at)
     elif device.type == DeviceType.LUX:
-        _apply_lux_reading(batch, device, reading.value)
+        _apply_lux_reading(batch, device)
     elif device.type == DeviceType.TEMP:
         batch.conditions += check_temperature(device, at)
 
 
-def _apply_lux_reading(batch: Batch, sensor: Device, lux: float) -> None:
+def _apply_lux_reading(batch: Batch, sensor: Device) -> None:
     zone = batch.zones.get(sensor.zone_id)
     if zone is None or zone.lux_settings is None:
         return
-    if zone.memory.lux_loop.is_running and not zone.lux_settings.is_met_by(lux):
+    lux = average_last_readings(batch.devices_by_zone[zone.id], ReadingKind.LUX)
+    needs_adjustment = zone.memory.lux_loop.is_running and not zone.lux_settings.is_met_by(lux or 0)
+    # With a target, this status means that the loop was waiting for a reading.
+    can_start = zone.mode is ZoneMode.AUTO and zone.status_code == StatusCode.OCCUPIED
+    if needs_adjustment or can_start:
         batch.zones_to_evaluate.add(zone)

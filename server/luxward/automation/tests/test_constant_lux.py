@@ -96,3 +96,11 @@ def test_offline_lux_sensor_gives_full_light(gateway, lux_sensor):
     gateway.send_state(lux_sensor, online=False)
 
     assert gateway.execute_commands() == [FULL_ON]
+
+
+def test_first_reading_of_a_new_sensor_starts_the_loop(owner_api, zone, gateway, lux_sensor):
+    gateway.send_state(lux_sensor, online=False)
+
+    gateway.send_reading(gateway.add_device("lux"), 500)
+
+    assert owner_api.get_zone(zone)["status"]["code"] == "holding_lux"
