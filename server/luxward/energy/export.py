@@ -1,4 +1,7 @@
+from datetime import UTC
+
 from django.http import HttpResponse
+from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from luxward.core.csv_export import create_csv_response
@@ -15,14 +18,19 @@ def export_energy_report(site: Site, report: EnergyReport) -> HttpResponse:
         _("Saved (kWh)"),
         _("Saved (%(currency)s)") % {"currency": site.currency or _("no tariff")},
         _("Note"),
+        "UTC",
+        _("Meter"),
     ]
     rows = [
         [
             f"{point.start.astimezone(site.tzinfo):%Y-%m-%d %H:%M}",
             *_list_figures(site, point.kwh, point.compared_kwh, point.baseline_kwh),
             _describe_coverage(point),
+            f"{point.start.astimezone(UTC):%Y-%m-%d %H:%M}",
+            report.meter_name or site.name,
         ]
         for point in report.series
+        if point.start <= timezone.now()
     ]
     totals = _list_figures(site, report.actual_kwh, report.compared_kwh, report.baseline_kwh)
     rows.append([_("Total"), *totals, _("So far") if report.is_so_far else ""])

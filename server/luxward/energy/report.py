@@ -54,6 +54,8 @@ class EnergyReport:
     meters: list[MeterUse]
     actual_kwh: float | None
     currency: str
+    meter_name: str
+    """Blank for the whole site."""
     compared_day_count: int = 0
     compared_kwh: float | None = None
     baseline_kwh: float | None = None
@@ -97,6 +99,7 @@ def build_energy_report(
         meters=_list_meter_use(all_meters, all_use),
         actual_kwh=_sum_use(days),
         currency=site.currency,
+        meter_name=meters[0].name if meter_id else "",
     )
     _add_savings(report, list(comparisons.values()), site.tariff_per_kwh)
     return report

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.factories import SceneActionFactory
 from tests.helpers import get_error, run_sweep
 
 
@@ -52,3 +53,13 @@ def test_invalid_policy_is_refused(update_site, changes, expected_code, expected
 
 def test_occupant_does_not_see_the_policy(occupant_api):
     assert occupant_api.get("/sites").json()[0]["energyPolicy"] is None
+
+
+def test_older_scene_is_limited_by_the_policy(owner_api, gateway, update_site):
+    unit = gateway.add_device("aircon")
+    scene = SceneActionFactory(device=unit, action="on", value={"setpoint_c": 18}).scene
+    update_site(minCoolingSetpointC=23)
+
+    owner_api.run_scene(scene)
+
+    assert gateway.execute_commands() == [("on", {"setpointC": 23})]

@@ -13,6 +13,7 @@ from luxward.core.models import assign_fields
 from luxward.devices.locks import lock_gateways
 from luxward.devices.selectors import list_installed_devices
 from luxward.devices.services import request_zone_config_refresh
+from luxward.schedules.calendar_changes import apply_calendar_change
 from luxward.sites.locks import lock_site
 from luxward.sites.models import Site
 from luxward.workflows.devices.services import move_locked_devices, remove_locked_devices
@@ -50,5 +51,6 @@ def delete_zone(*, site: Site, zone_id: UUID, move_devices_to: UUID | None = Non
     else:
         remove_locked_devices(devices)
     evaluate_zones([other for other in locked_zones if other != zone], timezone.now())
+    apply_calendar_change(site, [])
     publish_zone_deletion(zone)
     zone.delete()
