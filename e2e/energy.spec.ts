@@ -40,5 +40,5 @@ test("export a day's energy as CSV", async ({ app, account, client, page, site }
 
   const rows = (await readFile(await download.path(), 'utf8')).trimEnd().split('\r\n');
   expect(rows[0]).toContain('Baseline (kWh),Saved (kWh),Saved (SGD)');
-  expect(rows.at(-1)).toBe('Total,60.0,60.0,100.0,40.0,10.0,So far');
+  expect(rows.at(-1)).toBe(`Total,60.0,60.0,100.0,40.0,10.0,So far,,${site.name}`);
 });

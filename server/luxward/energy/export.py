@@ -21,19 +21,20 @@ def export_energy_report(site: Site, report: EnergyReport) -> HttpResponse:
         "UTC",
         _("Meter"),
     ]
+    scope_name = report.meter_name or site.name
     rows = [
         [
             f"{point.start.astimezone(site.tzinfo):%Y-%m-%d %H:%M}",
             *_list_figures(site, point.kwh, point.compared_kwh, point.baseline_kwh),
             _describe_coverage(point),
             f"{point.start.astimezone(UTC):%Y-%m-%d %H:%M}",
-            report.meter_name or site.name,
+            scope_name,
         ]
         for point in report.series
         if point.start <= timezone.now()
     ]
     totals = _list_figures(site, report.actual_kwh, report.compared_kwh, report.baseline_kwh)
-    rows.append([_("Total"), *totals, _("So far") if report.is_so_far else ""])
+    rows.append([_("Total"), *totals, _("So far") if report.is_so_far else "", "", scope_name])
     return create_csv_response(f"energy-{report.first_date}-{report.last_date}.csv", header, rows)
 
 
