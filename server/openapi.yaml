@@ -3249,7 +3249,7 @@ components:
           format: uuid
         revision:
           type: integer
-          description: Rises with every change.
+          description: Rises with every change except a sensor reading.
         serial:
           type: string
         endpoint:
