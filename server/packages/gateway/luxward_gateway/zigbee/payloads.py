@@ -1,0 +1,65 @@
+"""The Zigbee2MQTT payloads that the driver reads. Unknown fields are ignored."""
+
+from collections.abc import Mapping
+from typing import Literal
+
+from pydantic import AliasPath, BaseModel, Field
+
+from luxward_control.messages import Serial
+
+ACCESS_SETTABLE = 0b010
+ACCESS_READABLE = 0b100
+
+# A device's state, or the values of a request, by the `property` of each expose.
+Properties = Mapping[str, object]
+
+
+class Expose(BaseModel):
+    type: str
+    name: str = ""
+    property: str = ""
+    endpoint: str = ""
+    access: int = 0
+    category: str | None = None
+    unit: str | None = None
+    value_min: float | None = None
+    value_max: float | None = None
+    value_step: float | None = None
+    values: list[object] = []
+    features: list["Expose"] = []
+
+
+class Definition(BaseModel):
+    model: str
+    exposes: list[Expose]
+
+
+class BridgeDevice(BaseModel):
+    serial: Serial = Field(validation_alias="ieee_address")
+    ieee_address: str
+    friendly_name: str
+    disabled: bool = False
+    interview_state: str | None = None
+    definition: Definition | None = None
+
+
+class BridgeInfo(BaseModel, hide_input_in_errors=True):
+    version: str
+    is_cache_enabled: bool = Field(
+        default=True, validation_alias=AliasPath("config", "advanced", "cache_state")
+    )
+
+
+class BridgeEvent(BaseModel):
+    type: str
+    serial: Serial = Field(validation_alias=AliasPath("data", "ieee_address"))
+
+
+class Availability(BaseModel):
+    state: Literal["online", "offline"]
+
+
+class Response(BaseModel):
+    status: Literal["ok", "error"]
+    transaction: str | int | None = None
+    error: str = ""
