@@ -1,5 +1,6 @@
 from django.urls import include, path
 
+from config.urls import handler404 as handler404
 from dev import cameras
 
 urlpatterns = [

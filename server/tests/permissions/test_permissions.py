@@ -59,7 +59,9 @@ def test_event_reaches_each_caller_by_role(rows, callers, gateway, events, case)
 
 
 def test_table_covers_every_route():
-    patterns = [pattern for app in get_resolver().url_patterns for pattern in app.url_patterns]
+    patterns = [
+        pattern for app in get_resolver("config.urls").url_patterns for pattern in app.url_patterns
+    ]
     expected = {
         (method, str(pattern.pattern))
         for pattern in patterns
