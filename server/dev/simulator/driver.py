@@ -3,7 +3,7 @@
 import asyncio
 import math
 import random
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from datetime import UTC, datetime, timedelta
 from zoneinfo import ZoneInfo
 
@@ -13,7 +13,13 @@ from dev.simulator.layout import DeviceLayout, GatewayLayout
 from dev.simulator.rooms import SimulatedRoom
 from dev.simulator.schemas import AccessKind
 from luxward_control.devices import DeviceAction, DeviceType, ReadingKind, StateSource
-from luxward_control.messages import DeviceAddress, DeviceState, InventoryDevice, Reading
+from luxward_control.messages import (
+    ConfigDevice,
+    DeviceAddress,
+    DeviceState,
+    InventoryDevice,
+    Reading,
+)
 from luxward_gateway.driver import DeviceError, DeviceEvent, DriverListener
 
 TICK_SECONDS = 2
@@ -53,6 +59,9 @@ class SimulatedDriver:
         while True:
             listener.handle_events(self.advance_time(datetime.now(UTC), TICK_SECONDS))
             await asyncio.sleep(TICK_SECONDS)
+
+    def configure_devices(self, devices: Sequence[ConfigDevice]) -> None:
+        """The layout alone defines the simulated network."""
 
     def list_devices(self) -> list[InventoryDevice]:
         return [

@@ -64,8 +64,7 @@ def evaluate_live_zones(
         transitions += list_occupancy_transitions(zone, state.memory.occupancy, now)
         transitions += _track_lights(zone, bool(state.light_level), now)
 
-        for target in plan_corrections(live_zone, decision, pending_commands):
-            device = target.device
+        for device, target in plan_corrections(live_zone, decision, pending_commands):
             if device.retry_at and device.retry_at > now and parent is None:
                 _advance_evaluation(zone, device.retry_at)
             elif device.is_online or parent:

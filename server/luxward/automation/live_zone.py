@@ -3,17 +3,16 @@
 from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime
-from statistics import fmean
 
 from luxward.core.collections import group_by
 from luxward.devices.models import Device, DeviceState
 from luxward.devices.selectors import list_installed_devices
 from luxward.readings.averages import average_last_readings
 from luxward.zones.models import Zone
+from luxward_control.device_targets import average_light_levels, get_light_level
 from luxward_control.devices import DeviceType, ReadingKind
 from luxward_control.occupancy import OccupancyStatus
 from luxward_control.rearming import find_rearm_time
-from luxward_control.zone_state import FULL_LEVEL
 
 
 @dataclass(frozen=True)
@@ -46,8 +45,8 @@ class LiveZone:
     @property
     def lights(self) -> LightSummary:
         lights = self.list_confirmed_devices(DeviceType.LIGHT)
-        levels = [level for light in lights if light.is_online and (level := get_level(light))]
-        return LightSummary(len(lights), len(levels), round(fmean(levels)) if levels else 0)
+        levels = [get_light_level(light.last_reading) for light in lights if light.is_online]
+        return LightSummary(len(lights), sum(map(bool, levels)), average_light_levels(levels))
 
     @property
     def aircon(self) -> AirconSummary:
@@ -89,9 +88,3 @@ def load_live_zones(zones: Collection[Zone]) -> list[LiveZone]:
     devices = list_installed_devices().filter(zone_id__in=[zone.id for zone in zones])
     devices_by_zone = group_by(devices, lambda device: device.zone_id)
     return [LiveZone(zone, devices_by_zone[zone.id]) for zone in zones]
-
-
-def get_level(light: Device) -> int:
-    """Return the light's output in percent. A relay reports no level."""
-    level: int = light.last_reading.get("level", FULL_LEVEL)
-    return level if light.last_reading.get("on") else 0

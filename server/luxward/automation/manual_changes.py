@@ -5,7 +5,6 @@ from typing import Any
 
 from luxward.devices.models import Device
 from luxward.zones.models import Zone
-from luxward_control.aircon import clamp_setpoint
 
 
 def start_override(zone: Zone, *, at: datetime, cause: str, actor_name: str = "") -> None:
@@ -19,9 +18,9 @@ def adopt_aircon_state(zone: Zone, unit: Device, values: dict[str, Any]) -> None
     """Make the state `values` of `unit` the zone's settings, so that automation keeps them."""
     if "on" in values:
         set_aircon_enabled(zone, unit, is_enabled=values["on"])
-    zone.setpoint_c = clamp_setpoint(values.get("setpoint_c", zone.aircon_settings.setpoint_c))
-    zone.aircon_mode = values.get("aircon_mode", zone.aircon_mode)
-    zone.fan_mode = values.get("fan_mode", zone.fan_mode)
+    settings = zone.aircon_settings.apply_changes(values)
+    zone.setpoint_c = settings.setpoint_c
+    zone.aircon_mode, zone.fan_mode = settings.aircon_mode, settings.fan_mode
 
 
 def adopt_new_aircon(zone: Zone, unit: Device) -> None:

@@ -38,4 +38,5 @@ def _build_message(command: Command, device: Device) -> dict[str, Any]:
         action=command.action,
         value=camelize_keys(command.value),
         expires_at=command.expires_at,
+        decided_at=None if command.is_manual else command.created_at,
     ).to_payload()

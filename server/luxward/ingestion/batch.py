@@ -44,6 +44,8 @@ class Batch:
     devices_with_new_state: set[Device] = field(default_factory=set)
     devices_with_new_reading: set[Device] = field(default_factory=set)
     zones_to_evaluate: set[Zone] = field(default_factory=set)
+    resumed_gateway_ids: set[UUID] = field(default_factory=set)
+    """The gateways whose backlog ends in this batch."""
 
     @cached_property
     def mode_changes(self) -> defaultdict[UUID, list[ZoneActivity]]:

@@ -5,7 +5,6 @@ from datetime import datetime
 from luxward.alerts.conditions import check_temperature
 from luxward.devices.models import Device
 from luxward.ingestion.batch import Batch
-from luxward.ingestion.security import check_intrusion
 from luxward.ingestion.states import apply_motion_change, apply_state, is_outdated, record_contact
 from luxward.readings.averages import average_last_readings
 from luxward.readings.models import Reading
@@ -31,8 +30,6 @@ def apply_reading(batch: Batch, device: Device, reading: messages.Reading, at: d
     )
     if not is_outdated(at, device.reading_at):
         _apply_latest_reading(batch, device, reading, at)
-    if reading.kind is ReadingKind.OCCUPANCY and reading.value:
-        check_intrusion(batch, batch.zones[device.zone_id], at)
 
 
 def _apply_latest_reading(

@@ -7,6 +7,7 @@ from luxward.devices.registry import DEVICE_PROFILES
 from luxward.ingestion.batch import Batch
 from luxward.ingestion.messages import ReceivedReport
 from luxward.ingestion.readings import apply_reading
+from luxward.ingestion.security import check_intrusion
 from luxward.ingestion.states import apply_state, is_outdated
 from luxward_control.devices import AccessResult, DeviceType
 from luxward_control.messages import GatewayEvent
@@ -24,8 +25,7 @@ def apply_report(batch: Batch, report: ReceivedReport) -> None:
     gateway.last_sequence = max(gateway.last_sequence, report.last_sequence)
 
     if gateway.has_backlog and not report.has_more:
-        devices = [device for device in batch.devices.values() if device.gateway_id == gateway.id]
-        batch.zones_to_evaluate.update(batch.zones[device.zone_id] for device in devices)
+        batch.resumed_gateway_ids.add(gateway.id)
     gateway.has_backlog = report.has_more
 
 
@@ -40,6 +40,8 @@ def _apply_event(batch: Batch, report: ReceivedReport, event: GatewayEvent) -> N
             apply_state(batch, device, event.state, at)
     elif device and event.reading and event.reading.kind is reading_kind:
         apply_reading(batch, device, event.reading, at)
+        if event.is_motion:
+            check_intrusion(batch, batch.zones[device.zone_id], at, event.zone_mode)
     elif device and event.access and event.type is DeviceType.DOOR:
         batch.new_access_events.append(
             AccessEvent(site=device.site, device=device, at=at, **event.access.model_dump())

@@ -14,17 +14,20 @@ from luxward.commands.models import Command
 from luxward.core.bulk_writes import update_columns
 from luxward.devices.events import publish_devices
 from luxward.devices.models import Device, Gateway
-from luxward.devices.services import save_devices
+from luxward.devices.services import request_config_refresh, save_devices
 from luxward.energy.rollup import request_late_rollups
 from luxward.ingestion.acknowledgements import apply_ack
 from luxward.ingestion.batch import Batch
 from luxward.ingestion.batch_loading import load_batch
+from luxward.ingestion.config import get_config_fingerprint
+from luxward.ingestion.handback import cancel_stale_commands, resume_zones
 from luxward.ingestion.messages import ReceivedMessage, ReceivedReport
 from luxward.ingestion.readings import READING_COLUMNS
 from luxward.ingestion.reports import apply_report
 from luxward.occupancy.history import store_reported_transitions
 from luxward.readings.models import Reading
 from luxward.zones.activity import record_activity
+from luxward.zones.models import Zone
 from luxward_control.devices import ReadingKind
 
 
@@ -40,6 +43,7 @@ class IngestResult:
 def ingest_messages(messages: Sequence[ReceivedMessage]) -> IngestResult:
     """Apply reports and acknowledgements in order. The query count is independent of their size."""
     batch = load_batch(messages)
+    fingerprints = {zone: get_config_fingerprint(zone) for zone in batch.zones.values()}
     for message in messages:
         if message.gateway_id not in batch.gateways:
             continue
@@ -47,6 +51,7 @@ def ingest_messages(messages: Sequence[ReceivedMessage]) -> IngestResult:
             apply_report(batch, message)
         else:
             apply_ack(batch, message)
+    resume_zones(batch)
 
     Reading.objects.bulk_create(batch.new_readings)
     save_devices(batch.devices_with_new_state)
@@ -54,6 +59,7 @@ def ingest_messages(messages: Sequence[ReceivedMessage]) -> IngestResult:
         Device, batch.devices_with_new_reading - batch.devices_with_new_state, READING_COLUMNS
     )
     update_columns(Command, batch.changed_commands, ["status", "error", "ack_at"])
+    cancel_stale_commands(batch)
     request_late_rollups(_list_bucket_changes(batch), batch.now)
     record_activity(batch.new_activity)
     store_reported_transitions(batch.new_transitions, batch.now)
@@ -69,11 +75,22 @@ def ingest_messages(messages: Sequence[ReceivedMessage]) -> IngestResult:
     record_access_events(batch.new_access_events)
     apply_conditions(batch.conditions)
     report_progress(batch.changed_commands)
+    _refresh_changed_configs(batch, fingerprints)
 
     return IngestResult(
         last_sequences={id: gateway.last_sequence for id, gateway in batch.gateways.items()},
         read_device_ids={device.id for device in batch.devices_with_new_reading},
     )
+
+
+def _refresh_changed_configs(batch: Batch, fingerprints: dict[Zone, tuple[object, ...]]) -> None:
+    gateway_ids = {
+        device.gateway_id
+        for zone, fingerprint in fingerprints.items()
+        if get_config_fingerprint(zone) != fingerprint
+        for device in batch.devices_by_zone[zone.id]
+    }
+    request_config_refresh(gateway_ids | batch.resumed_gateway_ids)
 
 
 def _list_bucket_changes(batch: Batch) -> list[tuple[UUID, datetime]]:

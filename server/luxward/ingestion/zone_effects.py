@@ -4,13 +4,14 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
 
-from luxward.automation.live_zone import get_level
 from luxward.automation.manual_changes import adopt_aircon_state, start_override
 from luxward.devices.models import Device
 from luxward.ingestion.batch import Batch
 from luxward.zones.activity import build_activity
 from luxward.zones.models import MANUAL_CAUSES, ActivityKind, Cause
+from luxward_control.device_targets import get_light_level
 from luxward_control.devices import DeviceType
+from luxward_control.overrides import can_override
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -31,12 +32,13 @@ def apply_change_to_zone(batch: Batch, change: DeviceChange) -> None:
     if change.cause in MANUAL_CAUSES:
         if is_aircon:
             adopt_aircon_state(zone, change.device, change.values)
-        if is_light or (is_aircon and zone.mode.stops_aircon):
+        if can_override(change.device.type, zone.mode):
             start_override(zone, at=change.at, cause=change.cause, actor_name=change.actor_name)
 
     if is_light and change.cause != Cause.CONSTANT_LUX:
         # The lights on one wall switch report separately, within the same second.
         at = change.at.replace(microsecond=0) if change.cause == Cause.WALL_SWITCH else change.at
+        level = get_light_level(change.device.last_reading)
         batch.new_activity.append(
             build_activity(
                 zone,
@@ -44,7 +46,7 @@ def apply_change_to_zone(batch: Batch, change: DeviceChange) -> None:
                 at=at,
                 cause=change.cause,
                 actor_name=change.actor_name,
-                level=None if change.cause == Cause.SCENE else get_level(change.device),
+                level=None if change.cause == Cause.SCENE else level,
                 device_name=change.device.name if change.is_single_device else "",
             )
         )

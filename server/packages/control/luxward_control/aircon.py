@@ -1,5 +1,7 @@
+from collections.abc import Mapping
 from dataclasses import dataclass
 from enum import StrEnum
+from typing import Any
 
 from luxward_control.devices import AirconMode, FanMode
 
@@ -18,6 +20,14 @@ class AirconSettings:
     def eco_setpoint_c(self) -> float:
         offset = -ECO_OFFSET_C if self.aircon_mode is AirconMode.HEAT else ECO_OFFSET_C
         return clamp_setpoint(self.setpoint_c + offset)
+
+    def apply_changes(self, values: Mapping[str, Any]) -> "AirconSettings":
+        """Return the settings after a unit's state `values` were set by hand."""
+        return AirconSettings(
+            clamp_setpoint(values.get("setpoint_c", self.setpoint_c)),
+            AirconMode(values.get("aircon_mode", self.aircon_mode)),
+            FanMode(values.get("fan_mode", self.fan_mode)),
+        )
 
 
 class AirconDemand(StrEnum):

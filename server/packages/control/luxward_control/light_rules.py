@@ -32,7 +32,7 @@ def decide_lights(state: ZoneState, now: datetime) -> LightDecision:
         case ZoneMode.ANTITHEFT:
             level = FULL_LEVEL if state.is_in_use(now) else 0
             return LightDecision(level, StatusCode.ARMED, next_boundary_at)
-        case _ if state.are_sensors_offline:
+        case _ if state.are_sensors_offline or state.has_unreachable_sensors:
             return LightDecision(state.settings.max_light_level, StatusCode.SENSORS_OFFLINE)
         case ZoneMode.STEALTH:
             return _decide_stealth_lights(state, now)

@@ -16,7 +16,10 @@ from luxward_control.devices import (
     ReadingKind,
     StateSource,
 )
+from luxward_control.modes import ZoneMode
 from luxward_control.serials import normalize_serial
+from luxward_control.zone_calendar import Calendar
+from luxward_control.zone_state import ZoneMemory, ZoneSettings
 
 PROTOCOL_VERSION = 1
 GATEWAY_NAMESPACE = "/gateway"
@@ -103,12 +106,24 @@ class Access(Message):
     method: AccessMethod
 
 
+class ModeSelection(Message):
+    mode: ZoneMode
+    selected_at: Timestamp
+
+
 class GatewayEvent(DeviceAddress):
     sequence: Annotated[int, Field(ge=1, le=MAX_SEQUENCE, strict=True)]
     at: Timestamp
     reading: Reading | None = None
     state: DeviceState | None = None
     access: Access | None = None
+    zone_mode: ModeSelection | None = None
+    """For a motion: the mode of the sensor's zone according to the gateway."""
+
+    @property
+    def is_motion(self) -> bool:
+        reading = self.reading
+        return reading is not None and reading.kind is ReadingKind.OCCUPANCY and reading.value == 1
 
     @model_validator(mode="after")
     def validate_content(self) -> Self:
@@ -172,16 +187,24 @@ class CommandMessage(DeviceAddress):
     action: DeviceAction
     value: dict[str, Any] = {}
     expires_at: Timestamp
+    decided_at: Timestamp | None = None
+    """When the zone rules issued the command. None for a user's or a scene's command."""
 
 
 class ConfigDevice(DeviceAddress):
     zone_id: UUID
+    contact_serial: Annotated[Text, Field(max_length=200)] = ""
+    """The serial of a door's contact sensor. Blank if it has none."""
 
 
 class ConfigZone(Message):
     id: UUID
-    mode: ShortText
-    vacancy_timeout_min: Annotated[int, Field(ge=0)]
+    settings: ZoneSettings
+    memory: ZoneMemory
+    calendar: Calendar
+    enabled_aircon_units: list[DeviceAddress] = []
+    has_remote_motion_sensors: bool = False
+    """Whether another gateway serves one of the zone's motion sensors."""
 
 
 class GatewayConfig(Message):

@@ -49,7 +49,9 @@ def update_occupancy(
     status = _derive_status(sensors)
     if status is previous.status:
         return previous
-    if previous.status is OccupancyStatus.OCCUPIED:
+    # Motion is taken to end when its sensor goes offline, until a backlog shows an earlier end.
+    has_ended_earlier = status is OccupancyStatus.EMPTY and at < (previous.motion_ended_at or at)
+    if previous.status is OccupancyStatus.OCCUPIED or has_ended_earlier:
         # A backlog can arrive after another gateway's newer readings.
         ended_at = max([at, *(sensor.changed_at for sensor in sensors if sensor.changed_at)])
         return replace(previous, status=status, motion_ended_at=ended_at)

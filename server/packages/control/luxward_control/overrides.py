@@ -1,9 +1,16 @@
 from datetime import datetime, timedelta
 
+from luxward_control.devices import DeviceType
 from luxward_control.modes import ZoneMode
 from luxward_control.zone_state import ZoneState
 
 MAX_OVERRIDE_DURATION = timedelta(hours=2)
+
+
+def can_override(device_type: str, mode: ZoneMode) -> bool:
+    """Return whether changing a device of `device_type` by hand starts an override in `mode`."""
+    is_stopped_aircon = device_type == DeviceType.AIRCON and mode.stops_aircon
+    return device_type == DeviceType.LIGHT or is_stopped_aircon
 
 
 def find_override_end(state: ZoneState, now: datetime) -> datetime | None:

@@ -90,6 +90,17 @@ def advance_calendar(
     return position, Boundary(rule.mode, rule.scene_id if isinstance(rule, ScheduleRule) else None)
 
 
+def find_boundary_time(calendar: Calendar, previous: CalendarPosition, now: datetime) -> datetime:
+    """Return when the last boundary after `previous` occurred, or `now` if an edit caused it."""
+    due_at = previous.next_boundary_at
+    if due_at is None or due_at > now:
+        return now
+    periods = _list_periods_by_priority(calendar, now)
+    while (next_at := _find_next_boundary(periods, due_at)) and next_at <= now:
+        due_at = next_at
+    return due_at
+
+
 def _list_periods_by_priority(calendar: Calendar, now: datetime) -> list[Period]:
     timezone = calendar.timezone
     periods = []

@@ -10,7 +10,7 @@ from luxward_control.modes import ZoneMode
 from luxward_control.occupancy import OccupancyStatus, update_occupancy
 from luxward_control.overrides import find_override_end
 from luxward_control.rearming import find_rearm_time
-from luxward_control.zone_calendar import Boundary, advance_calendar
+from luxward_control.zone_calendar import Boundary, advance_calendar, find_boundary_time
 from luxward_control.zone_state import StatusCode, StatusReason, ZoneDecision, ZoneMemory, ZoneState
 
 
@@ -34,7 +34,7 @@ def evaluate_zone(state: ZoneState, now: datetime) -> ZoneDecision:
         override_end,
         state.vacancy_deadline if state.is_in_use(now) else None,
         memory.calendar_position.next_boundary_at,
-        find_rearm_time(memory),
+        None if state.has_unreachable_sensors else find_rearm_time(memory),
         (arrival.end if now in arrival else arrival.start) if arrival else None,
     )
     return ZoneDecision(
@@ -56,15 +56,25 @@ def _advance_memory(state: ZoneState, now: datetime) -> tuple[ZoneMemory, Bounda
     occupancy = update_occupancy(memory.occupancy, state.motion_sensors, timeout, now)
     memory = replace(memory, occupancy=occupancy)
     rearm_at = find_rearm_time(memory)
-    if rearm_at and rearm_at <= now:
+    if rearm_at and rearm_at <= now and not state.has_unreachable_sensors:
         memory = memory.select_mode(ZoneMode.ANTITHEFT, now)
     if state.calendar is None:
         return memory, None
 
     position, boundary = advance_calendar(state.calendar, memory.calendar_position, now)
     if boundary:
-        memory = memory.select_mode(boundary.mode, now)
+        boundary_at = find_boundary_time(state.calendar, memory.calendar_position, now)
+        memory = _apply_boundary(memory, boundary, boundary_at)
     return replace(memory, calendar_position=position), boundary
+
+
+def _apply_boundary(memory: ZoneMemory, boundary: Boundary, at: datetime) -> ZoneMemory:
+    """A boundary that is applied late, after downtime, keeps an override that started after it."""
+    override_started_at = memory.override_started_at
+    memory = memory.select_mode(boundary.mode, at)
+    if override_started_at and override_started_at > at:
+        return memory.start_override(override_started_at)
+    return memory
 
 
 def _decide_aircon(state: ZoneState, now: datetime, *, is_overridden: bool) -> AirconTarget | None:
@@ -75,6 +85,6 @@ def _decide_aircon(state: ZoneState, now: datetime, *, is_overridden: bool) -> A
         return None if is_overridden else AirconTarget(AirconDemand.OFF, settings)
     is_vacant = state.memory.occupancy.status is OccupancyStatus.EMPTY and not state.is_in_use(now)
     arrival = find_arrival_interval(state.settings.expected_arrivals, now)
-    if is_vacant and not (arrival and now in arrival):
+    if is_vacant and not state.has_unreachable_sensors and not (arrival and now in arrival):
         return AirconTarget(AirconDemand.ECO, replace(settings, setpoint_c=settings.eco_setpoint_c))
     return AirconTarget(AirconDemand.COMFORT, settings)

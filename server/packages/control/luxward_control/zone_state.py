@@ -101,6 +101,8 @@ class ZoneState:
     light_level: int | None
     """The present level of the lights that are on. None if the zone has no lights."""
     motion_sensors: tuple[MotionSensor, ...]
+    has_unreachable_sensors: bool = False
+    """Whether `motion_sensors` omits another gateway's, so that vacancy cannot be established."""
     lux_reading: LuxReading | None = None
     calendar: Calendar | None = None
     """May be omitted while it is unchanged and no boundary is due."""

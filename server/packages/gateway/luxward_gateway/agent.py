@@ -3,7 +3,9 @@
 import asyncio
 import logging
 import time
-from datetime import timedelta
+from contextlib import closing
+from datetime import datetime, timedelta
+from functools import partial
 from importlib.metadata import version
 from typing import NoReturn
 
@@ -12,6 +14,7 @@ from luxward_control.messages import (
     CommandAck,
     CommandMessage,
     GatewayAuth,
+    GatewayConfig,
     HeartbeatAck,
 )
 from luxward_gateway.clock import ServerClock
@@ -19,6 +22,9 @@ from luxward_gateway.commands import AckSender, CommandExecutor
 from luxward_gateway.commissioning import process_requests
 from luxward_gateway.connection import NotClaimedError, ServerConnection, ServerConnectionError
 from luxward_gateway.driver import Driver
+from luxward_gateway.local.controller import LocalController
+from luxward_gateway.local.outage import OutageMonitor
+from luxward_gateway.local.tracker import ZoneTracker
 from luxward_gateway.registry import DeviceRegistry
 from luxward_gateway.reports import ReportBuffer
 from luxward_gateway.storage import GatewayStorage
@@ -46,16 +52,29 @@ class GatewayAgent:
         )
         self._clock = ServerClock()
         self._backoff = Backoff(timing)
-        self._buffer = ReportBuffer(storage, self._clock, timing)
+        self._monitor = OutageMonitor(timing.outage_timeout, self._take_control)
+        self._tracker = ZoneTracker(storage, self._clock)
+        self._buffer = ReportBuffer(storage, self._tracker, self._monitor, self._clock, timing)
         self._registry = DeviceRegistry(storage, driver, self._buffer)
         self._executor = CommandExecutor(storage, driver, self._buffer, self._clock, timing)
+        self._controller = LocalController(
+            self._tracker, self._monitor, self._executor, self._clock
+        )
+
+    @property
+    def is_controlling_zones(self) -> bool:
+        return self._monitor.is_outage
 
     async def run(self) -> None:
-        """Run until cancelled. Events are buffered and doors relocked while disconnected too."""
-        async with asyncio.TaskGroup() as tasks:
-            tasks.create_task(self._driver.run(self._registry))
-            tasks.create_task(self._executor.run())
-            tasks.create_task(self.maintain_connection())
+        """Run until cancelled. Zones, the event buffer and relocks work while disconnected too."""
+        self._registry.restore_config()
+        with closing(self._monitor):
+            self._monitor.start_timer("heartbeat")
+            async with asyncio.TaskGroup() as tasks:
+                tasks.create_task(self._driver.run(self._registry))
+                tasks.create_task(self._executor.run())
+                tasks.create_task(self._controller.run())
+                tasks.create_task(self.maintain_connection())
 
     async def maintain_connection(self) -> NoReturn:
         while True:
@@ -70,6 +89,7 @@ class GatewayAgent:
                 logger.exception("Gateway %s disconnected after an error", self._auth.serial)
             finally:
                 self.is_connected = False
+                self._monitor.start_timer("heartbeat")
             _raise_if_cancelled()
             if is_claimed:
                 await self._backoff.wait()
@@ -77,7 +97,24 @@ class GatewayAgent:
                 await asyncio.sleep(self._timing.unclaimed_retry_delay)
 
     def handle_command(self, command: CommandMessage, send_ack: AckSender) -> None:
-        self._executor.submit_command(command, send_ack)
+        def handle_ack(ack: CommandAck) -> None:
+            # Only the first `done` of a command has a state.
+            if ack.state and command.decided_at is None:
+                self._tracker.track_manual_command(command, ack.state)
+            send_ack(ack)
+
+        if not self._monitor.is_superseded(command):
+            self._executor.submit_command(command, handle_ack)
+
+    def _take_control(self) -> None:
+        self._tracker.take_control()
+        # Control returns only through a report, also on an open connection that has no events.
+        self._buffer.request_report()
+
+    def _apply_config(self, config: GatewayConfig) -> None:
+        self._registry.save_config(config)
+        self._tracker.apply_config(config, is_outage=self._monitor.is_outage)
+        self._registry.set_devices(config.devices)
 
     def _log_connection_error(self, error: Exception) -> None:
         is_outage = self._backoff.retry_count == OUTAGE_RETRY_COUNT
@@ -90,7 +127,8 @@ class GatewayAgent:
             tasks.create_task(connection.run(self._server_url, self._auth))
             await self._complete_handshake(connection)
             tasks.create_task(self._send_heartbeats(connection))
-            tasks.create_task(self._buffer.send_reports(connection))
+            fetch_server_time = partial(self._send_heartbeat, connection)
+            tasks.create_task(self._buffer.send_reports(connection, fetch_server_time))
             tasks.create_task(self._registry.send_inventories(connection))
             tasks.create_task(self._receive_configs(connection))
             tasks.create_task(self._receive_commands(connection, acks.put_nowait))
@@ -109,7 +147,7 @@ class GatewayAgent:
             config = await connection.configs.get()
         await self._send_heartbeat(connection)
         self._registry.clear_confirmations()
-        self._registry.apply_config(config)
+        self._apply_config(config)
         self._backoff.reset()
         self.is_connected = True
         logger.info("Gateway %s is connected", self._auth.serial)
@@ -119,15 +157,19 @@ class GatewayAgent:
             await asyncio.sleep(self._timing.heartbeat_interval)
             await self._send_heartbeat(connection)
 
-    async def _send_heartbeat(self, connection: ServerConnection) -> None:
+    async def _send_heartbeat(self, connection: ServerConnection) -> datetime:
+        """Return the time at which the server answered."""
+        self._monitor.start_timer("heartbeat")
         start_time = time.monotonic()
         ack = HeartbeatAck.model_validate(await connection.send_request("heartbeat", {}))
         round_trip = timedelta(seconds=time.monotonic() - start_time)
         self._clock.synchronize(server_time=ack.server_time, round_trip=round_trip)
+        self._monitor.stop_timer("heartbeat")
+        return ack.server_time
 
     async def _receive_configs(self, connection: ServerConnection) -> NoReturn:
         while True:
-            self._registry.apply_config(await connection.configs.get())
+            self._apply_config(await connection.configs.get())
 
     async def _receive_commands(
         self, connection: ServerConnection, send_ack: AckSender

@@ -3,7 +3,7 @@
 import asyncio
 import logging
 from collections import defaultdict
-from collections.abc import Awaitable, Callable
+from collections.abc import Awaitable, Callable, Mapping
 from uuid import UUID
 
 from pydantic import ValidationError
@@ -60,6 +60,20 @@ class CommandExecutor:
         if not self._is_expired(command):
             send_ack(CommandAck(id=command.id, status="sent"))
             self._queue.put_nowait((command, send_ack))
+
+    async def execute_local_action(
+        self, address: DeviceAddress, action: DeviceAction, value: Mapping[str, object]
+    ) -> bool:
+        """Execute a decision of the gateway's zone rules, or raise `DeviceError`.
+
+        Return False without executing it if it had to wait for a command, which makes it stale.
+        """
+        is_stale = self._mutexes[address].locked()
+        async with self._mutexes[address]:
+            if not is_stale:
+                request = self._driver.execute_action(address, action, value)
+                await self._report_confirmed_state(address, request, StateSource.AUTOMATION)
+        return not is_stale
 
     def _is_expired(self, command: CommandMessage) -> bool:
         return self._clock.get_time() >= command.expires_at

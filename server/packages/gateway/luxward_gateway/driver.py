@@ -6,7 +6,14 @@ from datetime import timedelta
 from typing import Protocol
 
 from luxward_control.devices import DeviceAction
-from luxward_control.messages import Access, DeviceAddress, DeviceState, InventoryDevice, Reading
+from luxward_control.messages import (
+    Access,
+    ConfigDevice,
+    DeviceAddress,
+    DeviceState,
+    InventoryDevice,
+    Reading,
+)
 
 
 class DeviceError(Exception):
@@ -40,6 +47,9 @@ class DriverListener(Protocol):
 class Driver(Protocol):
     async def run(self, listener: DriverListener) -> None:
         """Watch the network and notify `listener` until cancelled."""
+
+    def configure_devices(self, devices: Sequence[ConfigDevice]) -> None:
+        """Receive the site's `devices`: the stored ones before `run`, then those of each config."""
 
     def list_devices(self) -> list[InventoryDevice]:
         """Return every device on the network, whether or not a site has added it."""

@@ -24,21 +24,29 @@ class DeviceRegistry:
         self._buffer = buffer
         self._inventory_changed = asyncio.Event()
         self._confirmed_devices: set[ConfigDevice] = set()
-        stored_config = storage.get_config()
-        self._set_devices(stored_config.devices if stored_config else [])
+        self._devices: dict[DeviceAddress, ConfigDevice] = {}
 
-    def apply_config(self, config: GatewayConfig) -> None:
+    def restore_config(self) -> None:
+        """Serve the stored config's devices, since the server may be unreachable at start."""
+        stored_config = self._storage.get_config()
+        self.set_devices(stored_config.devices if stored_config else [])
+
+    def save_config(self, config: GatewayConfig) -> None:
+        """Store `config`, or raise `SiteMismatchError`."""
         stored_config = self._storage.get_config()
         if stored_config and stored_config.site_id != config.site_id:
             raise SiteMismatchError(
                 f"config has siteId {config.site_id}, expected {stored_config.site_id}"
             )
         self._storage.save_config(config)
-        self._set_devices(config.devices)
+
+    def set_devices(self, devices: Sequence[ConfigDevice]) -> None:
+        self._devices = {device.to_address(): device for device in devices}
+        self._driver.configure_devices(devices)
         self._confirm_devices()
 
     def clear_confirmations(self) -> None:
-        """Make the next `apply_config` confirm every device, not only the new ones."""
+        """Make the next `set_devices` confirm every device, not only the new ones."""
         self._confirmed_devices.clear()
 
     async def pair_device(self, address: DeviceAddress) -> None:
@@ -60,9 +68,6 @@ class DeviceRegistry:
             self._inventory_changed.clear()
             await connection.send_event("inventory", Inventory(devices=self._driver.list_devices()))
             await self._inventory_changed.wait()
-
-    def _set_devices(self, devices: list[ConfigDevice]) -> None:
-        self._devices = {device.to_address(): device for device in devices}
 
     def _confirm_devices(self) -> None:
         """Report the snapshot of each unconfirmed device that is configured and on the network."""

@@ -11,6 +11,8 @@ class Timing:
 
     heartbeat_interval: float = 30
     server_timeout: float = 15
+    # The gateway runs its zones once the server has not responded for this long.
+    outage_timeout: float = 15
     device_timeout: float = 30
     min_retry_delay: float = 0.5
     max_retry_delay: float = 10

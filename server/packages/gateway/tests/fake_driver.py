@@ -16,12 +16,16 @@ class FakeDriver:
     def __init__(self):
         self.listener = None
         self.addresses = [LIGHT, DOOR, SENSOR]
+        self.configured_devices = None
         self.calls = []
         self.gates = {}
         self.errors = []
 
     async def run(self, listener):
         self.listener = listener
+
+    def configure_devices(self, devices):
+        self.configured_devices = devices
 
     def list_devices(self):
         return [InventoryDevice(**address.to_payload(), model="Fake") for address in self.addresses]
