@@ -3,6 +3,7 @@ from datetime import timedelta
 from luxward.devices.models import DeviceSettings
 from luxward.ingestion.config import build_config
 from luxward_control.messages import GatewayConfig
+from tests.factories import DoorGrantFactory
 from tests.fake_gateway import FakeGateway
 from tests.helpers import START_TIME, run_sweep
 
@@ -68,6 +69,18 @@ def test_enabling_an_aircon_unit_sends_a_config(events, gateway):
     [zone] = list_sent_zones(events)
     assert [address.serial for address in zone.enabled_aircon_units] == [unit.serial]
     assert zone.settings.aircon.setpoint_c == 22
+
+
+def test_authorised_entry_sends_a_config(
+    owner_api, occupant, occupant_api, zone, events, gateway, door
+):
+    DoorGrantFactory(device=door, membership=occupant, disarm_zone_ids=[zone.id])
+    owner_api.send_command(zone, "mode", mode="antitheft")
+    run_sweep()
+
+    gateway.send_acks([occupant_api.open_door(door).json()])
+
+    assert [item.memory.mode for item in list_sent_zones(events)] == ["antitheft", "auto"]
 
 
 def test_motion_and_its_commands_send_no_config(events, gateway, light, pir):

@@ -6,6 +6,7 @@ from luxward_gateway.driver import DeviceEvent
 LIGHT = DeviceAddress(serial="LIGHT1", type="light")
 DOOR = DeviceAddress(serial="DOOR1", type="door")
 SENSOR = DeviceAddress(serial="SENSOR1", type="lux")
+PIR = DeviceAddress(serial="PIR1", type="pir")
 UNPAIRED_LIGHT = DeviceAddress(serial="LIGHT2", type="light")
 SNAPSHOT_LUX = 320
 
@@ -55,6 +56,12 @@ class FakeDriver:
     def publish_lux(self, *values, age=timedelta()):
         readings = [Reading(kind="lux", value=value) for value in values]
         self.listener.handle_events([DeviceEvent(SENSOR, reading, age) for reading in readings])
+
+    def publish_motion(self, value):
+        self.listener.handle_events([DeviceEvent(PIR, Reading(kind="occupancy", value=value))])
+
+    def publish_state(self, address, **fields):
+        self.listener.handle_events([DeviceEvent(address, DeviceState(online=True, **fields))])
 
     def list_actions(self, address):
         return [action for called_address, action in self.calls if called_address == address]

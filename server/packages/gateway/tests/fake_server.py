@@ -28,6 +28,7 @@ class FakeServer(socketio.AsyncNamespace):
         self.sid = None
         self.site_id = str(uuid4())
         self.devices = []
+        self.zones = []
         self.refusal = None
         self.clock_offset = timedelta()
         self.commands_on_connect = []
@@ -74,7 +75,8 @@ class FakeServer(socketio.AsyncNamespace):
 
     async def send_config(self):
         devices = [{**address.to_payload(), "zoneId": ZONE_ID} for address in self.devices]
-        config = {"siteId": self.site_id, "timezone": "UTC", "devices": devices, "zones": []}
+        zones = [zone.to_payload() for zone in self.zones]
+        config = {"siteId": self.site_id, "timezone": "UTC", "devices": devices, "zones": zones}
         await self.emit("config", config, to=self.sid)
 
     def build_command(self, address, action, value=None):

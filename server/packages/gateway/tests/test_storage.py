@@ -4,8 +4,14 @@ from uuid import uuid4
 
 import pytest
 
-from luxward_control.messages import CommandAck, CommandMessage
+from luxward_control.messages import CommandAck, CommandMessage, GatewayEvent
 from luxward_gateway.storage import GatewayStorage
+
+EVENT_TIME = "2027-03-01T12:00:00Z"
+MOTION = {"type": "pir", "reading": {"kind": "occupancy", "value": 1}}
+INTRUSION = MOTION | {"zone_mode": {"mode": "antitheft", "selected_at": EVENT_TIME}}
+FORCED_OPENING = {"type": "door", "access": {"result": "forced", "method": "manual"}}
+MEASUREMENT = {"type": "lux", "reading": {"kind": "lux", "value": 300}}
 
 
 @pytest.fixture
@@ -44,3 +50,21 @@ def test_deletes_a_command_result_a_day_after_its_expiry(storage):
 
     assert storage.get_command_result(old_id) is None
     assert storage.get_command_result(recent_id).status == "done"
+
+
+@pytest.mark.parametrize(
+    ("max_event_count", "expected_sequences"), [(4, [1, 2, 3, 5]), (2, [1, 2]), (1, [2])]
+)
+def test_full_buffer_drops_the_oldest_event_of_the_lowest_priority(
+    tmp_path, max_event_count, expected_sequences
+):
+    path = tmp_path / "gateway.sqlite3"
+    contents = [INTRUSION, FORCED_OPENING, MOTION, MEASUREMENT, MEASUREMENT]
+
+    for sequence, content in enumerate(contents, start=1):
+        event = GatewayEvent(serial="DEVICE1", sequence=sequence, at=EVENT_TIME, **content)
+        with closing(GatewayStorage(path, max_event_count=max_event_count)) as storage:
+            storage.append_events([event])
+            stored_events = storage.list_events(limit=10)
+
+    assert [event.sequence for event in stored_events] == expected_sequences
