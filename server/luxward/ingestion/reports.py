@@ -39,6 +39,8 @@ def _apply_event(batch: Batch, report: ReceivedReport, event: GatewayEvent) -> N
         if not is_outdated(at, device.state_reported_at):
             apply_state(batch, device, event.state, at)
     elif device and event.reading and event.reading.kind is reading_kind:
+        if event.is_snapshot and device.last_reading.get(reading_kind) == event.reading.value:
+            return
         apply_reading(batch, device, event.reading, at)
         if event.is_motion:
             check_intrusion(batch, batch.zones[device.zone_id], at, event.zone_mode)

@@ -1,6 +1,7 @@
 import pytest
 
 from luxward.commands.selectors import list_pending_commands
+from luxward.readings.models import Reading
 from tests.helpers import FULL_ON, parse_site_time, run_sweep
 
 
@@ -148,3 +149,18 @@ def test_override_after_a_boundary_that_the_server_missed_holds(
     send_backlog(gateway, build_state(gateway, light, "20:30", on=True, source="manual"))
 
     assert gateway.execute_commands() == []
+
+
+def test_snapshot_of_a_stored_motion_is_not_counted_again(owner_api, zone, gateway, pir):
+    owner_api.send_command(zone, "mode", mode="antitheft")
+    motion = gateway.build_reading(pir, 1)
+
+    send_backlog(gateway, motion, gateway.build_reading(pir, 1) | {"isSnapshot": True})
+
+    assert (owner_api.list_alerts("count"), Reading.objects.count()) == ([1], 1)
+
+
+def test_snapshot_supplies_a_reading_that_the_server_lacks(owner_api, gateway, pir):
+    gateway.send_report(gateway.build_reading(pir, 0) | {"isSnapshot": True})
+
+    assert owner_api.get_device(pir)["lastReading"] == {"occupancy": 0}

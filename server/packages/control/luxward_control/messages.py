@@ -119,6 +119,8 @@ class GatewayEvent(DeviceAddress):
     access: Access | None = None
     zone_mode: ModeSelection | None = None
     """For a motion: the mode of the sensor's zone according to the gateway."""
+    is_snapshot: bool | None = None
+    """True if the event confirms a device, and so may repeat an earlier event."""
 
     @property
     def is_motion(self) -> bool:

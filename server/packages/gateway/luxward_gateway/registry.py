@@ -79,6 +79,7 @@ class DeviceRegistry:
                 for device in devices
                 if device not in self._confirmed_devices
                 for event in self._driver.get_snapshot(device.to_address())
-            ]
+            ],
+            is_snapshot=True,
         )
         self._confirmed_devices = set(devices)

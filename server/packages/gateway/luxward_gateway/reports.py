@@ -43,14 +43,14 @@ class ReportBuffer:
         self._report_requested = asyncio.Event()
         self._is_backlog_open = False
 
-    def add_events(self, events: Sequence[DeviceEvent]) -> None:
+    def add_events(self, events: Sequence[DeviceEvent], *, is_snapshot: bool = False) -> None:
         if not events:
             return
         now = self._clock.get_time()
         numbered_events = enumerate(events, start=self._storage.get_last_sequence() + 1)
         self._storage.append_events(
             [
-                self._tracker.track_event(_build_gateway_event(event, sequence, now))
+                self._tracker.track_event(_build_gateway_event(event, sequence, now, is_snapshot))
                 for sequence, event in numbered_events
             ]
         )
@@ -99,7 +99,9 @@ class ReportBuffer:
         return ack.last_sequence >= last_sequence
 
 
-def _build_gateway_event(event: DeviceEvent, sequence: int, now: datetime) -> GatewayEvent:
+def _build_gateway_event(
+    event: DeviceEvent, sequence: int, now: datetime, is_snapshot: bool
+) -> GatewayEvent:
     content = event.content
     return GatewayEvent(
         sequence=sequence,
@@ -110,4 +112,5 @@ def _build_gateway_event(event: DeviceEvent, sequence: int, now: datetime) -> Ga
         reading=content if isinstance(content, Reading) else None,
         state=content if isinstance(content, DeviceState) else None,
         access=content if isinstance(content, Access) else None,
+        is_snapshot=is_snapshot or None,
     )

@@ -92,3 +92,13 @@ async def test_keeps_events_and_continues_sequences_across_a_restart(gateway, se
 
     assert list_published_lux(server) == [10, 20]
     assert [event["sequence"] for event in server.events] == list(range(1, len(server.events) + 1))
+
+
+async def test_marks_only_the_readings_of_a_snapshot(gateway, server, driver):
+    await gateway.connect()
+
+    driver.publish_lux(10)
+    await gateway.wait_until_synchronized()
+
+    readings = [event for event in server.events if "reading" in event]
+    assert [event.get("isSnapshot") for event in readings] == [True, None]

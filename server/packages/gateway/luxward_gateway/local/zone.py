@@ -68,6 +68,8 @@ class LocalZone:
             self.memory = evaluate_zone(self._build_state(), now).memory
         device = self.devices.setdefault(address, LocalDevice(address))
         if event.reading:
+            if event.is_snapshot and event.reading.value == device.reading:
+                return
             device.apply_reading(event.reading.value, event.at)
         elif event.state:
             changes = device.apply_state(event.state)
