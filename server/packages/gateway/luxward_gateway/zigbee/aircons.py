@@ -39,8 +39,9 @@ class Aircon(Actuator):
         mode = settings.aircon_mode or self.state.aircon_mode or AirconMode.COOL
         mode_values = self._encode_option("system_mode", SYSTEM_MODES[mode])
         values = self._encode_power("ON") if should_start else {}
-        # Writing `system_mode` starts a stopped unit, so its mode is stored until the next `on`.
-        if should_start or (self.state.on and settings.aircon_mode):
+        # `system_mode` starts a unit that has no power switch, so it is deferred to the next `on`.
+        can_write_mode = self.state.on or "state" in self._features
+        if should_start or (can_write_mode and settings.aircon_mode):
             values |= mode_values
         if settings.setpoint_c is not None:
             values |= self._encode_setpoint(settings.setpoint_c, mode)

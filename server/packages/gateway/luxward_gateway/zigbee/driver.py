@@ -7,6 +7,7 @@ from typing import NoReturn, TypeVar
 
 from luxward_control.devices import DeviceAction, DeviceType
 from luxward_control.messages import ConfigDevice, DeviceAddress, DeviceState, InventoryDevice
+from luxward_control.serials import normalize_serial
 from luxward_gateway.driver import DeviceError, DeviceEvent, DeviceOfflineError, DriverListener
 from luxward_gateway.zigbee.bridge import Bridge
 from luxward_gateway.zigbee.broker import BrokerConnection, BrokerSettings
@@ -24,6 +25,7 @@ MAX_MODEL_LENGTH = 64
 MAX_CONCURRENT_REFRESHES = 4
 # Zigbee2MQTT reports `online` before it handles requests.
 REFRESH_DELAY_SECONDS = 2
+DOOR_REFRESH_RETRY_SECONDS = 60
 
 DeviceT = TypeVar("DeviceT", bound=Device)
 
@@ -51,7 +53,7 @@ class ZigbeeDriver:
         previous_serials = self._get_configured_serials()
         self._configured_addresses = {device.to_address() for device in devices}
         self._network.contact_serials_by_door = {
-            device.to_address(): device.contact_serial
+            device.to_address(): normalize_serial(device.contact_serial)
             for device in devices
             if device.contact_serial
         }
@@ -138,3 +140,9 @@ class ZigbeeDriver:
                 await device.refresh_state()
             except DeviceError as error:
                 logger.info("Reading device %s failed: %s", device.address.serial, error)
+                # A door detects no forced opening while its lock state is unknown.
+                if isinstance(device, Door) and device.state.locked is None:
+                    device.needs_refresh = True
+                    asyncio.get_running_loop().call_later(
+                        DOOR_REFRESH_RETRY_SECONDS, self._refresh_requested.set
+                    )

@@ -1,0 +1,129 @@
+from datetime import timedelta
+
+import pytest
+
+from packages.gateway.tests.zigbee.definitions import (
+    BATTERY,
+    ENERGY,
+    ILLUMINANCE,
+    OCCUPANCY,
+    PRESENCE,
+    TEMPERATURE,
+    build_address,
+    build_entry,
+    build_expose,
+)
+
+PIR = build_address("pir")
+PIR_ENTRY = build_entry("pir", OCCUPANCY, BATTERY)
+
+
+@pytest.mark.parametrize("cache_state", [True, False])
+async def test_occupancy_changes_are_reported(zigbee, cache_state):
+    await zigbee.start_bridge(PIR_ENTRY, cache_state=cache_state)
+    for occupancy in (True, False, True):
+        await zigbee.send_report("pir", occupancy=occupancy)
+    assert zigbee.list_readings() == [1, 0, 1]
+
+
+async def test_repeated_motion_is_reported_without_the_cache(zigbee):
+    await zigbee.start_bridge(PIR_ENTRY, cache_state=False)
+    await zigbee.send_report("pir", occupancy=True, battery=80)
+    await zigbee.send_report("pir", occupancy=True)
+    assert zigbee.list_readings() == [1, 1]
+
+
+async def test_battery_report_does_not_repeat_cached_motion(zigbee):
+    await zigbee.start_bridge(PIR_ENTRY)
+    await zigbee.send_report("pir", occupancy=True)
+    await zigbee.send_report("pir", occupancy=True, battery=80)
+    assert zigbee.list_readings() == [1]
+
+
+@pytest.mark.parametrize("other_values", [{"battery": 80}, {"last_seen": 1}])
+async def test_first_message_that_may_be_cached_is_not_motion(zigbee, other_values):
+    await zigbee.start_bridge(PIR_ENTRY)
+    await zigbee.send_report("pir", occupancy=True, **other_values)
+    assert zigbee.list_readings() == []
+
+
+async def test_retained_state_is_not_motion(zigbee):
+    await zigbee.start_bridge(PIR_ENTRY, cache_state=False)
+    await zigbee.send_message("pir", {"occupancy": True, "linkquality": 90}, is_retained=True)
+    assert zigbee.list_readings() == []
+    assert len(zigbee.driver.get_snapshot(PIR)) == 1
+
+
+async def test_restart_ends_motion_and_its_replay_starts_none(zigbee):
+    await zigbee.start_bridge(PIR_ENTRY)
+    await zigbee.send_report("pir", occupancy=True)
+    await zigbee.restart_bridge()
+    await zigbee.send_message("pir", {"occupancy": True})
+    await zigbee.send_report("pir", occupancy=True, battery=80)
+    assert zigbee.list_readings() == [1, 0]
+
+
+async def test_replay_of_an_outdated_cache_file_is_not_motion(zigbee):
+    await zigbee.start_bridge(PIR_ENTRY)
+    await zigbee.send_report("pir", occupancy=False)
+    await zigbee.restart_bridge()
+    await zigbee.send_message("pir", {"occupancy": True})
+    assert zigbee.list_readings() == [0]
+
+
+async def test_snapshot_keeps_the_age_of_motion(zigbee):
+    await zigbee.start_bridge(PIR_ENTRY)
+    await zigbee.send_report("pir", occupancy=True)
+    await zigbee.advance_time(60)
+    await zigbee.send_report("pir", occupancy=True, battery=80)
+    _, event = zigbee.driver.get_snapshot(PIR)
+    assert (event.content.value, event.age) == (1, timedelta(seconds=60))
+
+
+@pytest.mark.parametrize(
+    ("exposes", "timeout_seconds"), [([PRESENCE, BATTERY], 30 * 60), ([PRESENCE], 8 * 60 * 60)]
+)
+async def test_stale_occupancy_expires(zigbee, exposes, timeout_seconds):
+    await zigbee.start_bridge(build_entry("radar", *exposes))
+    await zigbee.send_report("radar", presence=True)
+    await zigbee.advance_time(timeout_seconds - 1)
+    assert zigbee.list_readings() == [1]
+    await zigbee.advance_time(1)
+    assert zigbee.list_readings() == [1, 0]
+
+
+async def test_continuous_motion_does_not_expire(zigbee):
+    await zigbee.start_bridge(PIR_ENTRY)
+    for _ in range(3):
+        await zigbee.send_report("pir", occupancy=True)
+        await zigbee.advance_time(20 * 60)
+    assert zigbee.list_readings() == [1]
+
+
+async def test_meter_reports_each_change_of_its_total_unmodified(zigbee):
+    await zigbee.start_bridge(build_entry("meter", ENERGY, build_expose("energy_a", unit="kWh")))
+    for index, energy in enumerate([12.5, 12.5, 0, 12.6]):
+        await zigbee.send_report("meter", energy=energy, energy_a=index)
+    assert zigbee.list_readings() == [12.5, 0, 12.6]
+
+
+async def test_replayed_energy_is_not_a_reading(zigbee):
+    await zigbee.start_bridge(build_entry("meter", ENERGY))
+    await zigbee.send_message("meter", {"energy": 12.5})
+    assert zigbee.list_readings() == []
+
+
+async def test_invalid_value_does_not_discard_the_other_readings(zigbee):
+    await zigbee.start_bridge(build_entry("sensor", TEMPERATURE, ILLUMINANCE))
+    await zigbee.send_report("sensor", temperature=-327.68, illuminance=320)
+    assert zigbee.list_readings() == [320]
+
+
+@pytest.mark.parametrize(
+    ("values", "expected_percent"),
+    [({"battery": 63.5}, 64), ({"battery_low": True}, 5), ({"battery_state": "medium"}, 50)],
+)
+async def test_battery_is_reported_as_a_percentage(zigbee, values, expected_percent):
+    await zigbee.start_bridge(PIR_ENTRY)
+    await zigbee.send_report("pir", **values)
+    assert [state.battery_percent for state in zigbee.list_states()] == [expected_percent]
