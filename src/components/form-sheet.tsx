@@ -10,11 +10,12 @@ type SubmitButtonProps = Pick<ComponentProps<typeof Button>, 'label' | 'variant'
 
 type FormSheetProps = PropsWithChildren<{
   /** The result of `useAppForm`. */
-  form: AnyFormApi & {
+  form: Pick<AnyFormApi, 'store' | 'reset'> & {
     AppForm: ComponentType<PropsWithChildren>;
     SubmitButton: ComponentType<SubmitButtonProps>;
   };
   title: string;
+  subtitle?: string;
   submitLabel: string;
   submitVariant?: SubmitButtonProps['variant'];
   isOpen: boolean;

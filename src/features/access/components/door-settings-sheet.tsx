@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { revalidateLogic, useStore } from '@tanstack/react-form';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { storeDoor } from '@/api/cache';
@@ -11,12 +10,10 @@ import {
   listAccessEventsQueryKey,
   updateDoorMutation,
 } from '@/api/generated/@tanstack/react-query.gen';
-import { FormErrorBanner } from '@/components/form-error-banner';
-import { OfflineBanner } from '@/components/offline-banner';
-import { IconTile, ListRow, Sheet, showToast, useAppForm } from '@/components/ui';
+import { FormSheet } from '@/components/form-sheet';
+import { IconTile, ListRow, showToast, useAppForm } from '@/components/ui';
 import { DoorPositionField } from '@/features/access/components/door-position-field';
 import { createDoorSchema, getDoorFormValues } from '@/features/access/door-form';
-import { useIsOnline } from '@/lib/connection';
 
 function useUpdateDoor() {
   const queryClient = useQueryClient();
@@ -36,7 +33,6 @@ type DoorSettingsSheetProps = { door: Door; isOpen: boolean; onClose: () => void
 export function DoorSettingsSheet({ door, isOpen, onClose }: DoorSettingsSheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const updateDoor = useUpdateDoor();
   const schema = createDoorSchema(t);
   const form = useAppForm({
@@ -55,31 +51,18 @@ export function DoorSettingsSheet({ door, isOpen, onClose }: DoorSettingsSheetPr
   });
   const isDirty = useStore(form.store, (state) => !state.isDefaultValue);
 
-  useEffect(() => {
-    if (isOpen) {
-      form.reset();
-    }
-  }, [form, isOpen]);
-
   function openHistory() {
     onClose();
     navigation.navigate('AccessHistory', { siteId: door.siteId, deviceId: door.id });
   }
 
-  const footer = (
-    <form.AppForm>
-      {isOnline ? <FormErrorBanner form={form} /> : <OfflineBanner />}
-      <form.SubmitButton label={t('common.save')} isDisabled={!isOnline} />
-    </form.AppForm>
-  );
-
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       isOpen={isOpen}
       onClose={onClose}
       title={t('access.settings.title')}
-      isDirty={isDirty}
-      footer={footer}
+      submitLabel={t('common.save')}
     >
       <form.AppField name="name">
         {(field) => (
@@ -110,6 +93,6 @@ export function DoorSettingsSheet({ door, isOpen, onClose }: DoorSettingsSheetPr
         isDisabled={isDirty}
         onPress={openHistory}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

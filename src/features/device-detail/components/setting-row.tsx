@@ -1,11 +1,10 @@
-import { revalidateLogic, useStore } from '@tanstack/react-form';
+import { revalidateLogic } from '@tanstack/react-form';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { setServerErrors } from '@/api/errors';
-import { FormErrorBanner } from '@/components/form-error-banner';
-import { OfflineBanner } from '@/components/offline-banner';
-import { IconTile, ListRow, Sheet, showToast, useAppForm } from '@/components/ui';
+import { FormSheet } from '@/components/form-sheet';
+import { IconTile, ListRow, showToast, useAppForm } from '@/components/ui';
 import type { DeviceSetting } from '@/features/device-detail/device-settings';
 import { useUpdateDevice } from '@/features/device-detail/hooks/use-device';
 import { useIsOnline } from '@/lib/connection';
@@ -30,19 +29,6 @@ export function SettingRow({ deviceId, setting }: { deviceId: string; setting: D
       }
     },
   });
-  const isDirty = useStore(form.store, (state) => !state.isDefaultValue);
-
-  function openSheet() {
-    form.reset();
-    setIsOpen(true);
-  }
-
-  const footer = (
-    <form.AppForm>
-      {isOnline ? <FormErrorBanner form={form} /> : <OfflineBanner />}
-      <form.SubmitButton label={t('common.save')} isDisabled={!isOnline} />
-    </form.AppForm>
-  );
 
   return (
     <>
@@ -51,14 +37,14 @@ export function SettingRow({ deviceId, setting }: { deviceId: string; setting: D
         title={title}
         subtitle={summary}
         isDisabled={!isOnline}
-        onPress={openSheet}
+        onPress={() => setIsOpen(true)}
       />
-      <Sheet
+      <FormSheet
+        form={form}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={title}
-        isDirty={isDirty}
-        footer={footer}
+        submitLabel={t('common.save')}
       >
         {fields.map(({ name, label, hint, options, inputProps }) => (
           <form.AppField key={name} name={name}>
@@ -77,7 +63,7 @@ export function SettingRow({ deviceId, setting }: { deviceId: string; setting: D
             }
           </form.AppField>
         ))}
-      </Sheet>
+      </FormSheet>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { revalidateLogic, useStore } from '@tanstack/react-form';
+import { revalidateLogic } from '@tanstack/react-form';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
@@ -6,13 +6,11 @@ import { storeGateway } from '@/api/cache';
 import { setServerErrors } from '@/api/errors';
 import type { Gateway } from '@/api/generated';
 import { addGatewayMutation } from '@/api/generated/@tanstack/react-query.gen';
-import { FormErrorBanner } from '@/components/form-error-banner';
-import { OfflineBanner } from '@/components/offline-banner';
-import { Sheet, useAppForm } from '@/components/ui';
+import { FormSheet } from '@/components/form-sheet';
+import { useAppForm } from '@/components/ui';
 import { createGatewaySchema } from '@/features/devices/schemas';
 import { SERIAL_INPUT_PROPS } from '@/features/devices/serial-input-props';
 import { suggestGatewayName } from '@/features/devices/suggestions';
-import { useIsOnline } from '@/lib/connection';
 
 type GatewayFormSheetProps = {
   siteId: string;
@@ -30,7 +28,6 @@ export function GatewayFormSheet({
   onClose,
 }: GatewayFormSheetProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const queryClient = useQueryClient();
   const addGateway = useMutation({
     ...addGatewayMutation(),
@@ -50,23 +47,16 @@ export function GatewayFormSheet({
       }
     },
   });
-  const isDirty = useStore(form.store, (state) => !state.isDefaultValue);
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       isOpen
-      isDirty={isDirty}
       onClose={onClose}
       title={t(scannedSerial ? 'devices.gateway.found' : 'devices.gateway.details')}
       subtitle={scannedSerial ?? undefined}
-      footer={
-        <form.AppForm>
-          <FormErrorBanner form={form} />
-          <form.SubmitButton label={t('devices.gateway.add')} isDisabled={!isOnline} />
-        </form.AppForm>
-      }
+      submitLabel={t('devices.gateway.add')}
     >
-      <OfflineBanner />
       {scannedSerial === null && (
         <form.AppField name="serial">
           {(field) => (
@@ -87,6 +77,6 @@ export function GatewayFormSheet({
           />
         )}
       </form.AppField>
-    </Sheet>
+    </FormSheet>
   );
 }

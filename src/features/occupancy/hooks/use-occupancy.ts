@@ -4,15 +4,13 @@ import {
   getZoneSuggestionsOptions,
   getZoneTimelineOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
-
-const TODAY_REFETCH_INTERVAL_MS = 60_000;
-const PAST_DAY_GC_TIME_MS = 5 * 60_000;
+import { getPeriodOptions } from '@/api/period-options';
 
 /** Without `date`, returns today's timeline, which is the only one polled and persisted. */
 export function useZoneTimeline(zoneId: string, date?: string) {
   return useQuery({
     ...getZoneTimelineOptions({ path: { zoneId }, query: date ? { date } : undefined }),
-    ...(date ? { gcTime: PAST_DAY_GC_TIME_MS } : { refetchInterval: TODAY_REFETCH_INTERVAL_MS }),
+    ...getPeriodOptions(date),
   });
 }
 

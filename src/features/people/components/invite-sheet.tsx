@@ -1,11 +1,10 @@
 import { revalidateLogic, useStore } from '@tanstack/react-form';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { setServerErrors } from '@/api/errors';
-import { FormErrorBanner } from '@/components/form-error-banner';
-import { OfflineBanner } from '@/components/offline-banner';
-import { ChipGroup, SectionHeader, Sheet, useAppForm } from '@/components/ui';
+import { FormSheet } from '@/components/form-sheet';
+import { ChipGroup, SectionHeader, useAppForm } from '@/components/ui';
 import { useGroups } from '@/features/groups/hooks/use-groups';
 import { InviteResultSheet } from '@/features/people/components/invite-result-sheet';
 import { RoleField } from '@/features/people/components/role-field';
@@ -13,7 +12,6 @@ import { parseEmailList } from '@/features/people/email-list';
 import { useCreateInvitations } from '@/features/people/hooks/use-person-mutations';
 import { useZonePickerProps } from '@/features/people/hooks/use-zone-names';
 import { createInviteSchema, type InviteFormValues } from '@/features/people/invite-schema';
-import { useIsOnline } from '@/lib/connection';
 
 const DEFAULT_VALUES: InviteFormValues = { emails: '', role: 'occupant', groupIds: [], zoneId: '' };
 // A long list scrolls inside the input, below the label, so that its error stays in view.
@@ -23,7 +21,6 @@ type InviteSheetProps = { siteId: string; isOpen: boolean; onClose: () => void }
 
 export function InviteSheet({ siteId, isOpen, onClose }: InviteSheetProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const { data: groups = [] } = useGroups(siteId);
   const zonePickerProps = useZonePickerProps(siteId);
   const createInvitations = useCreateInvitations();
@@ -43,37 +40,20 @@ export function InviteSheet({ siteId, isOpen, onClose }: InviteSheetProps) {
       }
     },
   });
-  const isDirty = useStore(form.store, (state) => !state.isDefaultValue);
   const emailCount = useStore(
     form.store,
     (state) => parseEmailList(state.values.emails).emails.length,
   );
 
-  useEffect(() => {
-    if (isOpen) {
-      form.reset();
-    }
-  }, [form, isOpen]);
-
-  const footer = (
-    <form.AppForm>
-      {isOnline ? <FormErrorBanner form={form} /> : <OfflineBanner />}
-      <form.SubmitButton
-        label={t('people.invite.submit', { count: emailCount })}
-        isDisabled={!isOnline}
-      />
-    </form.AppForm>
-  );
-
   return (
     <>
-      <Sheet
+      <FormSheet
+        form={form}
         isOpen={isOpen}
         onClose={onClose}
         title={t('people.invite.title')}
         subtitle={t('people.invite.subtitle')}
-        isDirty={isDirty}
-        footer={footer}
+        submitLabel={t('people.invite.submit', { count: emailCount })}
       >
         <form.AppField name="emails">
           {(field) => (
@@ -113,7 +93,7 @@ export function InviteSheet({ siteId, isOpen, onClose }: InviteSheetProps) {
         <form.AppField name="zoneId">
           {(field) => <field.SelectField label={t('people.zone.label')} {...zonePickerProps} />}
         </form.AppField>
-      </Sheet>
+      </FormSheet>
       {createInvitations.data && (
         <InviteResultSheet
           batch={createInvitations.data}

@@ -1,18 +1,15 @@
 import { type AnyFormApi, revalidateLogic, useStore } from '@tanstack/react-form';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/errors';
 import type { Schedule, ScheduleCopyInput, Zone } from '@/api/generated';
-import { FormErrorBanner } from '@/components/form-error-banner';
-import { OfflineBanner } from '@/components/offline-banner';
-import { getErrorText, Sheet, showToast, useAppForm } from '@/components/ui';
+import { FormSheet } from '@/components/form-sheet';
+import { getErrorText, showToast, useAppForm } from '@/components/ui';
 import { ZonesField } from '@/features/schedules/components/zones-field';
 import { useScheduleSummary } from '@/features/schedules/hooks/use-schedule-summary';
 import { useScheduleMutations } from '@/features/schedules/hooks/use-schedules';
 import { formatConflict } from '@/features/schedules/schedule-conflict';
 import { createCopySchema } from '@/features/schedules/schemas';
-import { useIsOnline } from '@/lib/connection';
 
 const DEFAULT_VALUES: ScheduleCopyInput = { zoneIds: [] };
 
@@ -32,7 +29,6 @@ export function CopyScheduleSheet({
   onClose,
 }: CopyScheduleSheetProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const summary = useScheduleSummary(siteId, schedule);
   const { copySchedule } = useScheduleMutations(siteId);
 
@@ -55,29 +51,14 @@ export function CopyScheduleSheet({
   });
   const zoneCount = useStore(form.store, (state) => state.values.zoneIds.length);
 
-  useEffect(() => {
-    if (isOpen) {
-      form.reset();
-    }
-  }, [form, isOpen]);
-
-  const footer = (
-    <form.AppForm>
-      {isOnline ? <FormErrorBanner form={form} /> : <OfflineBanner />}
-      <form.SubmitButton
-        label={t('schedules.copy.submit', { count: zoneCount })}
-        isDisabled={!isOnline}
-      />
-    </form.AppForm>
-  );
-
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       isOpen={isOpen}
       onClose={onClose}
       title={t('schedules.copy.title')}
       subtitle={summary}
-      footer={footer}
+      submitLabel={t('schedules.copy.submit', { count: zoneCount })}
     >
       <form.Field name="zoneIds">
         {({ state, handleChange }) => (
@@ -89,6 +70,6 @@ export function CopyScheduleSheet({
           />
         )}
       </form.Field>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,16 +1,13 @@
-import { revalidateLogic, useStore } from '@tanstack/react-form';
+import { revalidateLogic } from '@tanstack/react-form';
 import type { TFunction } from 'i18next';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { setServerErrors } from '@/api/errors';
 import type { ZoneArtworkKind } from '@/api/generated';
-import { FormErrorBanner } from '@/components/form-error-banner';
-import { OfflineBanner } from '@/components/offline-banner';
-import { SectionHeader, Sheet, useAppForm, ZoneArtwork } from '@/components/ui';
+import { FormSheet } from '@/components/form-sheet';
+import { SectionHeader, useAppForm, ZoneArtwork } from '@/components/ui';
 import { createNameSchema } from '@/features/sites/name-schema';
-import { useIsOnline } from '@/lib/connection';
 
 const ARTWORK_KINDS = [
   'office',
@@ -53,7 +50,6 @@ export function ZoneFormSheet({
   onSubmit,
 }: ZoneFormSheetProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const schema = createZoneSchema(t);
   const form = useAppForm({
     defaultValues,
@@ -68,13 +64,6 @@ export function ZoneFormSheet({
       }
     },
   });
-  const isDirty = useStore(form.store, (state) => !state.isDefaultValue);
-
-  useEffect(() => {
-    if (isOpen) {
-      form.reset();
-    }
-  }, [form, isOpen]);
 
   const artworkOptions = ARTWORK_KINDS.map((kind) => ({
     value: kind,
@@ -82,15 +71,14 @@ export function ZoneFormSheet({
     image: <ZoneArtwork kind={kind} width={68} />,
   }));
 
-  const footer = (
-    <form.AppForm>
-      {isOnline ? <FormErrorBanner form={form} /> : <OfflineBanner />}
-      <form.SubmitButton label={submitLabel} isDisabled={!isOnline} />
-    </form.AppForm>
-  );
-
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={title} isDirty={isDirty} footer={footer}>
+    <FormSheet
+      form={form}
+      isOpen={isOpen}
+      onClose={onClose}
+      title={title}
+      submitLabel={submitLabel}
+    >
       <form.AppField name="name">
         {(field) => (
           <field.TextField
@@ -106,6 +94,6 @@ export function ZoneFormSheet({
       <form.AppField name="artwork">
         {(field) => <field.ChoiceGrid label={t('zones.form.artwork')} options={artworkOptions} />}
       </form.AppField>
-    </Sheet>
+    </FormSheet>
   );
 }
