@@ -3365,7 +3365,12 @@ components:
           type: integer
           maximum: 240
           minimum: 0
+        contactSerial:
+          type: string
+          description: Serial of a door's contact sensor. Blank if it has none.
+          maxLength: 200
       required:
+      - contactSerial
       - maxTempC
       - minTempC
       - tempDelayMin
@@ -4534,6 +4539,10 @@ components:
           type: integer
           maximum: 240
           minimum: 0
+        contactSerial:
+          type: string
+          description: Serial of a door's contact sensor. Blank if it has none.
+          maxLength: 200
         name:
           type: string
           maxLength: 60

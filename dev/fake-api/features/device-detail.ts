@@ -7,8 +7,11 @@ export const deviceDetailRoutes: Routes = {
     url: '/devices/{deviceId}',
     handleRequest: ({ path, body }, data) => {
       const device = findEntity(data.devices, path.deviceId);
-      const { minTempC, maxTempC, tempDelayMin, ...changes } = { ...device.settings, ...body };
-      const settings = { minTempC, maxTempC, tempDelayMin };
+      const { minTempC, maxTempC, tempDelayMin, contactSerial, ...changes } = {
+        ...device.settings,
+        ...body,
+      };
+      const settings = { minTempC, maxTempC, tempDelayMin, contactSerial };
       return Object.assign(device, changes, { settings, revision: device.revision + 1 });
     },
   },

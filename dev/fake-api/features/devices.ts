@@ -32,7 +32,7 @@ export function buildDevice(overrides: Partial<Device> = {}): Device {
     stateChangedAt: TIMESTAMP,
     lastSeenAt: TIMESTAMP,
     streamUrl: '',
-    settings: { minTempC: 5, maxTempC: 35, tempDelayMin: 0 },
+    settings: { minTempC: 5, maxTempC: 35, tempDelayMin: 0, contactSerial: '' },
     lastReading: {},
     ...overrides,
   };

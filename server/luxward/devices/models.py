@@ -32,6 +32,7 @@ class DeviceSettings:
     min_temp_c: float = 5
     max_temp_c: float = 35
     temp_delay_min: int = 0
+    contact_serial: str = ""
 
 
 class InstalledGatewayManager(models.Manager["Gateway"]):

@@ -26,6 +26,14 @@ def validate_stream_url(url: str) -> None:
         raise FieldError("stream_url", "invalid_stream_url", message) from error
 
 
+def parse_device_serial(text: str) -> str:
+    serial = normalize_serial(text)
+    if not is_device_serial(serial):
+        message = _("A device's serial has 4 to 64 letters and digits, and is not a gateway's.")
+        raise serializers.ValidationError(message, code="invalid_serial")
+    return serial
+
+
 class GatewayInputSerializer(serializers.Serializer[Any]):
     serial = serializers.CharField(max_length=MAX_TYPED_SERIAL_LENGTH)
     name = NameField(required=False, allow_blank=True)
@@ -48,11 +56,7 @@ class DeviceInputSerializer(serializers.Serializer[Any]):
     stream_url = serializers.CharField(max_length=MAX_URL_LENGTH, required=False, allow_blank=True)
 
     def validate_serial(self, text: str) -> str:
-        serial = normalize_serial(text)
-        if not is_device_serial(serial):
-            message = _("A device's serial has 4 to 64 letters and digits, and is not a gateway's.")
-            raise serializers.ValidationError(message, code="invalid_serial")
-        return serial
+        return parse_device_serial(text)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if DEVICE_PROFILES[attrs["type"]].has_stream:
@@ -78,6 +82,14 @@ class DeviceSettingsSerializer(serializers.Serializer[Any]):
     min_temp_c = NumberField(min_value=-100, max_value=200)
     max_temp_c = NumberField(min_value=-100, max_value=200)
     temp_delay_min = serializers.IntegerField(min_value=0, max_value=240)
+    contact_serial = serializers.CharField(
+        max_length=MAX_TYPED_SERIAL_LENGTH,
+        allow_blank=True,
+        help_text="Serial of a door's contact sensor. Blank if it has none.",
+    )
+
+    def validate_contact_serial(self, text: str) -> str:
+        return parse_device_serial(text) if text else ""
 
 
 class DeviceChangesSerializer(DeviceSettingsSerializer):

@@ -57,7 +57,7 @@ def add_devices(*, site: Site, entries: list[dict[str, Any]]) -> list[Device]:
         raise NotFound
 
     _insert_devices(site, devices)
-    request_config_refresh(gateway_ids)
+    request_zone_config_refresh(zones)
     request_evaluation(zones=zones, at=timezone.now())
     publish_devices(devices)
     return devices
@@ -65,11 +65,12 @@ def add_devices(*, site: Site, entries: list[dict[str, Any]]) -> list[Device]:
 
 def mark_devices_removed(devices: Collection[Device]) -> None:
     """Mark the locked `devices` removed, which keeps their history and frees their serials."""
+    # Precedes `save_devices`, because the refresh skips the gateways of removed devices.
+    request_zone_config_refresh(list(Zone.objects.filter(devices__in=devices)))
     for device in devices:
         device.state = DeviceState.REMOVED
         device.state_changed_at = timezone.now()
     save_devices(devices)
-    request_config_refresh(device.gateway_id for device in devices)
     publish_devices(devices)
 
 

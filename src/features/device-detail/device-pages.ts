@@ -7,6 +7,7 @@ import { DeviceHero } from '@/features/device-detail/components/device-hero';
 import { DoorSection } from '@/features/device-detail/components/door-section';
 import { LightSection } from '@/features/device-detail/components/light-section';
 import {
+  buildContactSensorSetting,
   buildLimitsSetting,
   buildNameSetting,
   buildStreamSetting,
@@ -35,6 +36,6 @@ export const DEVICE_PAGES: Record<Device['type'], DevicePage> = {
     settings: [buildLimitsSetting, ...COMMON_SETTINGS],
   },
   meter: { Section: DeviceHero, seriesKind: 'meter', settings: COMMON_SETTINGS },
-  door: { Section: DoorSection, settings: COMMON_SETTINGS },
+  door: { Section: DoorSection, settings: [buildContactSensorSetting, ...COMMON_SETTINGS] },
   camera: { Section: CameraSection, settings: [buildStreamSetting, ...COMMON_SETTINGS] },
 };

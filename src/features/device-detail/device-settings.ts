@@ -5,7 +5,8 @@ import { z } from 'zod';
 import type { Device, PatchedDeviceChanges, Zone } from '@/api/generated';
 import type { IconName, Option, Tone } from '@/components/ui';
 import { createLimitsSchema } from '@/features/device-detail/limits-schema';
-import { createStreamUrlSchema } from '@/features/devices/schemas';
+import { createDeviceSerialSchema, createStreamUrlSchema } from '@/features/devices/schemas';
+import { SERIAL_INPUT_PROPS } from '@/features/devices/serial-input-props';
 import { formatDecimalInput } from '@/features/energy-policy/decimal-input';
 import { createNameSchema } from '@/features/sites/name-schema';
 import { formatMinutes } from '@/lib/time';
@@ -84,6 +85,29 @@ export const buildStreamSetting: SettingBuilder = ({ device, t }) => ({
   ],
   defaultValues: { streamUrl: device.streamUrl },
   schema: z.object({ streamUrl: createStreamUrlSchema(t) }),
+});
+
+export const buildContactSensorSetting: SettingBuilder = ({ device: { settings }, t }) => ({
+  icon: 'door-open',
+  tone: 'warning',
+  title: t('deviceDetail.contactSensor.title'),
+  summary: settings.contactSerial || t('deviceDetail.contactSensor.none'),
+  fields: [
+    {
+      name: 'contactSerial',
+      label: t('deviceDetail.contactSensor.serial'),
+      hint: t('deviceDetail.contactSensor.hint'),
+      inputProps: SERIAL_INPUT_PROPS,
+    },
+  ],
+  defaultValues: { contactSerial: settings.contactSerial },
+  schema: z.object({
+    contactSerial: z
+      .string()
+      .transform((text) => text.trim() || null)
+      .pipe(createDeviceSerialSchema(t).nullable())
+      .transform((serial) => serial ?? ''),
+  }),
 });
 
 export const buildLimitsSetting: SettingBuilder = ({ device: { settings }, t }) => ({

@@ -49,12 +49,16 @@ export function createStreamUrlSchema(t: TFunction) {
     .regex(STREAM_URL_PATTERN, t('errors.codes.invalid_stream_url'));
 }
 
+export function createDeviceSerialSchema(t: TFunction) {
+  return serialSchema
+    .refine((serial) => getSerialKind(serial) !== null, t('errors.codes.invalid_serial'))
+    .refine((serial) => getSerialKind(serial) !== 'gateway', t('devices.device.wrongKind'));
+}
+
 export function createDeviceSchema(t: TFunction) {
   return z
     .object({
-      serial: serialSchema
-        .refine((serial) => getSerialKind(serial) !== null, t('errors.codes.invalid_serial'))
-        .refine((serial) => getSerialKind(serial) !== 'gateway', t('devices.device.wrongKind')),
+      serial: createDeviceSerialSchema(t),
       type: z.enum(DEVICE_TYPES),
       name: createNameSchema(t),
       zoneId: z.string().min(1, t('devices.form.zoneRequired')),

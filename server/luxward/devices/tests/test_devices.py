@@ -29,7 +29,13 @@ def test_new_device_reaches_the_gateways_config(add_device, zone, events):
 
     [config] = events.list_payloads("config")
     assert config["devices"] == [
-        {"serial": SERIAL, "type": "light", "endpoint": "", "zoneId": str(zone.id)}
+        {
+            "serial": SERIAL,
+            "type": "light",
+            "endpoint": "",
+            "zoneId": str(zone.id),
+            "contactSerial": "",
+        }
     ]
 
 

@@ -27,7 +27,12 @@ from luxward.devices.locks import lock_device_for_change, lock_gateways
 from luxward.devices.models import Device, Gateway
 from luxward.devices.registry import DEVICE_PROFILES
 from luxward.devices.selectors import list_installed_devices
-from luxward.devices.services import mark_devices_removed, request_config_refresh, save_devices
+from luxward.devices.services import (
+    mark_devices_removed,
+    request_config_refresh,
+    request_zone_config_refresh,
+    save_devices,
+)
 from luxward.zones.locks import lock_zones
 from luxward.zones.models import Zone
 from luxward_control.devices import DeviceType
@@ -41,6 +46,11 @@ def update_device(
     device.name = name or device.name
     if DEVICE_PROFILES[device.type].has_stream:
         device.stream_url = stream_url or device.stream_url
+    if "contact_serial" in settings:
+        if device.type != DeviceType.DOOR:
+            message = _("Only a door can have a door sensor.")
+            raise FieldError("contact_serial", "contact_sensor_unsupported", message)
+        request_config_refresh([device.gateway_id])
     device.settings = replace(device.settings, **settings)
     # In a narrower range no temperature would clear the alert.
     range_c = round(device.settings.max_temp_c - device.settings.min_temp_c, 6)
@@ -101,7 +111,7 @@ def move_locked_devices(devices: Collection[Device], *, zones: list[Zone], targe
         if device.type == DeviceType.AIRCON:
             transfer_aircon(device, source=source, target=target)
     save_devices(devices)
-    request_config_refresh(device.gateway_id for device in devices)
+    request_zone_config_refresh(zones)
     publish_devices(devices)
 
 

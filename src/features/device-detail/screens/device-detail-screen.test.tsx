@@ -20,11 +20,11 @@ const history = [null, 0.2, 0.8].map((value, index) => ({
   value,
 }));
 
-async function renderDevice(overrides = {}) {
+async function renderDevice(overrides = {}, points = history) {
   const app = await renderApp({
     route: { name: 'DeviceDetail', params: { siteId: SITE_ID, deviceId: device.id } },
     data: { zones, devices: [{ ...device, ...overrides }], doors: [buildDoor({ id: device.id })] },
-    prepareApi: (api) => api.respond('getDeviceHistory', () => history),
+    prepareApi: (api) => api.respond('getDeviceHistory', () => points),
   });
   await screen.findByText(device.serial);
   return app;
@@ -59,6 +59,34 @@ test('flags a low battery', async () => {
   expect(screen.getByText('15% · Replace soon')).toBeOnTheScreen();
 });
 
+test('explains a history without readings', async () => {
+  await renderDevice({ type: 'temp' }, [{ ...history[0], value: null }]);
+
+  expect(await screen.findByText(/^No readings in the last 24 hours/)).toBeOnTheScreen();
+});
+
+test('offers help for a pending device after the pairing timeout', async () => {
+  await renderDevice({ state: 'pending', stateChangedAt: '2020-01-01T09:00:00+07:00' });
+
+  expect(screen.getByText('Still not connected')).toBeOnTheScreen();
+});
+
+test("replaces an offline light's controls with advice", async () => {
+  await renderDevice({ state: 'offline' });
+
+  expect(screen.getByText(/^Check its power or battery/)).toBeOnTheScreen();
+  expect(screen.queryByText('Blink')).not.toBeOnTheScreen();
+});
+
+test('confirms a successful Blink', async () => {
+  const { api } = await renderDevice();
+
+  await pressText('Blink');
+
+  expect(await screen.findByText('Look for the blinking light')).toBeOnTheScreen();
+  expect(api.getRequests('identifyDevice')).toMatchObject([{ path: { deviceId: device.id } }]);
+});
+
 test('reports a refused Blink', async () => {
   const { api } = await renderDevice();
   api.fail('identifyDevice', buildApiError(409, 'device_offline'));
@@ -83,6 +111,31 @@ test("opens a door's history", async () => {
   await pressText('History of this door');
 
   expect(navigation.getCurrentRoute().name).toBe('AccessHistory');
+});
+
+test("saves a door's normalized contact serial", async () => {
+  await renderDevice({ type: 'door' });
+
+  await saveSetting('Door sensor', 'Sensor serial', ' 0x00158d00-01a2b3c4 ');
+
+  expect(await screen.findByText('00158D0001A2B3C4')).toBeOnTheScreen();
+});
+
+test("clears a door's contact serial when the field is blank", async () => {
+  await renderDevice({ type: 'door', settings: { ...device.settings, contactSerial: 'AB12' } });
+
+  await saveSetting('Door sensor', 'Sensor serial', ' ');
+
+  expect(await screen.findByText('None · add one to detect forced openings')).toBeOnTheScreen();
+});
+
+test('rejects an invalid contact serial without a request', async () => {
+  const { api } = await renderDevice({ type: 'door' });
+
+  await saveSetting('Door sensor', 'Sensor serial', 'AB1');
+
+  expect(await screen.findByText(/4 to 64/)).toBeOnTheScreen();
+  expect(api.getRequests('updateDevice')).toEqual([]);
 });
 
 test('renames the device', async () => {
