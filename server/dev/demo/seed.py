@@ -11,6 +11,7 @@ from dev.demo.seed_control import seed_control
 from dev.demo.seed_energy import seed_energy
 from dev.demo.seed_occupancy import seed_occupancy
 from dev.demo.seed_people import seed_people
+from dev.demo.seed_sensors import seed_sensors
 from dev.demo.seed_sites import seed_sites
 from luxward.accounts.models import User
 
@@ -25,6 +26,7 @@ SEED_STEPS = (
     seed_alerts,
     seed_occupancy,
     seed_energy,
+    seed_sensors,
 )
 
 

@@ -98,7 +98,7 @@ def _list_hourly_loads(
     @cache
     def get_load_kw(hour: int, level: int) -> float:
         local_time = span.start.astimezone(site.tzinfo).replace(hour=hour, minute=30)
-        return _build_room(zone, local_time, level).get_load_kw(device_types)
+        return build_room(zone, local_time, level).get_load_kw(device_types)
 
     loads_kw = []
     for index in range(span.duration // ONE_HOUR + 1):
@@ -116,7 +116,7 @@ def _list_hourly_loads(
     return loads_kw
 
 
-def _build_room(zone: DemoZone, local_time: datetime, level: int) -> SimulatedRoom:
+def build_room(zone: DemoZone, local_time: datetime, level: int) -> SimulatedRoom:
     devices = [SimulatedDevice(layout, "00124B0000000000") for layout in zone.devices]
     for device in devices:
         if device.layout.type is DeviceType.AIRCON:
