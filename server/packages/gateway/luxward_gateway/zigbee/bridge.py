@@ -46,8 +46,8 @@ class Bridge:
             logger.error("Commands need Zigbee2MQTT %d.%d, found %s", *MIN_VERSION, info.version)
         if info.is_cache_enabled:
             logger.warning(
-                "Zigbee2MQTT has advanced.cache_state enabled, so a sensor's first motion after "
-                "a restart can be ignored as cached state"
+                "Zigbee2MQTT has advanced.cache_state enabled, so after a restart a sensor's "
+                "motion can be ignored until it reports no occupancy. Set it to false."
             )
 
     def handle_response(self, response: Response) -> None:

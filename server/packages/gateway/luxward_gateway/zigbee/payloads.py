@@ -35,7 +35,7 @@ class Definition(BaseModel):
 
 
 class BridgeDevice(BaseModel):
-    serial: Serial = Field(validation_alias="ieee_address")
+    serial: Serial = Field(validation_alias=AliasPath("ieee_address"))
     ieee_address: str
     friendly_name: str
     disabled: bool = False
