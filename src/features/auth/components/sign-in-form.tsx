@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { revalidateLogic } from '@tanstack/react-form';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,10 +14,9 @@ import { PasswordField } from '@/features/auth/components/password-field';
 import { useStartSession } from '@/features/auth/hooks/use-start-session';
 import { createSignInSchema } from '@/features/auth/schemas';
 
-type SignInFormProps = AuthFormProps & { onForgotPassword?: (email: string) => void };
-
-export function SignInForm({ invitation, onAuthenticated, onForgotPassword }: SignInFormProps) {
+export function SignInForm({ invitation, onAuthenticated }: AuthFormProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const startSession = useStartSession();
   const passwordInput = useRef<TextInput>(null);
   const schema = createSignInSchema(t);
@@ -56,15 +56,15 @@ export function SignInForm({ invitation, onAuthenticated, onForgotPassword }: Si
       <form.AppForm>
         <form.SubmitButton label={t('auth.signIn.submit')} />
       </form.AppForm>
-      {onForgotPassword && (
-        <Button
-          variant="ghost"
-          size="small"
-          className="-my-2"
-          label={t('auth.signIn.forgotPassword')}
-          onPress={() => onForgotPassword(form.getFieldValue('email'))}
-        />
-      )}
+      <Button
+        variant="ghost"
+        size="small"
+        className="-my-2"
+        label={t('auth.signIn.forgotPassword')}
+        onPress={() =>
+          navigation.navigate('ForgotPassword', { email: form.getFieldValue('email') })
+        }
+      />
     </Card>
   );
 }

@@ -33,9 +33,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
           subtitle={t('auth.signIn.subtitle')}
         />
         {isSessionExpired && <Banner icon="logout" message={t('auth.signIn.sessionExpired')} />}
-        <SignInForm
-          onForgotPassword={(email) => navigation.navigate('ForgotPassword', { email })}
-        />
+        <SignInForm />
         <View className="flex-row flex-wrap gap-3">
           <Button
             variant="card"

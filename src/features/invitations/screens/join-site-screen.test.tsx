@@ -78,6 +78,21 @@ it('switches from the wrong account and signs in with the code', async () => {
   expect(api.getRequests('signIn')[0].body).toMatchObject({ inviteCode: CODE, email });
 });
 
+it('returns to the invitation after a password reset', async () => {
+  const { api, navigation } = await renderApp({ ...signedOutOptions, initialUrl: LINK });
+  await screen.findByText(PREVIEW_TEXT);
+  await pressButton('Forgot password?');
+  await pressButton('Send code');
+  await fillField('Code', 'WXYZ-2345-ABCD');
+  await fillField('New password', 'correct horse');
+  await pressButton('Save and sign in');
+
+  await pressButton('Join site');
+
+  await expectSiteOpened(navigation);
+  expect(api.getRequests('resetPassword')).toMatchObject([{ body: { email: 'alex@example.com' } }]);
+});
+
 it('goes back to Sign in after signing out', async () => {
   const { navigation } = await renderApp({
     initialUrl: LINK,
