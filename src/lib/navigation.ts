@@ -4,9 +4,11 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { DeviceType } from '@/api/generated';
 
+export type AccessSegment = 'doors' | 'people' | 'log';
+
 export type SiteTabParamList = {
   Zones: { siteId: string };
-  Access: { siteId: string };
+  Access: { siteId: string; segment?: AccessSegment };
   Energy: { siteId: string };
   Alerts: { siteId: string };
   Settings: { siteId: string };

@@ -10,16 +10,16 @@ import { InviteSheet } from '@/features/people/components/invite-sheet';
 import { PeopleList } from '@/features/people/components/people-list';
 import { SiteTabHeader } from '@/features/sites/components/site-tab-header';
 import { useIsOnline } from '@/lib/connection';
-import type { SiteTabProps } from '@/lib/navigation';
+import type { AccessSegment, SiteTabProps } from '@/lib/navigation';
 
-const SEGMENTS = ['doors', 'people', 'log'] as const;
+const SEGMENTS: AccessSegment[] = ['doors', 'people', 'log'];
 
-export function AccessScreen({ route }: SiteTabProps<'Access'>) {
-  const { siteId } = route.params;
+export function AccessScreen({ navigation, route }: SiteTabProps<'Access'>) {
+  const { siteId, segment = 'doors' } = route.params;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('doors');
   const [isInviteOpen, setIsInviteOpen] = useState(false);
+  const setSegment = (value: AccessSegment) => navigation.setParams({ segment: value });
 
   return (
     <Screen>

@@ -49,6 +49,18 @@ it('names an owned site that is missing from the cache', async () => {
 });
 
 it.each([
+  ['the site list', undefined],
+  ['the site', { siteId: ownedSite.id }],
+])('opens People on Transfer when Account was opened from %s', async (_origin, params) => {
+  await renderApp({ route: { name: 'Account', params }, data: { sites: [ownedSite] } });
+
+  await pressButton('Delete account');
+  await pressButton('Transfer Shop A');
+
+  expect(await screen.findByRole('radio', { name: 'People' })).toBeChecked();
+});
+
+it.each([
   ['Transfer Shop A', 'Access'],
   ['Delete in Settings: Shop A', 'Settings'],
 ])('navigates from "%s" to the %s tab', async (buttonName, expectedTab) => {

@@ -4,11 +4,10 @@ import { View } from 'react-native';
 
 import type { Site } from '@/api/generated';
 import { Button, Sheet, Text } from '@/components/ui';
-import type { SiteTabParamList } from '@/lib/navigation';
 
 const SITE_LINKS = [
-  { action: 'transfer', tab: 'Access', variant: 'card' },
-  { action: 'delete', tab: 'Settings', variant: 'danger' },
+  { action: 'transfer', tab: { screen: 'Access', params: { segment: 'people' } }, variant: 'card' },
+  { action: 'delete', tab: { screen: 'Settings' }, variant: 'danger' },
 ] as const;
 
 type OwnedSitesSheetProps = { sites: Site[]; isOpen: boolean; onClose: () => void };
@@ -18,9 +17,9 @@ export function OwnedSitesSheet({ sites, isOpen, onClose }: OwnedSitesSheetProps
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  function openSiteTab(siteId: string, screen: keyof SiteTabParamList) {
+  function openSiteTab(siteId: string, tab: (typeof SITE_LINKS)[number]['tab']) {
     onClose();
-    navigation.dispatch(StackActions.popTo('SiteHome', { siteId, screen }));
+    navigation.dispatch(StackActions.popTo('SiteHome', { siteId, ...tab }));
   }
 
   return (
