@@ -21,14 +21,14 @@ function DateRangeForm({ value, today, onChange }: DateRangeFormProps) {
   return (
     <>
       <View className="flex-row flex-wrap gap-2">
-        {PRESET_DAY_COUNTS.map((count) => (
+        {PRESET_DAY_COUNTS.map((dayCount) => (
           <Button
-            key={count}
+            key={dayCount}
             variant="secondary"
             size="small"
             className="grow"
-            label={count === 1 ? t('time.today') : t('access.filters.lastDays', { count })}
-            onPress={() => onChange({ firstDate: addDays(today, 1 - count), lastDate: today })}
+            label={dayCount === 1 ? t('time.today') : t('access.filters.lastDays', { dayCount })}
+            onPress={() => onChange({ firstDate: addDays(today, 1 - dayCount), lastDate: today })}
           />
         ))}
       </View>
