@@ -33,3 +33,7 @@ test.each([
 ])('normalizeSerial returns only the address of the install code %j', (text) => {
   expect(normalizeSerial(text)).toBe('00124B0029F3A1C7');
 });
+
+test('a Hue install code with a key and no address is not a serial', () => {
+  expect(getSerialKind(normalizeSerial(`hue:z:${INSTALL_KEY}`))).toBeNull();
+});

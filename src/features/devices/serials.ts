@@ -1,6 +1,7 @@
 export type SerialKind = 'device' | 'gateway';
 
-const DEVICE_SERIAL_PATTERN = /^[A-Z0-9]{4,64}$/;
+// `HUEZ` starts a Hue install code that ends before its address, and is followed by the secret key.
+const DEVICE_SERIAL_PATTERN = /^(?!HUEZ)[A-Z0-9]{4,64}$/;
 const GATEWAY_SERIAL_PATTERN = /^GW[A-Z2-7]{20}$/;
 // Whitespace, colons, the minus sign, dash punctuation and invisible format characters.
 const SEPARATOR_PATTERN = /[\s:\u2212\p{Pd}\p{Cf}]/gu;
