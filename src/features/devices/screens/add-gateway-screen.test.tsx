@@ -4,6 +4,8 @@ import { renderScanner, scanQrCode } from '@/features/devices/test-utils';
 import { fillField, pressButton } from '@/lib/input-test-utils';
 import { buildApiError, buildGateway, SITE_ID } from '@dev/fake-api';
 
+jest.useFakeTimers();
+
 const SERIAL = 'GWABCDEFGHIJKLMNOP2345';
 const route = { name: 'AddGateway', params: { siteId: SITE_ID } };
 
