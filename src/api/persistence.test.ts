@@ -1,11 +1,14 @@
 import { MutationObserver, onlineManager } from '@tanstack/react-query';
+import { persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
 import { act, screen } from '@testing-library/react-native';
 
-import { storeCommand } from '@/api/cache';
-import { createSiteMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { storeCommand, storeReadings } from '@/api/cache';
+import { createSiteMutation, listZonesQueryKey } from '@/api/generated/@tanstack/react-query.gen';
+import { createPersistOptions } from '@/api/persistence';
+import { createQueryClient } from '@/api/query-client';
 import { renderSiteNames } from '@/components/query-test-utils';
 import { accountStorage } from '@/lib/storage';
-import { buildCommand, NETWORK_ERROR, SESSION_TOKEN } from '@dev/fake-api';
+import { buildCommand, buildZone, NETWORK_ERROR, SESSION_TOKEN, SITE_ID } from '@dev/fake-api';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 4, 14, 2) }));
 afterEach(() => onlineManager.setOnline(true));
@@ -52,6 +55,26 @@ describe('persisted cache', () => {
     storeCommand(queryClient, command);
 
     expect(await readPersistedCache()).not.toContain(command.id);
+  });
+
+  it('writes only the first and last state of 50 readings in one write interval', async () => {
+    const queryClient = createQueryClient();
+    const zone = buildZone();
+    queryClient.setQueryData(listZonesQueryKey({ path: { siteId: SITE_ID } }), [zone]);
+    persistQueryClientSubscribe({ queryClient, ...createPersistOptions(1000, () => true) });
+    const writeSpy = jest.spyOn(accountStorage, 'set');
+
+    for (let lux = 1; lux <= 50; lux += 1) {
+      const zones = [{ zoneId: zone.id, temperatureC: null, lux }];
+      storeReadings(queryClient, { siteId: SITE_ID, readings: [], zones });
+      await jest.advanceTimersByTimeAsync(20);
+    }
+    await jest.runOnlyPendingTimersAsync();
+
+    const writtenZones = writeSpy.mock.calls.flatMap(
+      ([, json]) => JSON.parse(json).clientState.queries[0].state.data,
+    );
+    expect(writtenZones).toMatchObject([{ lux: 1 }, { lux: 50 }]);
   });
 
   it('fails an offline mutation instead of queueing it', async () => {
