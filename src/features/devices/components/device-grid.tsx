@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -78,6 +78,15 @@ export function DeviceGrid({ siteId, zoneId, header }: DeviceGridProps) {
     },
     [navigation, siteId],
   );
+  // FlashList re-renders every mounted cell when `renderItem` changes identity.
+  const renderDevice = useCallback(
+    ({ item, index }: ListRenderItemInfo<Device>) => (
+      <View className={cn('grow pb-3', index % COLUMN_COUNT === 0 ? 'pr-1.5' : 'pl-1.5')}>
+        <DeviceTile device={item} onOpen={openDevice} />
+      </View>
+    ),
+    [openDevice],
+  );
 
   const addAction = {
     label: t('devices.device.add'),
@@ -92,11 +101,7 @@ export function DeviceGrid({ siteId, zoneId, header }: DeviceGridProps) {
         numColumns={COLUMN_COUNT}
         keyExtractor={(device) => device.id}
         getItemType={(device) => device.type}
-        renderItem={({ item, index }) => (
-          <View className={cn('grow pb-3', index % COLUMN_COUNT === 0 ? 'pr-1.5' : 'pl-1.5')}>
-            <DeviceTile device={item} onOpen={openDevice} />
-          </View>
-        )}
+        renderItem={renderDevice}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
             {header}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -32,12 +32,17 @@ export function ZoneList({ siteId, zones, filter, onFilterChange }: ZoneListProp
     (zone: Zone) => navigation.navigate('ZoneDetail', { siteId, zoneId: zone.id }),
     [navigation, siteId],
   );
+  // FlashList re-renders every mounted cell when `renderItem` changes identity.
+  const renderZone = useCallback(
+    ({ item }: ListRenderItemInfo<Zone>) => <ZoneCard zone={item} onOpen={openZone} />,
+    [openZone],
+  );
 
   return (
     <FlashList
       data={filterZones(zones, filter)}
       keyExtractor={(zone) => zone.id}
-      renderItem={({ item }) => <ZoneCard zone={item} onOpen={openZone} />}
+      renderItem={renderZone}
       ItemSeparatorComponent={CardSeparator}
       ListHeaderComponent={
         <View className="gap-2 pb-2">
