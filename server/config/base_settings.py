@@ -72,6 +72,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),
     "timeout": 10,
+    # Ends the exponential backoff, so that a request reconnects as soon as PostgreSQL is back.
+    "reconnect_timeout": 2,
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 MAX_GROUP_EVENTS = env.int("MAX_GROUP_EVENTS", default=2000)
