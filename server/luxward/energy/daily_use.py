@@ -58,7 +58,10 @@ class DayUse:
         """As `is_covered_until`, and also false if the site had no meter for part of that time."""
         covered = sum((item.covered_duration for item in self.meter_days.values()), timedelta())
         is_metered = covered >= end - self.span.start - MAX_UNCOVERED_DURATION
-        return is_metered and self.is_covered_until(end)
+        # Meters installed together during the day overlap, so `covered` can exceed the day.
+        latest_start = self.span.start + MAX_UNCOVERED_DURATION
+        has_meter_at_start = any(meter.installed_at <= latest_start for meter in self.meters)
+        return is_metered and has_meter_at_start and self.is_covered_until(end)
 
     def is_covered_until(self, end: datetime) -> bool:
         """Return whether no meter in service was silent between the day's start and `end`."""
