@@ -37,6 +37,8 @@ class ErrorFormatter(ExceptionFormatter):
     def get_errors(self) -> list[Error]:
         errors = super().get_errors()
         for error in errors:
+            # `detail` can quote the input, and UTF-8 cannot encode a lone surrogate.
+            error.detail = error.detail.encode(errors="replace").decode()
             if error.attr is None or error.attr == api_settings.NON_FIELD_ERRORS_KEY:
                 error.attr = None
             else:

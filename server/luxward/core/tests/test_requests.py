@@ -26,3 +26,9 @@ def test_oversized_body_is_refused(owner_api):
     response = owner_api.post("/sites", {"name": "x" * 300_000})
 
     assert get_error(response) == (413, "request_too_large", None)
+
+
+def test_lone_surrogate_in_a_choice_is_refused(owner_api):
+    response = owner_api.patch("/me", r'{"locale": "\ud800"}', content_type="application/json")
+
+    assert get_error(response) == (400, "invalid_choice", "locale")
