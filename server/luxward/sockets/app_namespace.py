@@ -7,7 +7,7 @@ from socketio.exceptions import ConnectionRefusedError
 
 from luxward.accounts.services import hash_token
 from luxward.core.events import APP_NAMESPACE
-from luxward.sockets.database import run_with_database
+from luxward.sockets.database import refuse_on_database_error, run_with_database
 from luxward.sockets.subscriptions import get_rooms_by_token
 
 
@@ -23,7 +23,8 @@ class AppNamespace(socketio.AsyncNamespace):  # type: ignore[misc]
     async def on_connect(self, sid: str, environ: dict[str, Any], auth: Any) -> None:
         digest = hash_token(str(auth.get("token")) if isinstance(auth, dict) else "")
         async with self._room_lock:
-            rooms_by_token = await run_with_database(get_rooms_by_token, [digest])
+            with refuse_on_database_error():
+                rooms_by_token = await run_with_database(get_rooms_by_token, [digest])
             if digest not in rooms_by_token:
                 raise ConnectionRefusedError("authentication_failed")
             await self._set_rooms(sid, rooms_by_token[digest])

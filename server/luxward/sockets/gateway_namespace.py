@@ -17,7 +17,7 @@ from luxward.ingestion.connections import (
 )
 from luxward.ingestion.heartbeats import record_heartbeat
 from luxward.ingestion.messages import ReceivedAck, describe_error, parse_report
-from luxward.sockets.database import run_with_database
+from luxward.sockets.database import refuse_on_database_error, run_with_database
 from luxward.sockets.group_commit import GroupCommitter
 from luxward_control.messages import (
     GATEWAY_NAMESPACE,
@@ -49,12 +49,13 @@ class GatewayNamespace(socketio.AsyncNamespace):  # type: ignore[misc]
     async def on_connect(self, sid: str, environ: dict[str, Any], payload: Any) -> None:
         try:
             auth = GatewayAuth.model_validate(payload)
-            gateway_id = await run_with_database(authenticate_gateway, auth)
+            with refuse_on_database_error():
+                gateway_id = await run_with_database(authenticate_gateway, auth)
+                await run_with_database(record_heartbeat, gateway_id, auth.firmware)
         except ValidationError as error:
             raise ConnectionRefusedError("invalid_credentials") from error
         except GatewayRefusedError as error:
             raise ConnectionRefusedError(str(error)) from error
-        await run_with_database(record_heartbeat, gateway_id, auth.firmware)
         await self.enter_room(sid, get_gateway_room(gateway_id))
         self._gateway_ids[sid] = gateway_id
         # A background task lets the connection be accepted before the first event is sent.
