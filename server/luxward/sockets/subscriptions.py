@@ -6,8 +6,9 @@ from uuid import UUID
 
 from luxward.access.grants.selectors import get_permitted_door_ids
 from luxward.accounts.models import SessionToken
+from luxward.alerts.models import Alert
 from luxward.core import rooms
-from luxward.sites.selectors import list_active_memberships
+from luxward.sites.selectors import list_active_memberships, list_managers
 
 
 def get_rooms_by_token(token_digests: Collection[str]) -> dict[str, set[str]]:
@@ -28,3 +29,10 @@ def get_rooms_by_token(token_digests: Collection[str]) -> dict[str, set[str]]:
         if membership.zone_id:
             user_rooms.add(rooms.get_zone_room(membership.zone_id))
     return {token.key: rooms_by_user[token.user_id] for token in tokens}
+
+
+def filter_push_rooms(alert_id: str, user_rooms: Collection[str]) -> list[str]:
+    """Return those of `user_rooms` whose user still manages the alert's site."""
+    site_ids = Alert.objects.filter(id=alert_id).values("site_id")
+    user_ids = list_managers().filter(site_id__in=site_ids).values_list("user_id", flat=True)
+    return [room for room in map(rooms.get_user_room, user_ids) if room in user_rooms]
