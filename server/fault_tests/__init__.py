@@ -1,0 +1,1 @@
+"""Fault tests, which `npm run test:faults` runs. docs/development.md gives the method."""
