@@ -59,3 +59,10 @@ def test_access_log_shows_the_photo(owner_api, site, door):
     owner_api.open_door(door)
 
     assert owner_api.list_access_events(site)[0]["photoPath"] == expected_path
+
+
+def test_missing_file_is_not_found(owner_api, media_directory):
+    photo_path = owner_api.upload_photo(encode_image()).json()["photoPath"]
+    next(media_directory.rglob("*.jpg")).unlink()
+
+    assert get_error(owner_api.get(photo_path)) == (404, "not_found", None)

@@ -24,9 +24,14 @@ class UserPhotoView(AuthenticatedView):
         user = get_object_or_404(User.objects.exclude(photo=""), id=user_id)
         if user != self.user and not have_shared_site(self.user, user):
             raise NotFound
-        with user.photo.open() as file:
-            headers = {"Cache-Control": "private, max-age=86400"}
-            return HttpResponse(file.read(), content_type="image/jpeg", headers=headers)
+        try:
+            with user.photo.open() as file:
+                content = file.read()
+        except FileNotFoundError as error:
+            # A concurrent upload deletes the previous file after `user` was loaded.
+            raise NotFound from error
+        headers = {"Cache-Control": "private, max-age=86400"}
+        return HttpResponse(content, content_type="image/jpeg", headers=headers)
 
 
 class DeleteAccountView(AuthenticatedView):
