@@ -1,3 +1,4 @@
+from contextlib import contextmanager
 from datetime import datetime, time, timedelta
 from io import BytesIO
 from operator import itemgetter
@@ -5,7 +6,7 @@ from uuid import uuid4
 from zoneinfo import ZoneInfo
 
 from django.core.files.uploadedfile import SimpleUploadedFile
-from django.db import connection
+from django.db import connection, transaction
 from django.test import TestCase
 from django.test.utils import CaptureQueriesContext
 from PIL import Image
@@ -32,6 +33,13 @@ def parse_site_time(text):
 def run_commit_hooks():
     """Run the block's `on_commit` callbacks, although a test's transaction never commits."""
     return TestCase.captureOnCommitCallbacks(execute=True)
+
+
+@contextmanager
+def roll_back_changes():
+    with transaction.atomic():
+        yield
+        transaction.set_rollback(True)
 
 
 def run_sweep():

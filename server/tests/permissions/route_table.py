@@ -1,8 +1,11 @@
 """Who may call each route. `{name}` is the id of that attribute of the `rows` fixture."""
 
+import re
 from uuid import uuid4
 
 from tests.factories import PASSWORD
+
+PLACEHOLDER = re.compile(r"{(\w+)(?:\.(\w+))?}")
 
 OK = "ok"
 # Expected results for: owner, manager, occupant, revoked member, stranger, anonymous.
@@ -140,3 +143,9 @@ ROUTES = [
         {"email": "{user.email}", "code": "{reset.code}", "password": PASSWORD},
     ),
 ]
+
+
+def fill_placeholders(text, rows):
+    return PLACEHOLDER.sub(
+        lambda match: str(getattr(getattr(rows, match[1]), match[2] or "id")), text
+    )

@@ -1,27 +1,18 @@
 """Every route and socket event against every kind of caller."""
 
 import json
-import re
 from types import SimpleNamespace
 from uuid import uuid4
 
 import pytest
-from django.db import transaction
 from django.urls import get_resolver, resolve
 
 from luxward.accounts.services import hash_token
 from luxward.sockets.schema import APP_EVENTS
 from luxward.sockets.subscriptions import get_rooms_by_token
+from tests.helpers import roll_back_changes
 from tests.permissions.event_table import EVENTS
-from tests.permissions.route_table import OK, ROUTES
-
-PLACEHOLDER = re.compile(r"{(\w+)(?:\.(\w+))?}")
-
-
-def fill_placeholders(text, rows):
-    return PLACEHOLDER.sub(
-        lambda match: str(getattr(getattr(rows, match[1]), match[2] or "id")), text
-    )
+from tests.permissions.route_table import OK, PLACEHOLDER, ROUTES, fill_placeholders
 
 
 def list_methods(view):
@@ -36,9 +27,8 @@ def test_route_answers_each_caller_by_role(rows, callers, route, expected, body)
 
     results = {}
     for name, api in callers.items():
-        with transaction.atomic():
+        with roll_back_changes():
             status_code = api.generic(method, path, content, "application/json").status_code
-            transaction.set_rollback(True)
         results[name] = OK if status_code < 300 else status_code
 
     assert results == dict(zip(callers, expected, strict=True))
