@@ -107,3 +107,9 @@ def test_inventory_does_not_block_the_gateway(site, gateway, owner_api, check_ne
         if inventory := parse_payload(Inventory, payload):
             store_inventory(gateway.row.id, inventory)
         assert owner_api.get(f"/sites/{site.id}/discovered-devices").status_code == 200
+
+
+def test_event_with_a_23_hour_utc_offset_is_acknowledged(gateway, light):
+    event = gateway.build_event(light, state={"online": False})
+
+    assert gateway.send_report(event | {"at": "2027-01-04T09:00:00+23:00"}) == 1

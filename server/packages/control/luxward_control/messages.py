@@ -1,5 +1,6 @@
 """The payloads of the gateway protocol, which docs/gateway-protocol.md describes."""
 
+from datetime import UTC
 from typing import Annotated, Any, Literal, Self
 from uuid import UUID
 
@@ -39,7 +40,12 @@ Text = Annotated[str, Field(pattern=r"^[^\x00]*$")]
 ShortText = Annotated[Text, Field(max_length=64)]
 Serial = Annotated[Text, Field(min_length=1, max_length=200), AfterValidator(normalize_serial)]
 Percent = Annotated[int, Field(ge=0, le=100)]
-Timestamp = Annotated[AwareDatetime, Field(ge="1970-01-01T00:00:00Z", lt="3000-01-01T00:00:00Z")]
+Timestamp = Annotated[
+    AwareDatetime,
+    Field(ge="1970-01-01T00:00:00Z", lt="3000-01-01T00:00:00Z"),
+    # PostgreSQL refuses a UTC offset of 16 hours or more.
+    AfterValidator(lambda timestamp: timestamp.astimezone(UTC)),
+]
 
 
 class Message(BaseModel):
