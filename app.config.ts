@@ -2,7 +2,12 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  type ConfigPlugin,
+  withAndroidManifest,
+  withEntitlementsPlist,
+} from 'expo/config-plugins';
 
 const APPLICATION_ID = 'com.luxward.app';
 
@@ -36,13 +41,20 @@ const withCleartextTraffic: ConfigPlugin = (baseConfig) =>
     return manifestConfig;
   });
 
+/** Removes the push entitlement that expo-notifications adds. Local notifications do not need it. */
+const withoutPushEntitlement: ConfigPlugin = (baseConfig) =>
+  withEntitlementsPlist(baseConfig, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['aps-environment'];
+    return entitlementsConfig;
+  });
+
 const background = getThemeColors('background');
 
 const config: ExpoConfig = {
   name: 'Luxward',
   slug: 'luxward',
   scheme: 'luxward',
-  version: '0.1.0',
+  version: '1.0.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
@@ -59,8 +71,12 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    // Expo's template and modules declare these for features that the app does not use.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
     adaptiveIcon: {
@@ -135,4 +151,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withCleartextTraffic(config);
+export default withoutPushEntitlement(withCleartextTraffic(config));
