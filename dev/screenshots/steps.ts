@@ -1,0 +1,107 @@
+import path from 'node:path';
+
+import { expect, type Page, type Route } from '@playwright/test';
+import type { ParseKeys } from 'i18next';
+
+import type { AppPage } from '../../e2e/support/app-page';
+import { API_URL } from '../../e2e/support/environment';
+
+/** Reanimated transitions run in JavaScript, where Playwright can neither disable nor await them. */
+const TRANSITION_DURATION_MS = 600;
+
+type StepContext = {
+  page: Page;
+  app: AppPage;
+  translateKey: (key: ParseKeys, values?: Record<string, string>) => string;
+  formatName: (name: string) => string;
+  colorSchemes: readonly ('light' | 'dark')[];
+  outputDirectory: string;
+};
+
+export type Step = (context: StepContext) => Promise<unknown>;
+
+/** One launch of the app. Without `role`, it starts signed out. */
+export type Flow = { name: string; role?: 'owner' | 'occupant'; setup?: Step[]; steps: Step[] };
+
+export function pressControl(key: ParseKeys): Step {
+  return ({ app, translateKey }) => {
+    const label = translateKey(key);
+    return app.getButton(label).or(app.getText(label)).last().click();
+  };
+}
+
+/** Presses the card or row of the site, zone, device or person called `name` in the demo data. */
+export function pressEntity(name: string): Step {
+  return ({ app }) =>
+    app
+      .getText(new RegExp(`^${name}`))
+      .first()
+      .click();
+}
+
+export function selectTab(key: ParseKeys): Step {
+  return ({ page, translateKey }) => page.getByRole('tab', { name: translateKey(key) }).click();
+}
+
+export function fillField(key: ParseKeys, value: string): Step {
+  return ({ app, translateKey }) => app.getField(translateKey(key)).fill(value);
+}
+
+export function scrollVertically(distance = 600): Step {
+  return async ({ page }) => {
+    await page.mouse.move(160, 450);
+    await page.mouse.wheel(0, distance);
+  };
+}
+
+export function stubApi(
+  method: 'GET' | 'POST',
+  pathPattern: string,
+  handleRoute: (route: Route) => unknown,
+): Step {
+  return ({ page }) =>
+    page.route(`${API_URL}${pathPattern}`, (route) =>
+      route.request().method() === method ? handleRoute(route) : route.fallback(),
+    );
+}
+
+/** Saves one image for each colour scheme, without waiting for skeletons to disappear. */
+export function captureState(name: string): Step {
+  return async ({ page, colorSchemes, outputDirectory }) => {
+    for (const colorScheme of colorSchemes) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(TRANSITION_DURATION_MS);
+      await page.waitForFunction(() =>
+        Array.from(document.images).every((image) => image.complete || image.loading === 'lazy'),
+      );
+      await page.screenshot({ path: path.join(outputDirectory, colorScheme, `${name}.png`) });
+    }
+  };
+}
+
+export function captureScreen(name: string): Step {
+  return async (context) => {
+    const skeletons = context.page
+      .getByLabel(context.translateKey('common.loading'), { exact: true })
+      .filter({ visible: true });
+    await expect(skeletons).toHaveCount(0);
+    await captureState(name)(context);
+  };
+}
+
+export function visitScreen(key: ParseKeys, name: string): Step[] {
+  return [pressControl(key), captureScreen(name), pressControl('common.back')];
+}
+
+export function visitSheet(key: ParseKeys, name: string): Step[] {
+  return [pressControl(key), captureScreen(name), closeSheet];
+}
+
+export async function closeSheet(context: StepContext): Promise<void> {
+  await pressControl('common.close')(context);
+  await expect(context.page.getByRole('dialog')).toHaveCount(0);
+}
+
+export function waitForText(key: ParseKeys): Step {
+  return ({ app, translateKey }) => app.getText(translateKey(key)).first().waitFor();
+}
