@@ -43,9 +43,12 @@ function DateButton({ today, isInvalid, ...pickerProps }: DateButtonProps) {
 export function ClosedDayDateFields({ form, today }: { form: ClosedDayForm; today: string }) {
   const { t } = useTranslation();
 
-  function clampLastDate({ value: firstDate }: { value: string }) {
-    if (form.getFieldValue('lastDate') < firstDate) {
-      form.setFieldValue('lastDate', firstDate);
+  /** Also moves `lastDate`, to keep a one-day range at one day and any range in order. */
+  function setFirstDate(nextFirstDate: string) {
+    const { firstDate, lastDate } = form.state.values;
+    form.setFieldValue('firstDate', nextFirstDate);
+    if (lastDate === firstDate || lastDate < nextFirstDate) {
+      form.setFieldValue('lastDate', nextFirstDate);
     }
   }
 
@@ -57,12 +60,12 @@ export function ClosedDayDateFields({ form, today }: { form: ClosedDayForm; toda
         return (
           <View>
             <View className="flex-row flex-wrap gap-3">
-              <form.Field name="firstDate" listeners={{ onChange: clampLastDate }}>
-                {({ state, handleChange }) => (
+              <form.Field name="firstDate">
+                {({ state }) => (
                   <DateButton
                     label={t('schedules.closedDays.form.firstDate')}
                     value={state.value}
-                    onChange={handleChange}
+                    onChange={setFirstDate}
                     today={today}
                   />
                 )}

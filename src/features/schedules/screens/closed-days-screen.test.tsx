@@ -49,6 +49,18 @@ it('creates one day for all zones by default', async () => {
   expect(api.data.closedDays).toMatchObject([{ name: 'Labour Day', zoneIds: ZONE_IDS }]);
 });
 
+it('keeps a one-day range when the first date moves earlier', async () => {
+  const { api } = await renderClosedDays([]);
+
+  await pressButton('Add a holiday');
+  await fillField('Name', 'Storm');
+  await pickDateTime('First day', '2027-02-03');
+  await pressButton('Save');
+
+  await screen.findByText('Closed days saved');
+  expect(api.data.closedDays).toMatchObject([{ firstDate: '2027-02-03', lastDate: '2027-02-03' }]);
+});
+
 it('changes the zones of a closed day', async () => {
   await renderClosedDays([CLOSED_DAY]);
 
