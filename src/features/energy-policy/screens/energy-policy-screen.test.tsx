@@ -75,6 +75,12 @@ it('finds a currency by its country', async () => {
   expect(await savePolicy(api)).toMatchObject({ currency: 'JPY' });
 });
 
+it('describes a meter whose switch is off as not a sub-meter', async () => {
+  await renderPolicyScreen();
+
+  expect(await screen.findByText('Not a sub-meter, counted in the total')).toBeOnTheScreen();
+});
+
 it('saves a sub-meter', async () => {
   const meters = [buildMeterUse(), buildMeterUse({ id: 'meter-2', name: 'Chiller' })];
   const { api } = await renderPolicyScreen({ report: { meters } });

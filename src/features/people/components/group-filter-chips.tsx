@@ -57,7 +57,7 @@ export function GroupFilterChips({
           </View>
           <ActionChip
             icon="plus"
-            label={t('people.list.addGroup')}
+            label={t('people.groups.create')}
             onPress={() => setIsCreating(true)}
             isDisabled={!isOnline}
           />

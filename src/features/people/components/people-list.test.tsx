@@ -101,6 +101,14 @@ it("opens the selected group's page", async () => {
   });
 });
 
+it('opens the group form from the "New group" chip', async () => {
+  await renderList();
+
+  await pressText('New group');
+
+  expect(await screen.findByText('Create group')).toBeOnTheScreen();
+});
+
 it('virtualises 2,000 people and requests the next page at the end', async () => {
   const { api } = await renderList({ data: { memberships: residents } });
   await screen.findByText('Show more');

@@ -32,6 +32,14 @@ it('names the devices that are removed with the zone', async () => {
   ).toBeOnTheScreen();
 });
 
+it('shows the irreversibility warning before the device names', async () => {
+  await renderScreen(<DeleteZoneSheet zone={zone} isOpen onClose={jest.fn()} />, {
+    data: { zones: [zone], devices },
+  });
+
+  expect(await screen.findByText(/^This can't be undone\..*Desk row/)).toBeOnTheScreen();
+});
+
 it('deletes the zone and returns to the list', async () => {
   const { api } = await openDeleteSheet();
 
