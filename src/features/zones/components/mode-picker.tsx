@@ -53,7 +53,7 @@ export function ModePicker<Mode extends ZoneMode>({
         disabled={isDisabled}
         onPress={() => selectMode(mode)}
         className={cn(
-          'min-h-14.5 shrink grow items-center justify-center gap-0.5 rounded-[18px] py-1.5 active:opacity-70',
+          'min-h-14.5 shrink grow items-center gap-0.5 rounded-[18px] px-1 py-1.75 active:opacity-70',
           isSelected && surface,
           isDisabled && 'opacity-70',
         )}
@@ -64,7 +64,7 @@ export function ModePicker<Mode extends ZoneMode>({
         <Text
           variant="captionStrong"
           color={textColor}
-          numberOfLines={1}
+          numberOfLines={2}
           adjustsFontSizeToFit
           className="min-w-9 text-center"
         >
