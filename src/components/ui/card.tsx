@@ -10,6 +10,7 @@ const cardVariants = tv({
     variant: {
       plain: '',
       lit: '',
+      highlighted: 'border-primary',
       tile: 'rounded-tile p-3',
       dashed: 'rounded-tile border-dashed border-fill-strong bg-transparent p-3 shadow-none',
     },
@@ -17,21 +18,27 @@ const cardVariants = tv({
   },
 });
 
+const GRADIENTS = {
+  lit: { color: 'lit', start: { x: 0, y: 0.5 }, end: { x: 1, y: 0.5 } },
+  highlighted: { color: 'glow-left', start: { x: 0.5, y: 1 }, end: { x: 0.5, y: 0 } },
+} as const;
+
 type CardProps = ViewProps & {
-  variant?: 'plain' | 'lit' | 'tile' | 'dashed';
+  variant?: 'plain' | 'lit' | 'highlighted' | 'tile' | 'dashed';
   onPress?: () => void;
 };
 
-function LitBackground() {
-  const colors = [useThemeColor('card'), useThemeColor('lit')] as const;
+function GradientBackground({ variant }: { variant: keyof typeof GRADIENTS }) {
+  const { color, start, end } = GRADIENTS[variant];
+  const colors = [useThemeColor('card'), useThemeColor(color)] as const;
 
   return (
     <View className="absolute inset-0 overflow-hidden rounded-[23px] opacity-90">
       <LinearGradient
         colors={colors}
         locations={[0.34, 0.92]}
-        start={{ x: 0, y: 0.5 }}
-        end={{ x: 1, y: 0.5 }}
+        start={start}
+        end={end}
         style={StyleSheet.absoluteFill}
       />
     </View>
@@ -42,7 +49,7 @@ export function Card({ variant = 'plain', onPress, className, children, ...props
   const cardClassName = cardVariants({ variant, isPressable: Boolean(onPress), className });
   const content = (
     <>
-      {variant === 'lit' && <LitBackground />}
+      {(variant === 'lit' || variant === 'highlighted') && <GradientBackground variant={variant} />}
       {children}
     </>
   );

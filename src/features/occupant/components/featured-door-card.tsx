@@ -1,5 +1,4 @@
 import { useWindowDimensions, View } from 'react-native';
-import { cn } from 'tailwind-variants';
 
 import type { Door } from '@/api/generated';
 import { Card, DeviceImage, Text } from '@/components/ui';
@@ -24,7 +23,7 @@ export function FeaturedDoorCard({ door, idleText, distanceMeters }: FeaturedDoo
   const isNearest = distanceMeters !== undefined;
 
   return (
-    <Card className={cn('gap-3', isNearest && 'border-primary')}>
+    <Card variant={isNearest ? 'highlighted' : 'plain'} className="gap-3">
       <View>
         <View className="min-h-6">
           {isNearest && <NearestDoorBadge distanceMeters={distanceMeters} />}
