@@ -7,7 +7,6 @@ import type { Device } from '@/api/generated';
 import { OPEN_ZONE_STEPS, openOffice } from './screen-flows';
 import {
   captureScreen,
-  captureState,
   fillField,
   type Flow,
   pressControl,
@@ -95,31 +94,37 @@ export const STATE_FLOWS: Flow[] = [
     ],
     steps: [
       openOffice,
-      captureState('state-loading'),
+      captureScreen('state-loading', waitForText('zones.title')),
       selectTab('access.title'),
-      waitForText('errors.loadFailed'),
-      captureState('state-error'),
+      captureScreen('state-error', waitForText('errors.loadFailed')),
     ],
   },
   {
-    name: 'in flight, refused and offline',
+    name: 'in flight and refused',
     role: 'owner',
     steps: [
       openOffice,
       selectTab('access.title'),
       pressControl('access.button.idle'),
-      captureState('state-in-flight'),
+      captureScreen('state-in-flight', waitForText('access.status.waiting')),
       stubApi('POST', '/doors/*/open', respondWithError(403, 'outside_window')),
       pressControl('access.button.idle'),
-      captureState('state-refused-door'),
-      selectTab('zones.title'),
+      captureScreen('state-refused-door', waitForText('access.reasons.outside_window')),
+    ],
+  },
+  {
+    name: 'offline',
+    role: 'owner',
+    steps: [
+      ...OPEN_ZONE_STEPS,
+      waitForText('climate.title'),
       ({ app }) => app.disconnectNetwork(),
       ({ app, translateKey }) =>
         app
           .getText(new RegExp(translateKey('errors.offline.bannerTitle')))
           .first()
           .waitFor(),
-      captureState('state-offline'),
+      captureScreen('state-offline', waitForText('zones.lights.title')),
     ],
   },
   {

@@ -65,11 +65,13 @@ export function stubApi(
     );
 }
 
-/** Saves one image for each colour scheme, without waiting for skeletons to disappear. */
-export function captureState(name: string): Step {
-  return async ({ page, colorSchemes, outputDirectory }) => {
+/** Saves one image for each colour scheme, running `waitUntilReady` before each. */
+export function captureScreen(name: string, waitUntilReady: Step = waitForContent): Step {
+  return async (context) => {
+    const { page, colorSchemes, outputDirectory } = context;
     for (const colorScheme of colorSchemes) {
       await page.emulateMedia({ colorScheme });
+      await waitUntilReady(context);
       await page.waitForTimeout(TRANSITION_DURATION_MS);
       await page.waitForFunction(() =>
         Array.from(document.images).every((image) => image.complete || image.loading === 'lazy'),
@@ -79,14 +81,9 @@ export function captureState(name: string): Step {
   };
 }
 
-export function captureScreen(name: string): Step {
-  return async (context) => {
-    const skeletons = context.page
-      .getByLabel(context.translateKey('common.loading'), { exact: true })
-      .filter({ visible: true });
-    await expect(skeletons).toHaveCount(0);
-    await captureState(name)(context);
-  };
+async function waitForContent({ page, translateKey }: StepContext): Promise<void> {
+  const skeletons = page.getByLabel(translateKey('common.loading'), { exact: true });
+  await expect(skeletons.filter({ visible: true })).toHaveCount(0);
 }
 
 export function visitScreen(key: ParseKeys, name: string): Step[] {
