@@ -6,8 +6,7 @@ import type { ParseKeys } from 'i18next';
 import type { AppPage } from '../../e2e/support/app-page';
 import { API_URL } from '../../e2e/support/environment';
 
-/** Reanimated transitions run in JavaScript, where Playwright can neither disable nor await them. */
-const TRANSITION_DURATION_MS = 600;
+const LAYOUT_POLL_INTERVAL_MS = 400;
 
 type StepContext = {
   page: Page;
@@ -72,13 +71,33 @@ export function captureScreen(name: string, waitUntilReady: Step = waitForConten
     for (const colorScheme of colorSchemes) {
       await page.emulateMedia({ colorScheme });
       await waitUntilReady(context);
-      await page.waitForTimeout(TRANSITION_DURATION_MS);
+      await waitForStableLayout(page);
       await page.waitForFunction(() =>
         Array.from(document.images).every((image) => image.complete || image.loading === 'lazy'),
       );
+      // A refetch can replace the state while the layout settles.
+      await waitUntilReady(context);
       await page.screenshot({ path: path.join(outputDirectory, colorScheme, `${name}.png`) });
     }
   };
+}
+
+/** Waits until no button moves between two polls, as after a sheet transition or a scroll. */
+async function waitForStableLayout(page: Page): Promise<void> {
+  let previousLayout: string | undefined;
+
+  async function checkLayoutUnchanged(): Promise<boolean> {
+    const layout = await page
+      .locator('button')
+      .evaluateAll((buttons) =>
+        JSON.stringify(buttons.map((button) => button.getBoundingClientRect())),
+      );
+    const isUnchanged = layout === previousLayout;
+    previousLayout = layout;
+    return isUnchanged;
+  }
+
+  await expect.poll(checkLayoutUnchanged, { intervals: [LAYOUT_POLL_INTERVAL_MS] }).toBe(true);
 }
 
 async function waitForContent({ page, translateKey }: StepContext): Promise<void> {
