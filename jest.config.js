@@ -14,11 +14,10 @@ const UNTRANSPILED_PACKAGES = [
   'internmap',
 ];
 
-/** @type {import('jest').Config} */
-module.exports = {
-  preset: 'jest-expo',
+const NATIVE_DIRECTORY = '/src/platform/native/';
+
+const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/dev'],
-  testMatch: ['**/*.test.{ts,tsx}'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/jest/setup.js'],
@@ -26,6 +25,25 @@ module.exports = {
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
     '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+/** @type {import('jest').Config} */
+module.exports = {
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: ['**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: [NATIVE_DIRECTORY],
+    },
+    ...['ios', 'android'].map((platform) => ({
+      ...sharedOptions,
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      testMatch: [`**${NATIVE_DIRECTORY}*.test.{ts,tsx}`],
+    })),
   ],
   // With a cold cache, a file's first test also transforms React Native's lazily required modules.
   testTimeout: 180_000,

@@ -1,6 +1,7 @@
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
-import { shareFile } from './sharing';
+import { shareFile, shareText } from './sharing';
 
 const mockWrite = jest.fn();
 
@@ -19,4 +20,12 @@ it('shares the content as a file in the cache directory', async () => {
 
   expect(mockWrite).toHaveBeenCalledWith('Time,Door');
   expect(shareAsync).toHaveBeenCalledWith('file:///cache/log.csv', { mimeType: 'text/csv' });
+});
+
+it('shares text as the message of the share sheet', async () => {
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+
+  await shareText('luxward://join/ABCD');
+
+  expect(Share.share).toHaveBeenCalledWith({ message: 'luxward://join/ABCD' });
 });
