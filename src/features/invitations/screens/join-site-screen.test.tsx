@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { fillField, pressButton } from '@/lib/input-test-utils';
@@ -160,6 +160,7 @@ describe('a deep link', () => {
 
   it.each(sessionCases)('opens above %s in the running app', async (routeName, options) => {
     const { navigation } = await renderApp({ ...options, initialUrl: null });
+    await waitFor(() => expect(navigation.isReady()).toBe(true));
     const [, handleUrl] = jest.mocked(Linking.addEventListener).mock.lastCall;
 
     await act(async () => handleUrl({ url: LINK }));
