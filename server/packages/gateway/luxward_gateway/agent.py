@@ -9,6 +9,8 @@ from functools import partial
 from importlib.metadata import version
 from typing import NoReturn
 
+from aiohttp import ClientSession
+
 from luxward_control.messages import (
     PROTOCOL_VERSION,
     CommandAck,
@@ -80,7 +82,10 @@ class GatewayAgent:
         while True:
             is_claimed = True
             try:
-                await self._serve_connection(ServerConnection(self._timing.server_timeout))
+                # AsyncClient leaks its own session when it is cancelled during disconnect().
+                async with ClientSession() as http_session:
+                    connection = ServerConnection(http_session, self._timing.server_timeout)
+                    await self._serve_connection(connection)
             except* NotClaimedError:
                 is_claimed = False
             except* (ServerConnectionError, TimeoutError) as errors:

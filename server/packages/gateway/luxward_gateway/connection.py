@@ -7,6 +7,7 @@ from functools import partial
 from typing import NoReturn, TypeVar
 
 import socketio
+from aiohttp import ClientSession
 from pydantic import ValidationError
 
 from luxward_control.messages import (
@@ -32,7 +33,7 @@ class NotClaimedError(ServerConnectionError):
 
 
 class ServerConnection:
-    def __init__(self, response_timeout: float) -> None:
+    def __init__(self, http_session: ClientSession, response_timeout: float) -> None:
         self.configs: asyncio.Queue[GatewayConfig] = asyncio.Queue()
         self.commands: asyncio.Queue[CommandMessage] = asyncio.Queue()
         self.identify_requests: asyncio.Queue[DeviceAddress] = asyncio.Queue()
@@ -41,7 +42,9 @@ class ServerConnection:
         self._errors: asyncio.Queue[ServerConnectionError] = asyncio.Queue()
         self._response_timeout = response_timeout
         # The client's own reconnection stops after the server refuses or closes a connection.
-        self._client = socketio.AsyncClient(reconnection=False, handle_sigint=False)
+        self._client = socketio.AsyncClient(
+            reconnection=False, handle_sigint=False, http_session=http_session
+        )
         handlers = {
             "connect": self.accepted.set,
             "connect_error": self._handle_error,
