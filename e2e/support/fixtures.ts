@@ -44,6 +44,8 @@ async function runWithApp(page: Page, runTest: (app: AppPage) => Promise<void>):
   const uncaughtErrors: Error[] = [];
   page.on('pageerror', (error) => uncaughtErrors.push(error));
   await runTest(new AppPage(page));
+  // A route handler that is still running when the context closes throws.
+  await page.unrouteAll({ behavior: 'wait' });
   expect(uncaughtErrors).toEqual([]);
 }
 
