@@ -1,11 +1,40 @@
+import asyncio
 from uuid import uuid4
 
 import pytest
+from aiohttp import ClientSession, ClientWebSocketResponse
 
 from luxward_control.messages import GatewayAuth
 from luxward_control.serials import derive_gateway_serial
 from packages.gateway.tests.fake_driver import DOOR, LIGHT, SENSOR, SNAPSHOT_LUX, UNPAIRED_LIGHT
 from packages.gateway.tests.fake_server import wait_until
+
+
+@pytest.fixture
+def http_sessions(monkeypatch):
+    """Every HTTP session that has opened a WebSocket."""
+    sessions = []
+    connect_websocket = ClientSession.ws_connect
+
+    def record_session(session, *args, **kwargs):
+        sessions.append(session)
+        return connect_websocket(session, *args, **kwargs)
+
+    monkeypatch.setattr(ClientSession, "ws_connect", record_session)
+    return sessions
+
+
+@pytest.fixture
+def disconnect_started(monkeypatch):
+    """An event that is set when the client closes its WebSocket, which then never completes."""
+    event = asyncio.Event()
+
+    async def block_close(websocket):
+        event.set()
+        await asyncio.Future()
+
+    monkeypatch.setattr(ClientWebSocketResponse, "close", block_close)
+    return event
 
 
 async def test_authenticates_with_the_secret_that_produces_its_serial(gateway, server):
@@ -101,6 +130,18 @@ async def test_serves_no_site_but_its_first_even_after_a_restart(gateway, server
     assert driver.calls == []
     assert server.reports == []
     assert server.inventories == []
+
+
+async def test_cancellation_during_a_disconnect_closes_the_http_session(
+    gateway, server, http_sessions, disconnect_started
+):
+    server.refusal = "not_claimed"
+    gateway.start()
+    await wait_until(disconnect_started.is_set)
+
+    await gateway.stop()
+
+    assert [session.closed for session in http_sessions] == [True]
 
 
 @pytest.mark.parametrize("event", ["command", "config"])
