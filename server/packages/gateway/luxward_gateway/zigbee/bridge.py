@@ -7,7 +7,8 @@ from uuid import uuid4
 
 from luxward_gateway.driver import DeviceError, DeviceOfflineError
 from luxward_gateway.zigbee.broker import BrokerConnection
-from luxward_gateway.zigbee.payloads import BridgeInfo, Properties, Response
+from luxward_gateway.zigbee.payloads import BridgeConfig, BridgeInfo, Properties, Response
+from luxward_gateway.zigbee.state_cache import StateCache
 
 logger = logging.getLogger(__name__)
 
@@ -24,13 +25,14 @@ class Bridge:
     def __init__(self, connection: BrokerConnection) -> None:
         # Retained messages arrive in any order, and an initial False would report a false outage.
         self.is_online = True
+        self.state_cache = StateCache()
         self._connection = connection
         self._info: BridgeInfo | None = None
         self._responses: dict[object, asyncio.Queue[Response | None]] = {}
 
     @property
-    def is_cache_enabled(self) -> bool:
-        return self._info is None or self._info.is_cache_enabled
+    def config(self) -> BridgeConfig | None:
+        return self._info.config if self._info else None
 
     def set_online(self, is_online: bool) -> None:
         self.is_online = is_online
@@ -39,16 +41,11 @@ class Bridge:
                 responses.put_nowait(None)
 
     def set_info(self, info: BridgeInfo) -> None:
-        if info == self._info:
-            return
-        self._info = info
-        if _parse_version(info.version) < MIN_VERSION:
+        is_new_version = self._info is None or self._info.version != info.version
+        if is_new_version and _parse_version(info.version) < MIN_VERSION:
             logger.error("Commands need Zigbee2MQTT %d.%d, found %s", *MIN_VERSION, info.version)
-        if info.is_cache_enabled:
-            logger.warning(
-                "Zigbee2MQTT has advanced.cache_state enabled, so after a restart a sensor's "
-                "motion can be ignored until it reports no occupancy. Set it to false."
-            )
+        self._info = info
+        self.state_cache.set_config(info.config)
 
     def handle_response(self, response: Response) -> None:
         if responses := self._responses.get(response.transaction):

@@ -9,6 +9,7 @@ from luxward_control.devices import AccessMethod, AccessResult, DeviceAction, St
 from luxward_control.messages import Access, DeviceState
 from luxward_gateway.driver import DeviceError, DeviceEvent
 from luxward_gateway.zigbee.device import Device, get_age, get_loop_time
+from luxward_gateway.zigbee.exposes import CONTACT_PROPERTY
 from luxward_gateway.zigbee.node import StateMessage
 from luxward_gateway.zigbee.payloads import Properties
 
@@ -42,10 +43,11 @@ class Door(Device):
         self._apply_lock_state(message.fresh_values.get(property_name), StateSource.MANUAL)
 
     def handle_contact_message(self, message: StateMessage) -> None:
-        is_closed = message.values.get("contact")
+        is_closed = message.values.get(CONTACT_PROPERTY)
         if not isinstance(is_closed, bool):
             return
-        is_opening = not is_closed and not self.state.open and "contact" in message.fresh_values
+        is_fresh = CONTACT_PROPERTY in message.fresh_values
+        is_opening = is_fresh and not is_closed and not self.state.open
         if is_opening and self.state.locked:
             asyncio.get_running_loop().call_later(
                 FORCED_OPENING_DELAY_SECONDS, self._check_forced_opening, get_loop_time()

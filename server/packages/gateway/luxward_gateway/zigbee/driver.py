@@ -16,6 +16,7 @@ from luxward_gateway.zigbee.doors import Door
 from luxward_gateway.zigbee.joining import JoinController
 from luxward_gateway.zigbee.lights import Light
 from luxward_gateway.zigbee.network import Network
+from luxward_gateway.zigbee.options import OptionsController
 
 __all__ = ["BrokerSettings", "ZigbeeDriver"]
 
@@ -36,8 +37,8 @@ class ZigbeeDriver:
         bridge = Bridge(self._connection)
         self._network = Network(bridge, self._emit_event, self._handle_network_change)
         self._joining = JoinController(bridge, self._network)
+        self._options = OptionsController(bridge, self._network)
         self._listener: DriverListener | None = None
-        self._configured_addresses: set[DeviceAddress] = set()
         self._inventory: list[InventoryDevice] = []
         self._refresh_requested = asyncio.Event()
         self._refresh_semaphore = asyncio.Semaphore(MAX_CONCURRENT_REFRESHES)
@@ -47,11 +48,12 @@ class ZigbeeDriver:
         async with asyncio.TaskGroup() as tasks:
             tasks.create_task(self._connection.run(self._network))
             tasks.create_task(self._joining.run())
+            tasks.create_task(self._options.run())
             tasks.create_task(self._refresh_devices())
 
     def configure_devices(self, devices: Sequence[ConfigDevice]) -> None:
         previous_serials = self._get_configured_serials()
-        self._configured_addresses = {device.to_address() for device in devices}
+        self._network.configured_addresses = {device.to_address() for device in devices}
         self._network.contact_serials_by_door = {
             device.to_address(): normalize_serial(device.contact_serial)
             for device in devices
@@ -85,7 +87,7 @@ class ZigbeeDriver:
         self._joining.request_joining([address.serial, contact_serial])
 
     def _get_configured_serials(self) -> set[str]:
-        serials = {address.serial for address in self._configured_addresses}
+        serials = {address.serial for address in self._network.configured_addresses}
         return serials.union(self._network.contact_serials_by_door.values())
 
     def _get_device(self, address: DeviceAddress, device_class: type[DeviceT]) -> DeviceT:
@@ -100,7 +102,7 @@ class ZigbeeDriver:
         """A relay's channels are listed only after a site has added its serial as a light."""
         return not device.capability.is_relay or any(
             address.serial == device.address.serial and address.type is DeviceType.LIGHT
-            for address in self._configured_addresses
+            for address in self._network.configured_addresses
         )
 
     def _emit_event(self, event: DeviceEvent) -> None:
@@ -109,6 +111,7 @@ class ZigbeeDriver:
 
     def _handle_network_change(self) -> None:
         self._joining.request_update()
+        self._options.request_update()
         self._refresh_requested.set()
         previous_inventory = self._inventory
         self._inventory = [
@@ -128,8 +131,8 @@ class ZigbeeDriver:
             await asyncio.sleep(REFRESH_DELAY_SECONDS)
             self._refresh_requested.clear()
             async with asyncio.TaskGroup() as tasks:
-                for address in self._network.devices.keys() & self._configured_addresses:
-                    tasks.create_task(self._refresh_device(self._network.devices[address]))
+                for device in self._network.list_configured_devices():
+                    tasks.create_task(self._refresh_device(device))
 
     async def _refresh_device(self, device: Device) -> None:
         async with self._refresh_semaphore:

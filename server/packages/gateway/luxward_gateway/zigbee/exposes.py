@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from luxward_control.devices import DeviceType
 from luxward_gateway.zigbee.payloads import ACCESS_SETTABLE, Expose
 
+CONTACT_PROPERTY = "contact"
 # A distribution board's meter measures these, and a metering plug does not.
 MAINS_METER_PATTERN = re.compile(
     r"ac_frequency|power_factor|reactive|produced|total_energy|^voltage_(a|l1)$"
@@ -37,7 +38,7 @@ def map_exposes(exposes: Sequence[Expose]) -> list[Capability]:
 
 
 def is_contact_sensor(exposes: Sequence[Expose]) -> bool:
-    return any(expose.property == "contact" for expose in exposes)
+    return any(expose.property == CONTACT_PROPERTY for expose in exposes)
 
 
 def _map_actuators(exposes: Sequence[Expose]) -> Iterator[Capability]:

@@ -17,17 +17,18 @@ logger = logging.getLogger(__name__)
 
 JSON_ARRAY = TypeAdapter(list[object])
 JSON_OBJECT = TypeAdapter(dict[str, object])
-RESPONSE_SUFFIXES = ("/response/set", "/response/get", "bridge/response/permit_join")
+DEVICE_RESPONSE_SUFFIXES = ("/response/set", "/response/get")
 
 
 class Network:
     def __init__(
         self, bridge: Bridge, emit_event: EventHandler, notify_change: Callable[[], None]
     ) -> None:
-        """`notify_change` is called after the nodes or their availability may have changed."""
+        """`notify_change` is called after a possible change of nodes, availability or options."""
         self.has_inventory = False
         self.nodes_by_name: dict[str, Node] = {}
         self.devices: dict[DeviceAddress, Device] = {}
+        self.configured_addresses: set[DeviceAddress] = set()
         self.contact_serials_by_door: Mapping[DeviceAddress, str] = {}
         self._bridge = bridge
         self._emit_event = emit_event
@@ -35,6 +36,10 @@ class Network:
         self._devices_by_node: dict[Node, list[Device]] = {}
         # By name, because availability can arrive before the `bridge/devices` that has the name.
         self._offline_names: set[str] = set()
+
+    def list_configured_devices(self) -> list[Device]:
+        devices = self.devices.values()
+        return [device for device in devices if device.address in self.configured_addresses]
 
     def handle_message(self, topic: str, payload: bytes, is_retained: bool) -> None:
         if not payload:
@@ -45,14 +50,14 @@ class Network:
         elif topic == "bridge/state":
             self._set_bridge_online(_parse_availability(payload))
         elif topic == "bridge/info":
-            self._bridge.set_info(BridgeInfo.model_validate_json(payload))
+            self._handle_info(BridgeInfo.model_validate_json(payload))
         elif topic == "bridge/devices":
             self._replace_nodes(JSON_ARRAY.validate_json(payload))
         elif topic == "bridge/event":
             self._handle_event(BridgeEvent.model_validate_json(payload))
         elif topic.endswith("/availability"):
             self._set_node_online(topic.removesuffix("/availability"), _parse_availability(payload))
-        elif topic.endswith(RESPONSE_SUFFIXES):
+        elif topic.startswith("bridge/response/") or topic.endswith(DEVICE_RESPONSE_SUFFIXES):
             self._bridge.handle_response(Response.model_validate_json(payload))
 
     def handle_disconnect(self) -> None:
@@ -70,6 +75,13 @@ class Network:
                 door := self.devices.get(address), Door
             ):
                 door.handle_contact_message(message)
+
+    def _handle_info(self, info: BridgeInfo) -> None:
+        previous_config = self._bridge.config
+        self._bridge.set_info(info)
+        # Each options request republishes `bridge/info`, also one that has no effect.
+        if info.config != previous_config:
+            self._notify_change()
 
     def _handle_event(self, event: BridgeEvent) -> None:
         if event.type == "device_announce":

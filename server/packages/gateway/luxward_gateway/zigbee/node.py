@@ -25,11 +25,12 @@ class StateMessage:
 class Node:
     def __init__(self, bridge: Bridge, entry: BridgeDevice, definition: Definition) -> None:
         self.serial = entry.serial
+        self.ieee_address = entry.ieee_address
         self.definition = definition
         self.is_online = False
         self.values: dict[str, object] = {}
         self._bridge = bridge
-        self._ieee_address = entry.ieee_address
+        self._cache = bridge.state_cache
         self._has_baseline = False
 
     def clear_baseline(self) -> None:
@@ -39,10 +40,12 @@ class Node:
     def record_message(self, values: Properties, is_retained: bool) -> StateMessage:
         # `linkquality` is not cached, so the cache that start-up republishes lacks it.
         is_startup_cache = not self._has_baseline and "linkquality" not in values
-        is_replay = is_retained or (self._bridge.is_cache_enabled and is_startup_cache)
+        is_replay = is_retained or (self._cache.is_enabled and is_startup_cache)
         fresh_values = {} if is_replay else self._select_fresh_values(values)
         self.values.update(values)
-        self._has_baseline = self._has_baseline or not is_retained
+        if not is_retained:
+            self._has_baseline = True
+            self._cache.record_message(self.ieee_address)
         return StateMessage(values, fresh_values, is_replay)
 
     def get_battery_percent(self) -> int | None:
@@ -56,17 +59,22 @@ class Node:
         return BATTERY_PERCENT_BY_STATE.get(str(self.values.get("battery_state")))
 
     async def write_properties(self, values: Properties) -> None:
-        await self._bridge.send_device_request(self._ieee_address, "set", values)
+        await self._bridge.send_device_request(self.ieee_address, "set", values)
 
     async def read_properties(self, names: list[str]) -> None:
         """Update `values` from the device itself, or raise `DeviceError`."""
-        await self._bridge.send_device_request(self._ieee_address, "get", dict.fromkeys(names, ""))
+        await self._bridge.send_device_request(self.ieee_address, "get", dict.fromkeys(names, ""))
         await asyncio.sleep(READ_DELAY_SECONDS)
 
     def _select_fresh_values(self, values: Properties) -> Properties:
-        """With `cache_state`, every message has every property, so only a change is a report."""
-        if not self._bridge.is_cache_enabled:
+        """Every message has every cached property, so for those only a change is a report."""
+        if not self._cache.is_enabled:
             return values
+        uncached_names = self._cache.list_uncached_properties(self.ieee_address)
+        uncached_values = {name: values[name] for name in uncached_names if name in values}
+        return {**self._select_changed_values(values), **uncached_values}
+
+    def _select_changed_values(self, values: Properties) -> Properties:
         # A sole property caused its message, unless a `last_seen` update did.
         is_sole_report = len(values.keys() - METADATA_PROPERTIES) == 1 and "last_seen" not in values
         if not self._has_baseline and not is_sole_report:

@@ -43,11 +43,30 @@ class BridgeDevice(BaseModel):
     definition: Definition | None = None
 
 
+class DeviceOptions(BaseModel):
+    filtered_cache: list[str] | None = None
+
+
+class BridgeConfig(BaseModel):
+    is_cache_enabled: bool = Field(
+        default=True, validation_alias=AliasPath("advanced", "cache_state")
+    )
+    is_availability_enabled: bool = Field(
+        default=False, validation_alias=AliasPath("availability", "enabled")
+    )
+    device_options: DeviceOptions = DeviceOptions()
+    devices: dict[str, DeviceOptions] = {}
+
+    def get_cache_filter(self, ieee_address: str) -> list[str]:
+        """Return the device's own `filtered_cache`, which overrides that of `device_options`."""
+        options = self.devices.get(ieee_address, DeviceOptions())
+        has_own_filter = "filtered_cache" in options.model_fields_set
+        return (options if has_own_filter else self.device_options).filtered_cache or []
+
+
 class BridgeInfo(BaseModel, hide_input_in_errors=True):
     version: str
-    is_cache_enabled: bool = Field(
-        default=True, validation_alias=AliasPath("config", "advanced", "cache_state")
-    )
+    config: BridgeConfig = BridgeConfig()
 
 
 class BridgeEvent(BaseModel):

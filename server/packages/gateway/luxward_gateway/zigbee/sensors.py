@@ -5,8 +5,9 @@ import asyncio
 from luxward_control.devices import DeviceType, ReadingKind
 from luxward_control.messages import Reading
 from luxward_gateway.driver import DeviceEvent
-from luxward_gateway.zigbee.device import Device, get_age, get_loop_time
-from luxward_gateway.zigbee.node import StateMessage, get_number
+from luxward_gateway.zigbee.device import Device, EventHandler, get_age, get_loop_time
+from luxward_gateway.zigbee.exposes import Capability
+from luxward_gateway.zigbee.node import Node, StateMessage, get_number
 
 READING_KINDS = {
     DeviceType.PIR: ReadingKind.OCCUPANCY,
@@ -25,7 +26,7 @@ class Sensor(Device):
     _reading_time = 0.0
 
     @property
-    def _property_name(self) -> str:
+    def property_name(self) -> str:
         (feature,) = self._features.values()
         return feature.property
 
@@ -46,18 +47,24 @@ class NumericSensor(Sensor):
         super().handle_message(message)
         is_first_report = self._reading is None and not message.is_replay
         values = message.values if is_first_report else message.fresh_values
-        if (value := get_number(values, self._property_name)) is not None:
+        if (value := get_number(values, self.property_name)) is not None:
             self._emit_event(self._store_reading(value))
 
 
 class OccupancySensor(Sensor):
-    # Set exactly while the reading is 1.
+    """An unknown reading expires as 1 does, since a gateway restart can miss the vacancy."""
+
+    # Set exactly while the sensor is online and its reading is 1 or unknown.
     _expiry_timer: asyncio.TimerHandle | None = None
+
+    def __init__(self, node: Node, capability: Capability, emit_event: EventHandler) -> None:
+        super().__init__(node, capability, emit_event)
+        self._schedule_initial_expiry()
 
     def handle_message(self, message: StateMessage) -> None:
         super().handle_message(message)
-        value = message.values.get(self._property_name)
-        if message.fresh_values.get(self._property_name) is True:
+        value = message.values.get(self.property_name)
+        if message.fresh_values.get(self.property_name) is True:
             self._emit_event(self._store_reading(1))
             self._schedule_expiry()
         elif value is True and self._expiry_timer and not message.is_replay:
@@ -65,11 +72,21 @@ class OccupancySensor(Sensor):
         elif value is False and (self._reading is None or self._reading.value):
             self._report_vacancy()
 
+    def handle_rejoin(self) -> None:
+        super().handle_rejoin()
+        self._schedule_initial_expiry()
+
     def handle_offline(self) -> None:
         """End the occupancy, since a restart loses the Zigbee2MQTT timer that would end it."""
-        if self._expiry_timer:
+        self._cancel_expiry()
+        if self._reading and self._reading.value:
             self._report_vacancy()
         super().handle_offline()
+
+    def _schedule_initial_expiry(self) -> None:
+        if self.state.online and self._reading is None:
+            self._reading_time = get_loop_time()
+            self._schedule_expiry()
 
     def _schedule_expiry(self) -> None:
         self._cancel_expiry()

@@ -27,9 +27,18 @@ def build_climate(modes=("off", "cool", "heat", "fan_only"), setpoints=("occupie
     return build_composite("climate", build_expose("system_mode", "enum", values=modes), *features)
 
 
+def build_ieee_address(index):
+    return f"0x{index + 0xA0:016x}"
+
+
+def build_cache_filter(*names, index=1):
+    """Return the `devices` of a `bridge/info` config."""
+    return {build_ieee_address(index): {"filtered_cache": names}}
+
+
 def build_entry(name, *exposes, index=1, **fields):
     return {
-        "ieee_address": f"0x{index + 0xA0:016x}",
+        "ieee_address": build_ieee_address(index),
         "friendly_name": name,
         "interview_state": "SUCCESSFUL",
         "definition": {"model": "Example", "exposes": exposes},
@@ -41,7 +50,7 @@ def build_address(device_type, endpoint="", index=1):
     return DeviceAddress(serial=f"{index + 0xA0:016X}", type=device_type, endpoint=endpoint)
 
 
-IEEE_ADDRESS = "0x00000000000000a1"
+IEEE_ADDRESS = build_ieee_address(1)
 SWITCH = build_composite("switch", build_expose("state", "binary"))
 LOCK = build_composite("lock", build_expose("state", "binary"), build_expose("lock_state", "enum"))
 FAN = build_composite("fan", build_expose("mode", "enum", property="fan_mode", values=["low"]))

@@ -118,10 +118,13 @@ class DriverHarness:
         result = {"status": "error", "error": error} if error else {"status": "ok"}
         await self.send_message(topic, {**result, "transaction": self.client.transactions[-1]})
 
-    async def start_bridge(self, *entries, cache_state=True, version="2.15.0"):
-        info = {"version": version, "config": {"advanced": {"cache_state": cache_state}}}
+    async def send_info(self, cache_state=True, version="2.15.0", **config):
+        defaults = {"advanced": {"cache_state": cache_state}, "availability": {"enabled": True}}
+        await self.send_message("bridge/info", {"version": version, "config": defaults | config})
+
+    async def start_bridge(self, *entries, **info):
         await self.send_message("bridge/state", {"state": "online"})
-        await self.send_message("bridge/info", info)
+        await self.send_info(**info)
         await self.send_message("bridge/devices", entries)
 
     async def restart_bridge(self):

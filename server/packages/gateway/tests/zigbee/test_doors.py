@@ -8,6 +8,7 @@ from packages.gateway.tests.zigbee.definitions import (
     CONTACT,
     LOCK,
     build_address,
+    build_cache_filter,
     build_entry,
 )
 
@@ -17,7 +18,8 @@ FORCED = ("forced", "manual")
 
 @pytest.fixture(autouse=True)
 async def locked_door(zigbee):
-    await zigbee.start_bridge(build_entry("lock", LOCK), build_entry("contact", CONTACT, index=2))
+    entries = [build_entry("lock", LOCK), build_entry("contact", CONTACT, index=2)]
+    await zigbee.start_bridge(*entries, devices=build_cache_filter("contact", index=2))
     await zigbee.configure_devices(DOOR, contact_serial="0x00000000000000a2")
     await zigbee.send_report("contact", contact=True)
     await zigbee.complete_refresh("lock", state="LOCK", lock_state="locked")
@@ -144,3 +146,11 @@ async def test_replayed_contact_is_not_forced(zigbee):
     await zigbee.send_report("contact", contact=False, battery=90)
     await zigbee.advance_time(3)
     assert zigbee.list_accesses() == []
+
+
+async def test_opening_in_the_first_message_after_a_restart_is_forced(zigbee):
+    await zigbee.restart_bridge()
+    await zigbee.complete_refresh("lock", state="LOCK", lock_state="locked")
+    await zigbee.send_report("contact", contact=False, battery=90)
+    await zigbee.advance_time(3)
+    assert zigbee.list_accesses() == [FORCED]

@@ -10,12 +10,14 @@ from packages.gateway.tests.zigbee.definitions import (
     PRESENCE,
     TEMPERATURE,
     build_address,
+    build_cache_filter,
     build_entry,
     build_expose,
 )
 
 PIR = build_address("pir")
 PIR_ENTRY = build_entry("pir", OCCUPANCY, BATTERY)
+OCCUPANCY_FILTER = build_cache_filter("occupancy")
 
 
 @pytest.mark.parametrize("cache_state", [True, False])
@@ -71,6 +73,57 @@ async def test_replay_of_an_outdated_cache_file_is_not_motion(zigbee):
     assert zigbee.list_readings() == [0]
 
 
+async def test_first_message_of_a_filtered_sensor_is_motion(zigbee):
+    await zigbee.start_bridge(PIR_ENTRY, devices=OCCUPANCY_FILTER)
+    await zigbee.send_report("pir", occupancy=True, battery=80)
+    assert zigbee.list_readings() == [1]
+
+
+async def test_replay_that_predates_the_filter_is_not_motion(zigbee):
+    await zigbee.start_bridge(PIR_ENTRY, devices=OCCUPANCY_FILTER)
+    await zigbee.send_message("pir", {"occupancy": True, "battery": 80})
+    assert zigbee.list_readings() == []
+
+
+async def test_motion_after_replayed_motion_is_reported(zigbee):
+    await zigbee.start_bridge(PIR_ENTRY, devices=OCCUPANCY_FILTER)
+    await zigbee.send_message("pir", {"occupancy": True, "battery": 80})
+    await zigbee.send_report("pir", occupancy=True, battery=80)
+    assert zigbee.list_readings() == [1]
+
+
+async def test_first_message_after_a_new_filter_can_repeat_cached_motion(zigbee):
+    await zigbee.start_bridge(PIR_ENTRY)
+    await zigbee.send_message("pir", {"occupancy": True, "battery": 80})
+    await zigbee.send_info(devices=OCCUPANCY_FILTER)
+    await zigbee.send_report("pir", occupancy=True, battery=79)
+    assert zigbee.list_readings() == []
+
+
+async def test_second_message_after_a_new_filter_is_motion(zigbee):
+    await zigbee.start_bridge(PIR_ENTRY)
+    await zigbee.send_info(devices=OCCUPANCY_FILTER)
+    await zigbee.send_report("pir", occupancy=True, battery=79)
+    await zigbee.send_report("pir", occupancy=True, battery=79)
+    assert zigbee.list_readings() == [1]
+
+
+async def test_retained_message_does_not_apply_a_new_filter(zigbee):
+    await zigbee.start_bridge(PIR_ENTRY)
+    await zigbee.send_info(devices=OCCUPANCY_FILTER)
+    await zigbee.send_message("pir", {"occupancy": True, "battery": 80}, is_retained=True)
+    await zigbee.send_report("pir", occupancy=True, battery=79)
+    assert zigbee.list_readings() == []
+
+
+async def test_motion_is_cached_again_after_its_filter_is_removed(zigbee):
+    await zigbee.start_bridge(PIR_ENTRY, devices=OCCUPANCY_FILTER)
+    await zigbee.send_info()
+    await zigbee.send_report("pir", occupancy=True, battery=80)
+    await zigbee.send_report("pir", occupancy=True, battery=79)
+    assert zigbee.list_readings() == [1]
+
+
 async def test_snapshot_keeps_the_age_of_motion(zigbee):
     await zigbee.start_bridge(PIR_ENTRY)
     await zigbee.send_report("pir", occupancy=True)
@@ -90,6 +143,26 @@ async def test_stale_occupancy_expires(zigbee, exposes, timeout_seconds):
     assert zigbee.list_readings() == [1]
     await zigbee.advance_time(1)
     assert zigbee.list_readings() == [1, 0]
+
+
+async def test_sensor_without_a_reading_reports_vacancy_after_the_expiry_time(zigbee):
+    await zigbee.start_bridge(PIR_ENTRY)
+    await zigbee.advance_time(30 * 60)
+    assert zigbee.list_readings() == [0]
+
+
+async def test_offline_sensor_without_a_reading_reports_no_vacancy(zigbee):
+    await zigbee.start_bridge(PIR_ENTRY)
+    await zigbee.send_message("pir/availability", {"state": "offline"})
+    await zigbee.advance_time(30 * 60)
+    assert zigbee.list_readings() == []
+
+
+async def test_sensor_that_returns_without_a_reading_reports_vacancy(zigbee):
+    await zigbee.start_bridge(PIR_ENTRY)
+    await zigbee.restart_bridge()
+    await zigbee.advance_time(30 * 60)
+    assert zigbee.list_readings() == [0]
 
 
 async def test_continuous_motion_does_not_expire(zigbee):
