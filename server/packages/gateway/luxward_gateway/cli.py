@@ -14,15 +14,15 @@ from pathlib import Path
 
 import segno
 
-from luxward_gateway.addresses import (
+from luxward_gateway.agent import GatewayAgent
+from luxward_gateway.state_directory import AlreadyRunningError, StateDirectory
+from luxward_gateway.timing import Timing
+from luxward_gateway.urls import (
     InvalidUrlError,
     is_loopback,
     parse_broker_url,
     parse_server_url,
 )
-from luxward_gateway.agent import GatewayAgent
-from luxward_gateway.state_directory import AlreadyRunningError, StateDirectory
-from luxward_gateway.timing import Timing
 from luxward_gateway.zigbee.driver import ZigbeeDriver
 
 logger = logging.getLogger(__name__)

@@ -74,17 +74,17 @@ class ServerConnection:
             await self._client.disconnect()
 
     async def send_event(self, event: str, message: Message) -> None:
-        await self._emit(event, message.to_payload())
+        await self._emit_event(event, message.to_payload())
 
     async def send_request(self, event: str, payload: Mapping[str, object]) -> object:
         """Return the server's acknowledgement of `event`, or raise `TimeoutError`."""
         # AsyncClient.call uses asyncio.wait_for, which can swallow a cancellation on Python 3.11.
         responses: asyncio.Queue[object] = asyncio.Queue()
-        await self._emit(event, payload, callback=responses.put_nowait)
+        await self._emit_event(event, payload, callback=responses.put_nowait)
         async with asyncio.timeout(self._response_timeout):
             return await responses.get()
 
-    async def _emit(self, event: str, payload: object, **options: object) -> None:
+    async def _emit_event(self, event: str, payload: object, **options: object) -> None:
         try:
             await self._client.emit(event, payload, namespace=GATEWAY_NAMESPACE, **options)
         except socketio.exceptions.BadNamespaceError as error:

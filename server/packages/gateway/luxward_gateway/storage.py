@@ -78,7 +78,7 @@ class GatewayStorage:
         path.touch(mode=0o600)
         self._database = sqlite3.connect(path)
         self._database.executescript(SCHEMA)
-        self._write(
+        self._commit_statement(
             "INSERT OR IGNORE INTO gateway (id, secret, last_sequence) VALUES (1, ?, ?)",
             identity.secret,
             identity.last_sequence,
@@ -96,7 +96,7 @@ class GatewayStorage:
         return GatewayConfig.model_validate_json(config) if config else None
 
     def save_config(self, config: GatewayConfig) -> None:
-        self._write("UPDATE gateway SET config = ?", config.model_dump_json())
+        self._commit_statement("UPDATE gateway SET config = ?", config.model_dump_json())
 
     def list_zones(self) -> list[ConfigZone]:
         """Return the config's zones, with the changes that the gateway has made to them."""
@@ -105,7 +105,7 @@ class GatewayStorage:
 
     def save_zone(self, zone: ConfigZone) -> None:
         statement = "INSERT OR REPLACE INTO zones VALUES (?, ?)"
-        self._write(statement, str(zone.id), zone.model_dump_json())
+        self._commit_statement(statement, str(zone.id), zone.model_dump_json())
 
     def replace_zones(self, zones: Iterable[ConfigZone]) -> None:
         rows = [(str(zone.id), zone.model_dump_json()) for zone in zones]
@@ -138,7 +138,9 @@ class GatewayStorage:
         return [GatewayEvent.model_validate_json(event) for (event,) in rows]
 
     def delete_events(self, last_sequence: int) -> None:
-        self._event_count -= self._write("DELETE FROM events WHERE sequence <= ?", last_sequence)
+        self._event_count -= self._commit_statement(
+            "DELETE FROM events WHERE sequence <= ?", last_sequence
+        )
 
     def get_command_result(self, command_id: UUID) -> CommandAck | None:
         query = "SELECT result FROM commands WHERE id = ?"
@@ -166,12 +168,12 @@ class GatewayStorage:
 
     def save_pending_relock(self, address: DeviceAddress, command_id: UUID) -> None:
         statement = "INSERT OR REPLACE INTO pending_relocks VALUES (?, ?)"
-        self._write(statement, address.model_dump_json(), str(command_id))
+        self._commit_statement(statement, address.model_dump_json(), str(command_id))
 
     def delete_pending_relock(self, command_id: UUID) -> None:
-        self._write("DELETE FROM pending_relocks WHERE command_id = ?", str(command_id))
+        self._commit_statement("DELETE FROM pending_relocks WHERE command_id = ?", str(command_id))
 
-    def _write(self, statement: str, *parameters: str | int) -> int:
+    def _commit_statement(self, statement: str, *parameters: str | int) -> int:
         """Commit `statement`, and return the number of rows that it changed."""
         with self._database:
             return self._database.execute(statement, parameters).rowcount

@@ -30,9 +30,7 @@ class LocalZone:
         self.devices: dict[DeviceAddress, LocalDevice] = {}
         self.memory = config.memory
         self.next_evaluation_at: datetime | None = None
-        self._config = config
-        self._aircon_settings = config.settings.aircon
-        self._enabled_units = list(config.enabled_aircon_units)
+        self.replace_config(config)
         # Sensors have no reading after a restart. In an empty zone the countdown must continue.
         is_empty = config.memory.occupancy.status is OccupancyStatus.EMPTY
         self._default_motion = False if is_empty else None

@@ -6,7 +6,8 @@ from typing import ClassVar
 
 from luxward_control.devices import StateSource
 from luxward_control.messages import DeviceState
-from luxward_gateway.zigbee.device import Device, StateFields, get_loop_time
+from luxward_gateway.zigbee.device import Device, StateFields
+from luxward_gateway.zigbee.loop_time import get_loop_time
 from luxward_gateway.zigbee.node import StateMessage
 from luxward_gateway.zigbee.payloads import ACCESS_READABLE, Properties
 

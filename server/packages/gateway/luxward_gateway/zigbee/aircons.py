@@ -8,8 +8,7 @@ from luxward_control.messages import AirconValue, DeviceState
 from luxward_gateway.driver import DeviceError
 from luxward_gateway.zigbee.actuators import Actuator
 from luxward_gateway.zigbee.device import StateFields
-from luxward_gateway.zigbee.node import get_number
-from luxward_gateway.zigbee.payloads import Expose, Properties
+from luxward_gateway.zigbee.payloads import Expose, Properties, get_number
 
 SYSTEM_MODES = {mode: mode.value for mode in AirconMode} | {AirconMode.FAN: "fan_only"}
 AIRCON_MODES = {system_mode: mode for mode, system_mode in SYSTEM_MODES.items()}

@@ -1,8 +1,6 @@
 """The state and behaviour that every Luxward device on a Zigbee node shares."""
 
-import asyncio
 from collections.abc import Callable, Mapping
-from datetime import timedelta
 
 from luxward_control.devices import DeviceAction, StateSource
 from luxward_control.messages import DeviceAddress, DeviceState
@@ -63,11 +61,3 @@ class Device:
     def _emit_state(self, source: StateSource | None) -> None:
         state = self.state.model_copy(update={"source": source})
         self._emit_event(DeviceEvent(self.address, state))
-
-
-def get_loop_time() -> float:
-    return asyncio.get_running_loop().time()
-
-
-def get_age(loop_time: float) -> timedelta:
-    return timedelta(seconds=get_loop_time() - loop_time)

@@ -8,8 +8,9 @@ from dataclasses import dataclass, field
 from luxward_control.devices import AccessMethod, AccessResult, DeviceAction, StateSource
 from luxward_control.messages import Access, DeviceState
 from luxward_gateway.driver import DeviceError, DeviceEvent
-from luxward_gateway.zigbee.device import Device, get_age, get_loop_time
+from luxward_gateway.zigbee.device import Device
 from luxward_gateway.zigbee.exposes import CONTACT_PROPERTY
+from luxward_gateway.zigbee.loop_time import get_age, get_loop_time
 from luxward_gateway.zigbee.node import StateMessage
 from luxward_gateway.zigbee.payloads import Properties
 

@@ -18,8 +18,6 @@ from luxward_gateway.zigbee.lights import Light
 from luxward_gateway.zigbee.network import Network
 from luxward_gateway.zigbee.options import OptionsController
 
-__all__ = ["BrokerSettings", "ZigbeeDriver"]
-
 logger = logging.getLogger(__name__)
 
 MAX_MODEL_LENGTH = 64

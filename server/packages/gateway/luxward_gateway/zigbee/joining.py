@@ -9,7 +9,7 @@ from typing import NoReturn
 
 from luxward_gateway.driver import DeviceError
 from luxward_gateway.zigbee.bridge import Bridge
-from luxward_gateway.zigbee.device import get_loop_time
+from luxward_gateway.zigbee.loop_time import get_loop_time
 from luxward_gateway.zigbee.network import Network
 
 logger = logging.getLogger(__name__)

@@ -7,8 +7,7 @@ from luxward_control.messages import DeviceState, DimValue
 from luxward_gateway.driver import DeviceError
 from luxward_gateway.zigbee.actuators import Actuator
 from luxward_gateway.zigbee.device import StateFields
-from luxward_gateway.zigbee.node import get_number
-from luxward_gateway.zigbee.payloads import Properties
+from luxward_gateway.zigbee.payloads import Properties, get_number
 
 MAX_BRIGHTNESS = 254
 

@@ -71,9 +71,8 @@ class Network:
             except ValidationError as error:
                 logger.warning("Ignored an invalid value from device %s: %s", node.serial, error)
         for address, contact_serial in self.contact_serials_by_door.items():
-            if contact_serial == node.serial and isinstance(
-                door := self.devices.get(address), Door
-            ):
+            door = self.devices.get(address)
+            if contact_serial == node.serial and isinstance(door, Door):
                 door.handle_contact_message(message)
 
     def _handle_info(self, info: BridgeInfo) -> None:

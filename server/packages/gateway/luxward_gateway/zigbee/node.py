@@ -1,11 +1,10 @@
 """One physical Zigbee device, and the distinction between its reports and cached state."""
 
 import asyncio
-import math
 from dataclasses import dataclass
 
 from luxward_gateway.zigbee.bridge import Bridge
-from luxward_gateway.zigbee.payloads import BridgeDevice, Definition, Properties
+from luxward_gateway.zigbee.payloads import BridgeDevice, Definition, Properties, get_number
 
 METADATA_PROPERTIES = frozenset({"linkquality", "last_seen", "device"})
 BATTERY_PERCENT_BY_STATE = {"low": 5, "medium": 50, "high": 100}
@@ -80,10 +79,3 @@ class Node:
         if not self._has_baseline and not is_sole_report:
             return {}
         return {name: value for name, value in values.items() if self.values.get(name) != value}
-
-
-def get_number(values: Properties, name: str) -> float | None:
-    value = values.get(name)
-    if isinstance(value, bool) or not isinstance(value, int | float):
-        return None
-    return value if math.isfinite(value) else None

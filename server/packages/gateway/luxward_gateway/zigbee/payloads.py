@@ -1,5 +1,6 @@
 """The Zigbee2MQTT payloads that the driver reads. Unknown fields are ignored."""
 
+import math
 from collections.abc import Mapping
 from typing import Literal
 
@@ -82,3 +83,10 @@ class Response(BaseModel):
     status: Literal["ok", "error"]
     transaction: str | int | None = None
     error: str = ""
+
+
+def get_number(values: Properties, name: str) -> float | None:
+    value = values.get(name)
+    if isinstance(value, bool) or not isinstance(value, int | float):
+        return None
+    return value if math.isfinite(value) else None

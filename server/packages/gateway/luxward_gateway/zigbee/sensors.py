@@ -5,9 +5,11 @@ import asyncio
 from luxward_control.devices import DeviceType, ReadingKind
 from luxward_control.messages import Reading
 from luxward_gateway.driver import DeviceEvent
-from luxward_gateway.zigbee.device import Device, EventHandler, get_age, get_loop_time
+from luxward_gateway.zigbee.device import Device, EventHandler
 from luxward_gateway.zigbee.exposes import Capability
-from luxward_gateway.zigbee.node import Node, StateMessage, get_number
+from luxward_gateway.zigbee.loop_time import get_age, get_loop_time
+from luxward_gateway.zigbee.node import Node, StateMessage
+from luxward_gateway.zigbee.payloads import get_number
 
 READING_KINDS = {
     DeviceType.PIR: ReadingKind.OCCUPANCY,

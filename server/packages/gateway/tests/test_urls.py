@@ -1,6 +1,6 @@
 import pytest
 
-from luxward_gateway.addresses import InvalidUrlError, parse_broker_url, parse_server_url
+from luxward_gateway.urls import InvalidUrlError, parse_broker_url, parse_server_url
 
 BROKER_OPTIONS = {"username": None, "password": None, "base_topic": "zigbee2mqtt"}
 
@@ -13,8 +13,11 @@ def test_accepts_https_and_loopback_http(url):
     assert parse_server_url(url) == url
 
 
-def test_ignores_spaces_the_scheme_case_and_a_trailing_slash():
-    assert parse_server_url(" HTTPS://example.com/ ") == "https://example.com"
+@pytest.mark.parametrize(
+    "url", [" https://example.com ", "HTTPS://example.com", "https://example.com/"]
+)
+def test_normalizes_the_server_url(url):
+    assert parse_server_url(url) == "https://example.com"
 
 
 @pytest.mark.parametrize(

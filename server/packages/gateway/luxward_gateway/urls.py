@@ -3,7 +3,7 @@
 from ipaddress import ip_address
 from urllib.parse import SplitResult, urlsplit
 
-from luxward_gateway.zigbee.driver import BrokerSettings
+from luxward_gateway.zigbee.broker import BrokerSettings
 
 DEFAULT_BROKER_PORTS = {"mqtt": 1883, "mqtts": 8883}
 
