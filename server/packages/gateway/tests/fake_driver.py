@@ -1,3 +1,4 @@
+import asyncio
 from datetime import timedelta
 
 from luxward_control.messages import DeviceAddress, DeviceState, InventoryDevice, Reading
@@ -12,15 +13,15 @@ SNAPSHOT_LUX = 320
 
 
 class FakeDriver:
-    """Records calls. `gates` holds back a device's answer; `errors` are raised one per call."""
+    """Records calls, and raises one of `errors` per call."""
 
     def __init__(self):
         self.listener = None
         self.addresses = [LIGHT, DOOR, SENSOR]
         self.configured_devices = None
         self.calls = []
-        self.gates = {}
         self.errors = []
+        self._unblock_events = {}
 
     async def run(self, listener):
         self.listener = listener
@@ -63,12 +64,18 @@ class FakeDriver:
     def publish_state(self, address, **fields):
         self.listener.handle_events([DeviceEvent(address, DeviceState(online=True, **fields))])
 
+    def block_responses(self, address):
+        self._unblock_events[address] = asyncio.Event()
+
+    def unblock_responses(self, address):
+        self._unblock_events.pop(address).set()
+
     def list_actions(self, address):
         return [action for called_address, action in self.calls if called_address == address]
 
     async def _record_call(self, address, action):
         self.calls.append((address, action))
-        if address in self.gates:
-            await self.gates[address].wait()
+        if address in self._unblock_events:
+            await self._unblock_events[address].wait()
         if self.errors:
             raise self.errors.pop()

@@ -1,4 +1,3 @@
-import asyncio
 from datetime import timedelta
 
 import pytest
@@ -49,7 +48,7 @@ async def test_driver_error_fails_only_its_command(gateway, server, driver, erro
 
 async def test_device_that_never_answers_fails_as_offline(gateway, server, driver):
     await gateway.connect(device_timeout=0.01)
-    driver.gates[LIGHT] = asyncio.Event()
+    driver.block_responses(LIGHT)
 
     result = await server.run_command(LIGHT, "on")
 
@@ -65,23 +64,33 @@ async def test_device_that_is_not_on_the_network_fails_as_offline(gateway, serve
     assert driver.calls == []
 
 
-async def test_slow_device_keeps_its_order_and_delays_no_other(gateway, server, driver):
+async def test_slow_device_delays_no_other(gateway, server, driver):
     await gateway.connect()
-    driver.gates[LIGHT] = asyncio.Event()
+    driver.block_responses(LIGHT)
+    await server.send_command(server.build_command(LIGHT, "on"))
+
+    result = await server.run_command(DOOR, "open_door")
+
+    assert result["status"] == "done"
+
+
+async def test_commands_of_a_slow_device_run_one_at_a_time_in_order(gateway, server, driver):
+    await gateway.connect()
+    driver.block_responses(LIGHT)
     for action in ["dim", "off", "on"]:
         await server.send_command(server.build_command(LIGHT, action))
 
-    await server.run_command(DOOR, "open_door")
+    await wait_until(lambda: len(server.acks) == 3)
     assert driver.list_actions(LIGHT) == ["dim"]
 
-    driver.gates[LIGHT].set()
+    driver.unblock_responses(LIGHT)
     await server.run_command(LIGHT, "off")
     assert driver.list_actions(LIGHT) == ["dim", "off", "on", "off"]
 
 
 async def test_discards_a_command_that_expires_while_it_is_queued(gateway, server, driver):
     await gateway.connect()
-    driver.gates[LIGHT] = asyncio.Event()
+    driver.block_responses(LIGHT)
     await server.send_command(server.build_command(LIGHT, "on"))
     await server.send_command(server.build_command(LIGHT, "dim", {"level": 40}))
     await wait_until(lambda: len(server.acks) == 2)
@@ -89,7 +98,7 @@ async def test_discards_a_command_that_expires_while_it_is_queued(gateway, serve
     await gateway.begin_outage()
     server.clock_offset = timedelta(seconds=20)
     await gateway.end_outage()
-    driver.gates[LIGHT].set()
+    driver.unblock_responses(LIGHT)
     await server.run_command(LIGHT, "off")
 
     assert driver.list_actions(LIGHT) == ["on", "off"]
@@ -110,7 +119,7 @@ async def test_expiry_follows_the_server_clock(gateway, server, driver, offset_h
 
 
 async def test_command_interrupted_by_a_restart_fails_without_a_retry(gateway, server, driver):
-    driver.gates[LIGHT] = asyncio.Event()
+    driver.block_responses(LIGHT)
     command = server.build_command(LIGHT, "on")
     server.commands_on_connect = [command]
     await gateway.connect()

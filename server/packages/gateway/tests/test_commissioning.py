@@ -1,5 +1,3 @@
-import asyncio
-
 import pytest
 
 from luxward_gateway.driver import DeviceOfflineError
@@ -41,7 +39,7 @@ async def test_driver_error_does_not_end_the_connection(gateway, server, driver,
 
 async def test_unanswered_request_does_not_block_the_next(gateway, server, driver):
     await gateway.connect(device_timeout=0.01)
-    driver.gates[UNPAIRED_LIGHT] = asyncio.Event()
+    driver.block_responses(UNPAIRED_LIGHT)
 
     await server.send_device_request("device:identify", UNPAIRED_LIGHT)
     await server.send_device_request("device:identify", LIGHT)

@@ -42,7 +42,12 @@ async def test_authenticates_with_the_secret_that_produces_its_serial(gateway, s
 
     auth = GatewayAuth.model_validate(server.auths[0])
     assert auth.serial == derive_gateway_serial(auth.secret)
-    assert auth.protocol_version == 1
+
+
+async def test_authenticates_with_protocol_version_1(gateway, server):
+    await gateway.connect()
+
+    assert server.auths[0]["protocolVersion"] == 1
 
 
 async def test_unclaimed_gateway_retries_without_backoff_until_a_site_adds_it(gateway, server):

@@ -1,5 +1,3 @@
-import asyncio
-
 import pytest
 
 from luxward_gateway.driver import DeviceOfflineError
@@ -77,14 +75,14 @@ async def test_relocks_after_an_unconfirmed_unlock_until_the_door_answers(gatewa
 async def test_second_unlock_replaces_the_first_relock(gateway, server, driver):
     reference_door = DOOR.model_copy(update={"serial": "DOOR2"})
     driver.addresses.append(reference_door)
-    driver.gates[DOOR] = asyncio.Event()
+    driver.block_responses(DOOR)
     await gateway.connect()
     for seconds in [0.01, 300]:
         unlock = server.build_command(DOOR, "open_door", {"unlockSeconds": seconds})
         await server.send_command(unlock)
     await wait_until(lambda: len(server.acks) == 2)
 
-    driver.gates[DOOR].set()
+    driver.unblock_responses(DOOR)
     await server.run_command(reference_door, "open_door", {"unlockSeconds": 0.02})
     await wait_for_relock(gateway, reference_door)
 

@@ -51,7 +51,7 @@ async def test_connected_gateway_tracks_motion_and_switches_nothing(gateway, dri
     assert driver.calls == []
 
 
-async def test_motion_and_vacancy_switch_the_light_and_no_door(gateway, server, driver):
+async def test_motion_and_vacancy_switch_the_light(gateway, server, driver):
     server.zones = [build_zone_config(vacancy_seconds=0.05)]
     await begin_local_control(gateway)
 
@@ -60,6 +60,14 @@ async def test_motion_and_vacancy_switch_the_light_and_no_door(gateway, server, 
     driver.publish_motion(0)
 
     await wait_for_light_actions(driver, "dim", "off")
+
+
+async def test_local_control_sends_no_action_to_a_door(gateway, driver):
+    await begin_local_control(gateway)
+
+    driver.publish_motion(1)
+    await wait_for_light_actions(driver, "dim")
+
     assert driver.list_actions(DOOR) == []
 
 
@@ -87,11 +95,21 @@ async def test_runs_the_stored_config_after_a_restart_without_a_server(gateway, 
     await gateway.connect()
     await gateway.begin_outage()
     await gateway.stop()
-    driver.configured_devices = None
 
     gateway.start(**SHORT_OUTAGE)
 
     await wait_for_light_actions(driver, "dim")
+
+
+async def test_driver_gets_the_stored_devices_without_a_server(gateway, server, driver):
+    await gateway.connect()
+    await gateway.begin_outage()
+    await gateway.stop()
+    driver.configured_devices = None
+
+    gateway.start()
+    await wait_until(lambda: driver.configured_devices)
+
     assert [device.to_address() for device in driver.configured_devices] == server.devices
 
 
@@ -136,10 +154,19 @@ async def test_short_backlog_has_more_until_control_returns(gateway, server, dri
 
     await end_local_control(gateway, server)
 
-    sources = [state.get("source") for state in server.list_contents(LIGHT, "state")]
     assert [report["hasMore"] for report in server.reports] == [True, False]
-    assert list(filter(None, sources)) == ["automation"]
     assert not gateway.agent.is_controlling_zones
+
+
+async def test_local_action_is_reported_with_source_automation(gateway, server, driver):
+    await begin_local_control(gateway)
+    driver.publish_motion(1)
+    await wait_for_light_actions(driver, "dim")
+
+    await end_local_control(gateway, server)
+
+    sources = [state.get("source") for state in server.list_contents(LIGHT, "state")]
+    assert list(filter(None, sources)) == ["automation"]
 
 
 async def test_executes_only_automatic_commands_decided_after_the_outage(gateway, server, driver):

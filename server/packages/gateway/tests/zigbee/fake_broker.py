@@ -7,7 +7,8 @@ from uuid import uuid4
 import aiomqtt
 
 from luxward_control.messages import Access, ConfigDevice, DeviceState, Reading
-from luxward_gateway.zigbee.driver import BrokerSettings, ZigbeeDriver
+from luxward_gateway.zigbee.broker import BrokerSettings
+from luxward_gateway.zigbee.driver import ZigbeeDriver
 
 BASE_TOPIC = "site/zigbee"
 LOOP_ITERATION_COUNT = 12

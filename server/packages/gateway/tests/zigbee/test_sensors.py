@@ -56,7 +56,14 @@ async def test_retained_state_is_not_motion(zigbee):
     assert len(zigbee.driver.get_snapshot(PIR)) == 1
 
 
-async def test_restart_ends_motion_and_its_replay_starts_none(zigbee):
+async def test_bridge_restart_ends_motion(zigbee):
+    await zigbee.start_bridge(PIR_ENTRY)
+    await zigbee.send_report("pir", occupancy=True)
+    await zigbee.restart_bridge()
+    assert zigbee.list_readings() == [1, 0]
+
+
+async def test_replay_after_a_bridge_restart_is_not_motion(zigbee):
     await zigbee.start_bridge(PIR_ENTRY)
     await zigbee.send_report("pir", occupancy=True)
     await zigbee.restart_bridge()
