@@ -91,4 +91,9 @@ class AccessEvent(BaseModel):
             models.Index(fields=["site", "-at"], name="access_event_site_at"),
             models.Index(fields=["device", "-at"], name="access_event_device_at"),
             models.Index(fields=["user", "-at"], name="access_event_user_at"),
+            models.Index(
+                fields=["site", "result", "-at"],
+                name="access_event_not_granted",
+                condition=~models.Q(result="granted"),
+            ),
         ]

@@ -47,7 +47,10 @@ class Alert(BaseModel):
     revision = models.PositiveIntegerField(default=0)
 
     class Meta:
-        indexes = [models.Index(fields=["site", "state", "-at"], name="alert_site_state_at")]
+        indexes = [
+            models.Index(fields=["site", "state", "-at"], name="alert_site_state_at"),
+            models.Index(fields=["site", "-at"], name="alert_site_at"),
+        ]
         constraints = [
             models.UniqueConstraint(
                 name="one_current_alert_per_source",
