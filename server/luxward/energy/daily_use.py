@@ -12,6 +12,7 @@ from django.db.models.functions import TruncDate
 from luxward.devices.models import DeviceState
 from luxward.energy.models import EnergyBucket
 from luxward.sites.models import Site
+from luxward.sites.timezones import get_database_timezone
 from luxward_control.devices import DeviceType
 from luxward_control.time_windows import Interval, get_day_span
 
@@ -114,7 +115,8 @@ def load_daily_use(site: Site, meters: Collection[Meter], days: list[date]) -> l
     """Return one entry for each of the consecutive `days`."""
     spans = {day: get_day_span(day, site.tzinfo) for day in days}
     buckets = list_buckets(meters, Interval(spans[days[0]].start, spans[days[-1]].end))
-    rows = buckets.values_list(TruncDate("start", tzinfo=site.tzinfo), "meter_id").annotate(
+    site_date = TruncDate("start", tzinfo=get_database_timezone(site.timezone))
+    rows = buckets.values_list(site_date, "meter_id").annotate(
         Sum("kwh"), Sum("covered_seconds"), Max("covered_until")
     )
     meter_days: defaultdict[date, dict[UUID, MeterDay]] = defaultdict(dict)

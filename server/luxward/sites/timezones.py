@@ -37,10 +37,10 @@ def list_timezones() -> list[Timezone]:
     country_names = {row[0]: row[1] for row in _read_table("iso3166.tab", separator="\t")}
     countries = {row[2]: country_names[row[0]] for row in _read_table("zone.tab", separator="\t")}
     countries["Etc/UTC"] = ""
-    link_rows = [row for row in _read_table("tzdata.zi", separator=" ") if row[0] == "L"]
-    links = group_by(link_rows, lambda row: row[1])
+    link_targets = _index_link_targets()
+    links = group_by(link_targets, lambda link: link_targets[link])
     timezones = [
-        Timezone(name, country, [row[2] for row in links[name] if row[2] not in countries])
+        Timezone(name, country, [link for link in links[name] if link not in countries])
         for name, country in countries.items()
     ]
     return sorted(timezones, key=lambda entry: entry.city)
@@ -49,6 +49,19 @@ def list_timezones() -> list[Timezone]:
 def find_timezone_name(text: str) -> str | None:
     """Return the IANA name that `text` spells in any letter case."""
     return _index_names().get(text.lower())
+
+
+def get_database_timezone(name: str) -> ZoneInfo:
+    """Return the timezone `name` for use in a query, under the name of its link's target.
+
+    PostgreSQL reads a name such as CET as an abbreviation, which has no daylight saving.
+    """
+    return ZoneInfo(_index_link_targets().get(name, name))
+
+
+@cache
+def _index_link_targets() -> dict[str, str]:
+    return {row[2]: row[1] for row in _read_table("tzdata.zi", separator=" ") if row[0] == "L"}
 
 
 @cache

@@ -1,6 +1,7 @@
 from collections.abc import Iterator
 
-from django.db.models import QuerySet
+from django.db.models import QuerySet, TextField
+from django.db.models.functions import Cast, TruncSecond
 from django.http import HttpResponse
 from django.utils.translation import gettext as _
 from rest_framework.exceptions import ValidationError
@@ -9,6 +10,7 @@ from luxward.access.labels import DENIAL_LABELS, METHOD_LABELS, RESULT_LABELS, U
 from luxward.access.models import AccessEvent
 from luxward.core.csv_export import create_csv_response
 from luxward.sites.models import Site
+from luxward.sites.timezones import get_database_timezone
 
 MAX_ROW_COUNT = 200_000
 
@@ -25,9 +27,10 @@ def export_access_events(site: Site, events: QuerySet[AccessEvent]) -> HttpRespo
 def _generate_rows(site: Site, events: QuerySet[AccessEvent]) -> Iterator[list[object]]:
     lazy_labels = RESULT_LABELS | METHOD_LABELS | DENIAL_LABELS | UNCONFIRMED_LABELS
     labels: dict[str | None, str] = {code: str(label) for code, label in lazy_labels.items()}
-    timezone = site.tzinfo
+    # PostgreSQL formats the times: converting them in Python takes half of the export's time.
+    site_time = TruncSecond("at", tzinfo=get_database_timezone(site.timezone))
     rows = events.order_by("-at", "id").values_list(
-        "at",
+        Cast(site_time, TextField()),
         "result",
         "method",
         "reason",
@@ -36,7 +39,6 @@ def _generate_rows(site: Site, events: QuerySet[AccessEvent]) -> Iterator[list[o
         "person_name",
         "user__email",
     )
-    for at, result, method, reason, command_status, *names in rows:
-        site_time = at.astimezone(timezone).replace(tzinfo=None, microsecond=0)
+    for time_text, result, method, reason, command_status, *names in rows:
         note = labels.get(reason or command_status)
-        yield [site_time, *names, labels[result], labels[method], note]
+        yield [time_text, *names, labels[result], labels[method], note]

@@ -124,3 +124,11 @@ def test_export_above_the_row_limit_is_refused(monkeypatch, owner_api, site, doo
     response = owner_api.get(f"/sites/{site.id}/access-events/export")
 
     assert get_error(response) == (400, "export_too_large", None)
+
+
+@pytest.mark.parametrize("timezone", ["Europe/Brussels", "CET"])
+def test_export_applies_daylight_saving(owner_api, site, door, timezone):
+    owner_api.patch(f"/sites/{site.id}", {"timezone": timezone})
+    AccessEventFactory(device=door, at="2026-07-01T22:30:59.999Z")
+
+    assert export_rows(owner_api, site)[1][0] == "2026-07-02 00:30:59"
