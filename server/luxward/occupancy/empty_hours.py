@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from datetime import time, timedelta, tzinfo
 from itertools import product, takewhile
 
-from luxward_control.time_windows import Interval, TimeWindow, get_day_index
+from luxward_control.time_windows import Interval, TimeWindow, get_day_index, merge_intervals
 
 MIN_HOUR_COUNT = 4
 MARGIN = timedelta(minutes=30)
@@ -15,8 +15,8 @@ def find_empty_windows(
     occupied: Iterable[Interval], empty: Iterable[Interval], timezone: tzinfo
 ) -> list[TimeWindow]:
     """Return the longest window that was empty every day, and the rest of the unused weekdays."""
-    used_hours = {key for interval in occupied for key in _list_hours(interval, timezone)}
-    observed_hours = {key for interval in empty for key in _list_hours(interval, timezone)}
+    used_hours = _find_hours(occupied, timezone)
+    observed_hours = _find_hours(empty, timezone)
     used_hours |= set(product(ALL_DAYS, range(24))) - observed_hours
     unused_days = ALL_DAYS - {day for day, _ in used_hours}
     start_hour, hour_count = _find_longest_free_run({hour for _, hour in used_hours})
@@ -31,6 +31,12 @@ def find_empty_windows(
             _build_window(unused_days, end_hour, start_hour if start_hour > end_hour else 0)
         )
     return windows
+
+
+def _find_hours(intervals: Iterable[Interval], timezone: tzinfo) -> set[tuple[int, int]]:
+    # The margins cover a gap of this length, so merging changes nothing but the amount of work.
+    merged = merge_intervals(intervals, max_gap=2 * MARGIN)
+    return {key for interval in merged for key in _list_hours(interval, timezone)}
 
 
 def _list_hours(interval: Interval, timezone: tzinfo) -> list[tuple[int, int]]:

@@ -4,7 +4,8 @@ from datetime import datetime, timedelta
 from itertools import pairwise
 from uuid import UUID
 
-from django.db.models import OuterRef, Q, QuerySet, Subquery
+from django.db.models import OuterRef, Q, QuerySet, Subquery, TextField
+from django.db.models.functions import Cast
 
 from luxward.core.collections import group_by
 from luxward.occupancy.models import Signal, ZoneTransition
@@ -51,11 +52,14 @@ def load_intervals_by_zone(
     earlier = transitions.filter(zone=OuterRef("id"), at__lte=span.start).reverse()
     first_values = dict(zones.values_list("id", Subquery(earlier.values("value")[:1])))
     later = transitions.filter(zone_id__in=first_values, at__gt=span.start, at__lt=span.end)
-    rows_by_zone = group_by(later.values_list("zone_id", "at", "value"), lambda row: row[0])
+    # `fromisoformat` parses a timestamp many times faster than Django's PostgreSQL backend does.
+    rows = later.values_list("zone_id", Cast("at", TextField()), "value")
+    rows_by_zone = group_by(rows, lambda row: row[0])
 
     intervals_by_zone = {}
     for zone_id, first_value in first_values.items():
-        changes = [(span.start, first_value), *(row[1:] for row in rows_by_zone[zone_id])]
+        changes = [(span.start, first_value)]
+        changes += [(datetime.fromisoformat(at), value) for _, at, value in rows_by_zone[zone_id]]
         intervals: SignalIntervals = {True: [], False: [], None: []}
         for (start, value), (end, _) in pairwise([*changes, (span.end, None)]):
             if start <= end:

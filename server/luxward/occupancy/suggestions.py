@@ -56,13 +56,15 @@ def build_suggestions(zone: Zone) -> Suggestions:
     if history_days < MIN_HISTORY_DAYS:
         return Suggestions(history_days)
 
+    # Joining the shortest pauses once leaves fewer intervals for each step below.
+    visits = merge_intervals(occupied, max_gap=timedelta(minutes=min(CANDIDATE_TIMEOUTS_MIN)))
     options = [
-        _replay_timeout(occupied, minutes, now) for minutes in CANDIDATE_TIMEOUTS_MIN if occupied
+        _replay_timeout(visits, minutes, now) for minutes in CANDIDATE_TIMEOUTS_MIN if visits
     ]
     scheduled_windows = [schedule.window for schedule in zone.schedules.filter(enabled=True)]
     empty_windows = [
         window
-        for window in find_empty_windows(occupied, intervals[False], zone.site.tzinfo)
+        for window in find_empty_windows(visits, intervals[False], zone.site.tzinfo)
         if all(find_overlap_day(window, other) is None for other in scheduled_windows)
     ]
     return Suggestions(history_days, options, empty_windows)
