@@ -14,6 +14,7 @@ from luxward.core.camel_case import camelize_keys
 from luxward.core.events import publish_event
 from luxward.core.rooms import get_user_room
 from luxward.notifications.mail import Mail, cancel_mail, queue_mail
+from luxward.notifications.models import OutgoingMail
 from luxward.notifications.push import PushSender
 
 PUSH = "push"
@@ -58,9 +59,17 @@ class SocketPushSender(PushSender):
         queue_mail(messages)
 
 
+def list_unsent_push_ids(user: User) -> list[UUID]:
+    """Return the pushes whose mail to `user` is still queued."""
+    prefix, suffix = f"{PUSH}:", f":{user.id}"
+    messages = OutgoingMail.objects.filter(key__startswith=prefix, key__endswith=suffix)
+    keys = messages.values_list("key", flat=True)
+    return [UUID(key.removeprefix(prefix).removesuffix(suffix)) for key in keys]
+
+
 def cancel_push_mail(*, push_ids: Iterable[UUID], user: User) -> None:
     cancel_mail(_get_mail_key(push_id, user) for push_id in push_ids)
 
 
 def _get_mail_key(push_id: UUID, user: User) -> str:
-    return f"push:{push_id}:{user.id}"
+    return f"{PUSH}:{push_id}:{user.id}"

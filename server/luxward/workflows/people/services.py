@@ -14,7 +14,7 @@ from luxward.commands.models import CommandAction, CommandStatus
 from luxward.commands.selectors import list_pending_commands
 from luxward.core.selectors import get_objects_or_404
 from luxward.notifications.mail import cancel_mail
-from luxward.notifications.socket_push import cancel_push_mail
+from luxward.notifications.socket_push import cancel_push_mail, list_unsent_push_ids
 from luxward.sites.events import publish_rights_change
 from luxward.sites.models import Membership, MembershipStatus, Role
 from luxward.sites.permissions import OwnerRequiredError
@@ -89,7 +89,8 @@ def _cancel_pending_actions(membership: Membership) -> None:
     if user is None:
         return
     mark_revoked(list(site.memberships.filter(status=MembershipStatus.INVITED, invited_by=user)))
-    cancel_push_mail(push_ids=site.alerts.values_list("id", flat=True), user=user)
+    unsent_alerts = site.alerts.filter(id__in=list_unsent_push_ids(user))
+    cancel_push_mail(push_ids=unsent_alerts.values_list("id", flat=True), user=user)
     unlocks = list_pending_commands().filter(
         site=site, issued_by=user, action=CommandAction.OPEN_DOOR, status=CommandStatus.QUEUED
     )

@@ -2,7 +2,8 @@ import pytest
 
 from luxward.alerts.tasks import send_due_pushes
 from luxward.notifications.tasks import send_due_mail
-from tests.factories import AccessGroupFactory, DoorGrantFactory
+from tests.factories import AccessGroupFactory, DoorGrantFactory, MembershipFactory, ZoneFactory
+from tests.fake_gateway import FakeGateway
 from tests.helpers import get_error, run_commit_hooks
 
 
@@ -113,3 +114,16 @@ def test_revocation_cancels_the_fallback_mail(
     send_due_mail()
 
     assert [manager.email] not in [mail.to for mail in mailoutbox]
+
+
+def test_revocation_keeps_the_fallback_mail_of_another_site(owner_api, manager, events, mailoutbox):
+    other_zone = ZoneFactory()
+    MembershipFactory(site=other_zone.site, user=manager.user, role="manager")
+    other_gateway = FakeGateway(other_zone, events)
+    other_gateway.send_state(other_gateway.add_device("light"), online=False)
+    with run_commit_hooks():
+        send_due_pushes()
+    owner_api.post(f"/memberships/{manager.id}/revoke")
+    send_due_mail()
+
+    assert [manager.email] in [mail.to for mail in mailoutbox]
