@@ -16,27 +16,23 @@ from luxward_control.devices import DeviceType
 
 
 def rebuild_energy_buckets(site: Site, since: datetime) -> None:
-    is_needed, is_replaced = Q(id__in=[]), Q(id__in=[])
-    first_starts = {}
+    first_starts, restart_times = {}, {}
     for meter_id, changed_from, restart_at in _find_restart_points(site, since):
         first_starts[meter_id] = get_bucket_start(changed_from or EPOCH)
-        is_needed |= Q(device_id=meter_id, at__gte=restart_at or EPOCH)
-        is_replaced |= Q(meter_id=meter_id, start__gte=first_starts[meter_id])
+        restart_times[meter_id] = restart_at or EPOCH
 
-    rows = (
-        Reading.objects.filter(is_needed)
-        .order_by("at", "id")
-        .values_list("device_id", "at", "value")
-    )
+    readings = Reading.objects.filter(_match_from_bucket("device_id", "at", restart_times))
+    rows = readings.order_by("at", "id").values_list("device_id", "at", "value")
+    needed_rows = (row for row in rows if row[1] >= restart_times[row[0]])
     buckets = [
         bucket
-        for meter_id, meter_rows in group_by(rows, lambda row: row[0]).items()
+        for meter_id, meter_rows in group_by(needed_rows, lambda row: row[0]).items()
         for bucket in build_buckets(
             meter_id, derive_usage(CounterReading(*row[1:]) for row in meter_rows)
         )
         if bucket.start >= first_starts[meter_id]
     ]
-    EnergyBucket.objects.filter(is_replaced).delete()
+    EnergyBucket.objects.filter(_match_from_bucket("meter_id", "start", first_starts)).delete()
     EnergyBucket.objects.bulk_create(buckets)
 
 
@@ -54,6 +50,17 @@ def build_buckets(meter_id: UUID, usages: Iterable[Usage]) -> list[EnergyBucket]
             buckets[start].covered_seconds += part.duration.total_seconds()
             buckets[start].covered_until = part.end
     return list(buckets.values())
+
+
+def _match_from_bucket(id_field: str, time_field: str, times: dict[UUID, datetime]) -> Q:
+    """Match each meter's rows from the start of the bucket that contains its entry in `times`.
+
+    Most meters share that bucket, so the condition stays short on a site with many meters.
+    """
+    condition = Q(id__in=[])
+    for start, meter_ids in group_by(times, lambda id: get_bucket_start(times[id])).items():
+        condition |= Q(**{f"{id_field}__in": meter_ids, f"{time_field}__gte": start})
+    return condition
 
 
 def _find_restart_points(

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.db.models import Prefetch
 from django.utils.timezone import localdate
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
@@ -84,7 +85,8 @@ class ClosedDayListView(AuthenticatedView):
         site = require_manager(self.user, site_id).site
         today = localdate(timezone=site.tzinfo)
         rows = list_recent_closed_days().filter(site=site, last_date__gte=get_week_start(today))
-        return Response(ClosedDaySerializer(rows.prefetch_related("zones"), many=True).data)
+        zone_ids = Prefetch("zones", Zone.objects.only("id"))
+        return Response(ClosedDaySerializer(rows.prefetch_related(zone_ids), many=True).data)
 
     @extend_schema(
         "createClosedDay", request=ClosedDayInputSerializer, responses={201: ClosedDaySerializer}

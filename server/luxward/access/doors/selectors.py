@@ -59,7 +59,9 @@ def list_managed_doors(doors: QuerySet[Device]) -> list[DoorOverview]:
     has_opened = Q(command=None) | Q(command__status=CommandStatus.DONE)
     openings = AccessEvent.objects.filter(has_opened).exclude(result=AccessResult.DENIED)
     latest_id = Subquery(openings.filter(device=OuterRef("id")).order_by("-at").values("id")[:1])
-    latest_openings = AccessEvent.objects.filter(id__in=doors.values(event_id=latest_id))
+    # With a subquery in place of this list, PostgreSQL can choose to scan the whole log.
+    latest_ids = list(doors.values_list(latest_id, flat=True))
+    latest_openings = AccessEvent.objects.filter(id__in=latest_ids)
     openings_by_door = {event.device_id: event for event in latest_openings}
     access = DoorAccess(is_allowed=True)
     return [DoorOverview(door, access, openings_by_door.get(door.id)) for door in doors]
