@@ -4,6 +4,7 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import timedelta
 from enum import StrEnum
+from itertools import product
 from typing import Any
 from uuid import UUID
 
@@ -12,6 +13,7 @@ from django.utils import timezone
 from django.utils.translation import gettext as _
 from rest_framework.exceptions import ValidationError
 
+from luxward.access.models import AccessGroup
 from luxward.core.bulk_writes import save_locked_rows
 from luxward.core.codes import generate_code
 from luxward.core.errors import FieldError
@@ -62,8 +64,7 @@ def invite_people(
     invitations += expired
     _issue_codes(actor, invitations)
     save_locked_rows(Membership, invitations)
-    for group in groups:
-        group.members.add(*invitations)
+    _add_to_groups(invitations, groups)
     return invitations, [_describe_skipped(row) for row in existing.values() if row not in expired]
 
 
@@ -92,6 +93,16 @@ def _issue_codes(actor: Membership, invitations: list[Membership]) -> None:
         invitation.expires_at = timezone.now() + INVITATION_LIFETIME
     queue_invitation_mail(invitations)
     publish_rights_change(actor.site)
+
+
+def _add_to_groups(invitations: list[Membership], groups: list[AccessGroup]) -> None:
+    """A renewed invitation may be in a group already."""
+    link_model = AccessGroup.members.through
+    links = (
+        link_model(membership=invitation, accessgroup=group)
+        for invitation, group in product(invitations, groups)
+    )
+    link_model.objects.bulk_create(links, ignore_conflicts=True)
 
 
 def _describe_skipped(membership: Membership) -> SkippedAddress:
