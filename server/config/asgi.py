@@ -1,5 +1,6 @@
 import gc
 import os
+import sys
 
 from django.core.asgi import get_asgi_application
 
@@ -13,3 +14,7 @@ application = create_application(http_application)
 
 # Without this, every full garbage collection scans all imported modules and pauses ingestion.
 gc.freeze()
+# At the default of 700, one group of reports triggers many collections that free almost nothing.
+gc.set_threshold(20_000)
+# A thread needs the GIL back after each query. At the default it can wait 5 ms each time.
+sys.setswitchinterval(0.001)

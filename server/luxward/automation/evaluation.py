@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import datetime
 
 from django.db import transaction
-from django.db.models import Q
+from django.db.models import Q, prefetch_related_objects
 from django.utils import timezone
 
 from luxward.automation.causes import find_command_cause, list_automatic_activity
@@ -17,7 +17,6 @@ from luxward.commands.models import Command
 from luxward.commands.origin import CommandOrigin
 from luxward.commands.selectors import list_pending_commands
 from luxward.core.bulk_writes import save_locked_rows
-from luxward.devices.models import Gateway
 from luxward.occupancy.history import list_occupancy_transitions
 from luxward.occupancy.models import Signal, ZoneTransition
 from luxward.schedules.selectors import load_calendars
@@ -50,7 +49,7 @@ def evaluate_live_zones(
     zones = [live_zone.zone for live_zone in live_zones]
     due_zones = [zone for zone in zones if _needs_calendar(zone, now)]
     calendars = load_calendars(due_zones) if due_zones else {}
-    zone_commands = list_pending_commands().filter(zone_id__in=[zone.id for zone in zones])
+    zone_commands = list_pending_commands().filter(zone_id__any=[zone.id for zone in zones])
     pending_commands = {command.device_id: command for command in zone_commands}
 
     commands, activity, transitions = [], [], []
@@ -118,5 +117,6 @@ def _advance_evaluation(zone: Zone, at: datetime) -> None:
 
 
 def _exclude_backlogged_gateways(commands: list[Command]) -> list[Command]:
-    gateway_ids = set(Gateway.objects.filter(has_backlog=True).values_list("id", flat=True))
-    return [item for item in commands if item.device and item.device.gateway_id not in gateway_ids]
+    # No query is made for the gateways that ingestion has loaded already.
+    prefetch_related_objects(commands, "device__gateway")
+    return [item for item in commands if item.device and not item.device.gateway.has_backlog]

@@ -1,7 +1,9 @@
 """Status changes: queued → sent → done, failed or expired. The last three are final."""
 
 from collections.abc import Collection
+from uuid import UUID
 
+from django.db.models import prefetch_related_objects
 from django.utils import timezone
 
 from luxward.commands.events import publish_command
@@ -21,23 +23,27 @@ def cancel_commands(commands: Collection[Command]) -> None:
 
 def report_progress(commands: Collection[Command]) -> None:
     """Update the parents of the saved `commands`, and publish those that users or scenes issued."""
-    root_ids = {
-        command.parent_id or command.id
-        for command in commands
-        if command.parent_id or command.is_manual
-    }
-    if not root_ids:
-        return
+    roots = [command for command in commands if command.parent_id is None and command.is_manual]
+    device_commands = [command for command in roots if command.device_id]
+    parent_ids = {command.parent_id for command in commands if command.parent_id}
+    parent_ids |= {command.id for command in roots if command.device_id is None}
+
+    prefetch_related_objects(device_commands, "site", "device")
+    for command in [*device_commands, *_update_parents(parent_ids)]:
+        publish_command(command)
+
+
+def _update_parents(parent_ids: set[UUID]) -> list[Command]:
+    if not parent_ids:
+        return []
     # The lock serializes transactions that settle children in different zones.
     locked_commands = list_commands_with_results().select_for_update(of=["self"], no_key=True)
-    roots = list(locked_commands.filter(id__in=root_ids).order_by("id"))
-
-    parents = [root for root in roots if root.device_id is None and root.is_pending]
-    for parent in parents:
+    parents = list(locked_commands.filter(id__in=parent_ids).order_by("id"))
+    pending_parents = [parent for parent in parents if parent.is_pending]
+    for parent in pending_parents:
         _update_parent(parent)
-    save_locked_rows(Command, parents)
-    for root in roots:
-        publish_command(root)
+    save_locked_rows(Command, pending_parents)
+    return parents
 
 
 def _update_parent(parent: Command) -> None:

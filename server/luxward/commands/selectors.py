@@ -9,6 +9,7 @@ def list_pending_commands() -> QuerySet[Command]:
 
 def list_commands_with_results() -> QuerySet[Command]:
     children = Command.objects.select_related("device").order_by("device__name")
+    children = children.only("parent_id", "status", "error", "ack_at", "device__name")
     return Command.objects.select_related("site", "device").prefetch_related(
         Prefetch("children", children)
     )

@@ -32,7 +32,7 @@ def update_columns(model: type[ModelT], rows: Collection[ModelT], names: Collect
         else:
             text = _select_by_row_id(dict(zip(ids, values, strict=True)))
             columns[name] = Cast(text, field)
-    model._base_manager.filter(pk__in=[row.pk for row in rows]).update(**columns)
+    model._base_manager.filter(pk__any=[row.pk for row in rows]).update(**columns)
 
 
 def _select_by_row_id(values_by_id: dict[str, object]) -> Func:

@@ -18,7 +18,7 @@ logger = logging.getLogger(__name__)
 def apply_ack(batch: Batch, message: ReceivedAck) -> None:
     ack = message.ack
     command = batch.commands.get(ack.id)
-    device = batch.devices.get(command.device_id) if command else None
+    device = command.device if command else None
     if command is None or device is None or device.gateway_id != message.gateway_id:
         logger.warning("Gateway %s acknowledged unknown command %s", message.gateway_id, ack.id)
         return

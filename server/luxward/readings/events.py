@@ -40,9 +40,9 @@ class ReadingEventSerializer(SiteEventSerializer):
 
 def publish_readings(device_ids: Collection[UUID]) -> None:
     """Publish the latest reading of each device, and its zone's averages, as one event per site."""
-    zone_ids = list_installed_devices().filter(id__in=device_ids).values("zone_id")
+    zone_ids = list_installed_devices().filter(id__any=device_ids).values("zone_id")
     is_averaged = Q(zone_id__in=zone_ids, type__in=[DeviceType.TEMP, DeviceType.LUX])
-    sensors = list_installed_devices().filter(Q(id__in=device_ids) | is_averaged)
+    sensors = list_installed_devices().filter(Q(id__any=device_ids) | is_averaged)
     memberships = list_active_memberships().filter(zone_id__in=zone_ids)
     assigned_zone_ids = set(memberships.values_list("zone_id", flat=True).distinct())
 

@@ -8,14 +8,16 @@ from typing import Any
 import socketio
 
 from luxward.core.body_limit import BodyLimitMiddleware
-from luxward.core.events import Event, send_through_redis, set_event_sink
+from luxward.core.events import APP_NAMESPACE, Event, send_through_redis, set_event_sink
 from luxward.ingestion.uptime import RECORD_INTERVAL, record_uptime
 from luxward.sockets.app_namespace import AppNamespace
 from luxward.sockets.database import run_with_database
 from luxward.sockets.gateway_namespace import GatewayNamespace
 from luxward.sockets.group_commit import GroupCommitter
+from luxward.sockets.queues import get_queued_items
 from luxward.sockets.reading_coalescer import ReadingCoalescer
 from luxward.sockets.redis_manager import QueuedRedisManager
+from luxward_control.messages import GATEWAY_NAMESPACE
 
 logger = logging.getLogger(__name__)
 
@@ -43,13 +45,18 @@ class SocketRuntime:
         self.server.register_namespace(app_namespace)
         self.server.register_namespace(gateway_namespace)
 
-        self._events: asyncio.Queue[Event] = asyncio.Queue()
+        # With a queue of their own, commands never wait behind events for phones.
+        self._events: dict[str, asyncio.Queue[Event]] = {
+            APP_NAMESPACE: asyncio.Queue(),
+            GATEWAY_NAMESPACE: asyncio.Queue(),
+        }
         self._tasks: list[asyncio.Task[None]] = []
         # Each step repeats after its delay in seconds. A step without one waits on its own queue.
         self._step_delays: dict[Step, float] = {
-            self._emit_next_event: 0,
+            self._emit_next_app_event: 0,
+            self._emit_gateway_events: 0,
             committer.commit_next_group: 0,
-            manager.publish_next_message: 0,
+            manager.publish_queued_messages: 0,
             coalescer.publish_readings: READING_INTERVAL_SECONDS,
             app_namespace.recheck_sockets: RECHECK_INTERVAL_SECONDS,
             gateway_namespace.disconnect_removed_gateways: RECHECK_INTERVAL_SECONDS,
@@ -60,7 +67,7 @@ class SocketRuntime:
         loop = asyncio.get_running_loop()
 
         def enqueue_event(event: Event) -> None:
-            loop.call_soon_threadsafe(self._events.put_nowait, event)
+            loop.call_soon_threadsafe(self._events[event.namespace].put_nowait, event)
 
         set_event_sink(enqueue_event)
         self._tasks = [
@@ -74,8 +81,16 @@ class SocketRuntime:
             task.cancel()
         await asyncio.gather(*self._tasks, return_exceptions=True)
 
-    async def _emit_next_event(self) -> None:
-        event = await self._events.get()
+    async def _emit_next_app_event(self) -> None:
+        """Emit one at a time, since an event can change the rooms that the next one reaches."""
+        await self._emit_event(await self._events[APP_NAMESPACE].get())
+
+    async def _emit_gateway_events(self) -> None:
+        """Emit a zone's commands together. The tasks start in order, which keeps theirs."""
+        events = await get_queued_items(self._events[GATEWAY_NAMESPACE])
+        await asyncio.gather(*map(self._emit_event, events))
+
+    async def _emit_event(self, event: Event) -> None:
         await self.server.emit(event.name, event.payload, to=event.rooms, namespace=event.namespace)
 
 

@@ -25,6 +25,10 @@ class Submission:
     def event_count(self) -> int:
         return len(self.message.events) if isinstance(self.message, ReceivedReport) else 1
 
+    def set_result(self, last_sequence: int | None) -> None:
+        if not self.last_sequence.cancelled():
+            self.last_sequence.set_result(last_sequence)
+
 
 class GroupCommitter:
     def __init__(self, on_readings: Callable[[set[UUID]], None]) -> None:
@@ -35,7 +39,7 @@ class GroupCommitter:
         """Return the gateway's last stored sequence, or None if `message` was not committed."""
         submission = Submission(message, asyncio.get_running_loop().create_future())
         self._queue.put_nowait(submission)
-        return await asyncio.shield(submission.last_sequence)
+        return await submission.last_sequence
 
     async def commit_next_group(self) -> None:
         group = [await self._queue.get()]
@@ -52,8 +56,7 @@ class GroupCommitter:
             await self._handle_failure(group, error)
             return
         for submission in group:
-            gateway_id = submission.message.gateway_id
-            submission.last_sequence.set_result(result.last_sequences.get(gateway_id))
+            submission.set_result(result.last_sequences.get(submission.message.gateway_id))
         self._on_readings(result.read_device_ids)
 
     async def _handle_failure(self, group: list[Submission], error: Exception) -> None:
@@ -65,4 +68,4 @@ class GroupCommitter:
             return
         logger.error("Could not commit %d gateway messages", len(group), exc_info=error)
         for submission in group:
-            submission.last_sequence.set_result(None)
+            submission.set_result(None)

@@ -11,6 +11,7 @@ from redis.exceptions import RedisError
 from luxward.notifications.socket_push import PUSH
 from luxward.sites.events import MEMBERSHIP_UPDATE
 from luxward.sockets.database import run_with_database
+from luxward.sockets.queues import get_queued_items
 from luxward.sockets.subscriptions import filter_push_rooms
 
 logger = logging.getLogger(__name__)
@@ -26,11 +27,21 @@ class QueuedRedisManager(socketio.AsyncRedisManager):  # type: ignore[misc]
         super().__init__(settings.REDIS_URL, channel=settings.SOCKET_CHANNEL)
         self._recheck_sockets = recheck_sockets
         self._queue: asyncio.Queue[dict[str, Any]] = asyncio.Queue(MAX_QUEUED_MESSAGES)
+        self._publisher = Redis.from_url(self.redis_url)
 
-    async def publish_next_message(self) -> None:
-        message = await self._queue.get()
-        async with asyncio.timeout(settings.REDIS_TIMEOUT_SECONDS):
-            await super()._publish(message)
+    async def publish_queued_messages(self) -> None:
+        """Wait for a message, then publish every queued one in a single round trip."""
+        messages = await get_queued_items(self._queue)
+        try:
+            async with (
+                asyncio.timeout(settings.REDIS_TIMEOUT_SECONDS),
+                self._publisher.pipeline(transaction=False) as pipeline,
+            ):
+                for message in messages:
+                    pipeline.publish(self.channel, self.json.dumps(message))
+                await pipeline.execute()
+        except (RedisError, TimeoutError) as error:
+            logger.error("Cannot publish %d messages to Redis: %r", len(messages), error)
 
     async def _publish(self, data: dict[str, Any]) -> None:
         try:

@@ -64,6 +64,17 @@ async def test_motion_report_produces_a_light_command(light, pir, connect_gatewa
     assert (command["serial"], command["value"]) == (light.serial, {"level": 100})
 
 
+async def test_commands_arrive_in_order(owner_api, light, connect_gateway):
+    levels = list(range(1, 21))
+    for level in levels:
+        await run_with_database(owner_api.send_command, light, "dim", level=level)
+
+    client = await connect_gateway()
+
+    commands = [await client.receive_payload("command") for _ in levels]
+    assert [command["value"]["level"] for command in commands] == levels
+
+
 async def test_acknowledgement_settles_the_command(owner_api, light, connect_gateway):
     await run_with_database(owner_api.send_command, light, "on")
     client = await connect_gateway()
