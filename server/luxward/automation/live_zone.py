@@ -4,6 +4,8 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime
 
+from django.db.models import QuerySet
+
 from luxward.core.collections import group_by
 from luxward.devices.models import Device, DeviceState
 from luxward.devices.selectors import list_installed_devices
@@ -85,6 +87,16 @@ class LiveZone:
 
 
 def load_live_zones(zones: Collection[Zone]) -> list[LiveZone]:
-    devices = list_installed_devices().filter(zone_id__in=[zone.id for zone in zones])
-    devices_by_zone = group_by(devices, lambda device: device.zone_id)
+    return _attach_devices(zones, list_installed_devices())
+
+
+def load_zone_summaries(zones: Collection[Zone]) -> list[LiveZone]:
+    """Load only the device columns that `LiveZone`'s properties read, to serialize the zones."""
+    devices = list_installed_devices().only("zone_id", "type", "state", "last_reading")
+    return _attach_devices(zones, devices)
+
+
+def _attach_devices(zones: Collection[Zone], devices: QuerySet[Device]) -> list[LiveZone]:
+    rows = devices.filter(zone_id__any=[zone.id for zone in zones])
+    devices_by_zone = group_by(rows, lambda device: device.zone_id)
     return [LiveZone(zone, devices_by_zone[zone.id]) for zone in zones]

@@ -46,7 +46,8 @@ class DeviceListView(AuthenticatedView):
     def get(self, request: Request, site_id: UUID) -> Response:
         site = require_manager(self.user, site_id).site
         devices = list_installed_devices().filter(site=site).order_by("created_at", "id")
-        return SiteResponse(DeviceSerializer(devices, many=True), site)
+        rows = devices.only(*DeviceSerializer().fields)
+        return SiteResponse(DeviceSerializer(rows, many=True), site)
 
     @extend_schema("addDevice", request=DeviceInputSerializer, responses={201: DeviceSerializer})
     def post(self, request: Request, site_id: UUID) -> Response:

@@ -35,8 +35,8 @@ from luxward_control.devices import ReadingKind
 class IngestResult:
     last_sequences: dict[UUID, int]
     """By gateway id. A removed gateway has no entry."""
-    read_device_ids: set[UUID]
-    """The devices that have a new latest reading."""
+    site_ids_by_read_device: dict[UUID, UUID]
+    """Covers the devices that have a new latest reading."""
 
 
 @transaction.atomic
@@ -79,7 +79,7 @@ def ingest_messages(messages: Sequence[ReceivedMessage]) -> IngestResult:
 
     return IngestResult(
         last_sequences={id: gateway.last_sequence for id, gateway in batch.gateways.items()},
-        read_device_ids={device.id for device in batch.devices_with_new_reading},
+        site_ids_by_read_device={item.id: item.site_id for item in batch.devices_with_new_reading},
     )
 
 

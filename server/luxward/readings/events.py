@@ -41,14 +41,14 @@ class ReadingEventSerializer(SiteEventSerializer):
 def publish_readings(device_ids: Collection[UUID]) -> None:
     """Publish the latest reading of each device, and its zone's averages, as one event per site."""
     zone_ids = list_installed_devices().filter(id__any=device_ids).values("zone_id")
-    is_averaged = Q(zone_id__in=zone_ids, type__in=[DeviceType.TEMP, DeviceType.LUX])
-    sensors = list_installed_devices().filter(Q(id__any=device_ids) | is_averaged)
-    memberships = list_active_memberships().filter(zone_id__in=zone_ids)
+    is_needed = Q(id__any=device_ids) | Q(type__in=[DeviceType.TEMP, DeviceType.LUX])
+    sensors = list_installed_devices().filter(is_needed, zone_id__in=zone_ids)
+    rows = list(sensors.only("site_id", "zone_id", "type", "state", "last_reading", "reading_at"))
+    memberships = list_active_memberships().filter(zone_id__any={row.zone_id for row in rows})
     assigned_zone_ids = set(memberships.values_list("zone_id", flat=True).distinct())
 
-    rows = sensors.only("site_id", "zone_id", "type", "state", "last_reading", "reading_at")
     devices_by_site = group_by(rows, lambda device: device.site_id)
-    for site in Site.objects.filter(id__in=devices_by_site):
+    for site in Site.objects.filter(id__any=devices_by_site).only("timezone"):
         devices = devices_by_site[site.id]
         readings = [_build_device_reading(device) for device in devices if device.id in device_ids]
         zones = _build_zone_readings(devices)

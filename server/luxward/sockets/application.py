@@ -15,13 +15,12 @@ from luxward.sockets.database import run_with_database
 from luxward.sockets.gateway_namespace import GatewayNamespace
 from luxward.sockets.group_commit import GroupCommitter
 from luxward.sockets.queues import get_queued_items
-from luxward.sockets.reading_coalescer import ReadingCoalescer
+from luxward.sockets.reading_coalescer import PARTITION_INTERVAL_SECONDS, ReadingCoalescer
 from luxward.sockets.redis_manager import QueuedRedisManager
 from luxward_control.messages import GATEWAY_NAMESPACE
 
 logger = logging.getLogger(__name__)
 
-READING_INTERVAL_SECONDS = 1
 # Rechecking covers a sign-out, a removal, and a membership event lost while Redis was down.
 RECHECK_INTERVAL_SECONDS = 3
 
@@ -57,7 +56,7 @@ class SocketRuntime:
             self._emit_gateway_events: 0,
             committer.commit_next_group: 0,
             manager.publish_queued_messages: 0,
-            coalescer.publish_readings: READING_INTERVAL_SECONDS,
+            coalescer.publish_next_partition: PARTITION_INTERVAL_SECONDS,
             app_namespace.recheck_sockets: RECHECK_INTERVAL_SECONDS,
             gateway_namespace.disconnect_removed_gateways: RECHECK_INTERVAL_SECONDS,
             _record_uptime: RECORD_INTERVAL.total_seconds(),

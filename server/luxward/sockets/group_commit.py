@@ -31,7 +31,7 @@ class Submission:
 
 
 class GroupCommitter:
-    def __init__(self, on_readings: Callable[[set[UUID]], None]) -> None:
+    def __init__(self, on_readings: Callable[[dict[UUID, UUID]], None]) -> None:
         self._queue: asyncio.Queue[Submission] = asyncio.Queue()
         self._on_readings = on_readings
 
@@ -57,7 +57,7 @@ class GroupCommitter:
             return
         for submission in group:
             submission.set_result(result.last_sequences.get(submission.message.gateway_id))
-        self._on_readings(result.read_device_ids)
+        self._on_readings(result.site_ids_by_read_device)
 
     async def _handle_failure(self, group: list[Submission], error: Exception) -> None:
         """Bisect `group` to isolate a failing message, unless the database itself failed."""

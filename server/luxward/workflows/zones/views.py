@@ -7,7 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from luxward.accounts.base_view import AuthenticatedView
-from luxward.automation.live_zone import load_live_zones
+from luxward.automation.live_zone import load_zone_summaries
 from luxward.automation.serializers import ZoneSerializer
 from luxward.core.pagination import PageQuerySerializer, paginate_rows
 from luxward.core.validation import validate_input
@@ -35,7 +35,7 @@ class ZoneListView(AuthenticatedView):
         zones = membership.site.zones.order_by("created_at", "id")
         if not membership.can_manage:
             zones = zones.filter(memberships=membership)
-        return SiteResponse(ZoneSerializer(load_live_zones(zones), many=True), membership.site)
+        return SiteResponse(ZoneSerializer(load_zone_summaries(zones), many=True), membership.site)
 
     @extend_schema("createZone", request=ZoneInputSerializer, responses={201: ZoneSerializer})
     def post(self, request: Request, site_id: UUID) -> Response:
@@ -51,7 +51,7 @@ class ZoneDetailView(AuthenticatedView):
         membership = require_member(self.user, zone.site_id)
         if not membership.can_manage and membership.zone_id != zone.id:
             raise ManagerRequiredError
-        [live_zone] = load_live_zones([zone])
+        [live_zone] = load_zone_summaries([zone])
         return SiteResponse(ZoneSerializer(live_zone), membership.site)
 
     @extend_schema("updateZone", request=ZoneInputSerializer, responses=ZoneSerializer)
