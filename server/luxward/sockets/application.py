@@ -3,7 +3,7 @@
 import asyncio
 import logging
 from collections.abc import Awaitable, Callable
-from typing import Any
+from typing import Any, cast
 
 import socketio
 
@@ -70,7 +70,7 @@ class SocketRuntime:
 
         set_event_sink(enqueue_event)
         self._tasks = [
-            asyncio.create_task(_repeat_step(step, delay))
+            asyncio.create_task(repeat_step(step, delay))
             for step, delay in self._step_delays.items()
         ]
 
@@ -107,8 +107,9 @@ async def _record_uptime() -> None:
     await run_with_database(record_uptime)
 
 
-async def _repeat_step(step: Step, delay_seconds: float) -> None:
-    while True:
+async def repeat_step(step: Step, delay_seconds: float) -> None:
+    # Python 3.11's `asyncio.wait_for`, which the Redis client uses, can swallow a cancellation.
+    while not cast(asyncio.Task[None], asyncio.current_task()).cancelling():
         if delay_seconds:
             await asyncio.sleep(delay_seconds)
         try:
