@@ -11,12 +11,16 @@ import { resources } from '@/translations';
 import { AppPage } from '../../e2e/support/app-page';
 import { API_URL } from '../../e2e/support/environment';
 import logins from '../logins.json';
+import { ACCESS_FLOWS } from './flows/access';
+import { DEVICE_FLOWS } from './flows/device';
+import { MONITORING_FLOWS } from './flows/monitoring';
+import { SITE_FLOWS } from './flows/site';
+import { ZONE_FLOWS } from './flows/zone';
 import { interceptApi, lengthenName } from './network';
-import { SCREEN_FLOWS } from './screen-flows';
-import { STATE_FLOWS } from './state-flows';
 import type { Step } from './steps';
 
 const OUTPUT_DIRECTORY = '.local/screenshots';
+const FLOWS = [...SITE_FLOWS, ...ZONE_FLOWS, ...ACCESS_FLOWS, ...DEVICE_FLOWS, ...MONITORING_FLOWS];
 const VARIANTS = {
   en: { colorSchemes: ['light', 'dark'], formatName: (name: string) => name },
   vi: { colorSchemes: ['light'], formatName: lengthenName },
@@ -36,7 +40,7 @@ async function createSession(page: Page, role: string): Promise<Client> {
   return client;
 }
 
-for (const { name, role, setup = [], steps } of [...SCREEN_FLOWS, ...STATE_FLOWS]) {
+for (const { name, role, setup = [], steps } of FLOWS) {
   test(name, async ({ page, locale }, { project }) => {
     const language = locale === 'vi-VN' ? 'vi' : 'en';
     const t = await createInstance().init({ resources, lng: language });

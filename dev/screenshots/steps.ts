@@ -64,6 +64,12 @@ export function stubApi(
     );
 }
 
+export function respondWithError(status: number, code: string): (route: Route) => Promise<void> {
+  const type = status >= 500 ? 'server_error' : 'client_error';
+  return (route) =>
+    route.fulfill({ status, json: { type, errors: [{ code, detail: code, attr: null }] } });
+}
+
 /** Saves one image for each colour scheme, running `waitUntilReady` before each. */
 export function captureScreen(name: string, waitUntilReady: Step = waitForContent): Step {
   return async (context) => {
@@ -106,7 +112,7 @@ async function waitForContent({ page, translateKey }: StepContext): Promise<void
 }
 
 export function visitScreen(key: ParseKeys, name: string): Step[] {
-  return [pressControl(key), captureScreen(name), pressControl('common.back')];
+  return [pressControl(key), captureScreen(name), goBack];
 }
 
 export function visitSheet(key: ParseKeys, name: string): Step[] {
@@ -121,3 +127,7 @@ export async function closeSheet(context: StepContext): Promise<void> {
 export function waitForText(key: ParseKeys): Step {
   return ({ app, translateKey }) => app.getText(translateKey(key)).first().waitFor();
 }
+
+export const goBack = pressControl('common.back');
+export const openOffice = pressEntity('Harbour Point Office');
+export const OPEN_ZONE_STEPS = [openOffice, pressEntity('Open office')];

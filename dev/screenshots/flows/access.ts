@@ -1,0 +1,96 @@
+import {
+  captureScreen,
+  closeSheet,
+  type Flow,
+  goBack,
+  openOffice,
+  pressControl,
+  pressEntity,
+  respondWithError,
+  scrollVertically,
+  selectTab,
+  stubApi,
+  visitSheet,
+  waitForText,
+} from '../steps';
+
+export const ACCESS_FLOWS: Flow[] = [
+  {
+    name: 'doors',
+    role: 'owner',
+    steps: [
+      openOffice,
+      selectTab('access.title'),
+      captureScreen('doors'),
+      pressEntity('Main entrance'),
+      captureScreen('door-sheet'),
+      closeSheet,
+      ...visitSheet('access.invite', 'invite-sheet'),
+      pressControl('access.segments.log'),
+      captureScreen('access-log'),
+    ],
+  },
+  {
+    name: 'in flight and refused',
+    role: 'owner',
+    steps: [
+      openOffice,
+      selectTab('access.title'),
+      pressControl('access.button.idle'),
+      captureScreen('state-in-flight', waitForText('access.status.waiting')),
+      stubApi('POST', '/doors/*/open', respondWithError(403, 'outside_window')),
+      pressControl('access.button.idle'),
+      captureScreen('state-refused-door', waitForText('access.reasons.outside_window')),
+    ],
+  },
+  {
+    name: 'people',
+    role: 'owner',
+    steps: [
+      openOffice,
+      selectTab('access.title'),
+      pressControl('access.segments.people'),
+      captureScreen('people'),
+      pressEntity('kim@example.com'),
+      captureScreen('invitation'),
+      goBack,
+      pressEntity('Aisha Rahman'),
+      captureScreen('person'),
+      ...visitSheet('grants.give', 'grant-sheet'),
+      goBack,
+      pressEntity('Cleaners'),
+      pressControl('people.list.openGroup'),
+      captureScreen('group'),
+    ],
+  },
+  {
+    name: 'occupant',
+    role: 'occupant',
+    setup: [
+      ({ page }) => page.context().grantPermissions(['geolocation']),
+      ({ page }) =>
+        page.context().setGeolocation({ latitude: 1.28395, longitude: 103.8515, accuracy: 5 }),
+    ],
+    steps: [
+      openOffice,
+      captureScreen('occupant-home'),
+      pressControl('settings.positioning.enable'),
+      ({ app, translateKey }) =>
+        app.getText(translateKey('settings.positioning.nearest', { meters: '6' })).waitFor(),
+      scrollVertically(-3000),
+      captureScreen('occupant-nearest-door'),
+      pressControl('occupant.history'),
+      captureScreen('access-history'),
+    ],
+  },
+  {
+    name: 'location denied',
+    role: 'occupant',
+    setup: [({ page }) => page.context().grantPermissions([])],
+    steps: [
+      openOffice,
+      pressControl('settings.positioning.enable'),
+      captureScreen('state-location-denied'),
+    ],
+  },
+];
