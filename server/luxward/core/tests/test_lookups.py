@@ -2,6 +2,7 @@ import pytest
 
 from luxward.devices.models import Device
 from tests.factories import DeviceFactory
+from tests.helpers import count_queries
 
 
 @pytest.mark.parametrize("column", ["id", "serial", "zone_id"])
@@ -17,6 +18,10 @@ def test_any_matches_nothing_without_a_value(db, values):
     DeviceFactory()
 
     assert not Device.objects.filter(id__any=values).exists()
+
+
+def test_any_runs_no_query_for_an_empty_list(db):
+    assert count_queries(Device.objects.filter(id__any=[]).exists) == 0
 
 
 def test_any_treats_array_syntax_as_text(db):
