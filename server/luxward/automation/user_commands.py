@@ -47,7 +47,7 @@ class CommandRequest:
 
 @transaction.atomic
 def send_device_command(device_id: UUID, request: CommandRequest) -> None:
-    device = lock_device(device_id)
+    device = lock_device(device_id, list_installed_devices())
     validate_action(device.type, request.action)
     _validate_setpoint(device.site, request.value, device.last_reading.get("aircon_mode", ""))
     origin = CommandOrigin.from_user(request.user)

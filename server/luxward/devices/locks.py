@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 from django.shortcuts import get_object_or_404
 
 from luxward.devices.models import Device, Gateway
@@ -14,13 +14,13 @@ def lock_gateways(condition: Q, *, skip_locked: bool = False) -> list[Gateway]:
     return list(gateways.filter(condition).order_by("id"))
 
 
-def lock_device(device_id: UUID) -> Device:
-    """Lock the device's zone and return the device, or raise `Http404` if it is removed."""
+def lock_device(device_id: UUID, devices: QuerySet[Device]) -> Device:
+    """Lock the device's zone and return the device, or raise `Http404` if `devices` lacks it."""
     lock_zones(Q(devices=device_id))
-    return get_object_or_404(list_installed_devices(), id=device_id)
+    return get_object_or_404(devices, id=device_id)
 
 
 def lock_device_for_change(device_id: UUID) -> Device:
-    """Like `lock_device`, and also keep out the gateway's readings, which lock no zone."""
+    """Like `lock_device`, and also lock its gateway, since most readings lock no zone."""
     lock_gateways(Q(id__in=Device.objects.filter(id=device_id).values("gateway_id")))
-    return lock_device(device_id)
+    return lock_device(device_id, list_installed_devices())

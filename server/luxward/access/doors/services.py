@@ -5,7 +5,7 @@ from django.db import transaction
 from django.utils import timezone
 from rest_framework.exceptions import NotFound
 
-from luxward.access.doors.selectors import get_door_settings
+from luxward.access.doors.selectors import get_door_settings, list_doors
 from luxward.access.grants.selectors import get_grants_by_membership, list_grant_holders
 from luxward.access.log.services import record_access_events
 from luxward.access.models import AccessEvent, DenialReason
@@ -17,7 +17,7 @@ from luxward.commands.models import CommandAction
 from luxward.commands.origin import CommandOrigin
 from luxward.core.models import assign_fields
 from luxward.devices.events import publish_devices
-from luxward.devices.locks import lock_device
+from luxward.devices.locks import lock_device, lock_device_for_change
 from luxward.devices.models import Device
 from luxward.devices.services import save_devices
 from luxward.sites.events import publish_rights_change
@@ -26,13 +26,13 @@ from luxward_control.devices import AccessMethod, AccessResult
 
 
 @transaction.atomic
-def open_door(*, user: User, door: Device, command_id: UUID) -> AccessEvent:
+def open_door(*, user: User, door_id: UUID, command_id: UUID) -> AccessEvent:
     """Log the attempt, and unlock if it is granted.
 
     A denial is returned, not raised, because an exception would roll back its log row.
     """
-    membership = _lock_latest_membership(user, door.site_id)
-    door = lock_device(door.id)
+    membership = _lock_latest_membership(user, door_id)
+    door = lock_device(door_id, list_doors())
     value = {"unlock_seconds": get_door_settings(door).unlock_seconds}
     origin = CommandOrigin.from_user(user)
     command = origin.build_device_command(door, CommandAction.OPEN_DOOR, value, id=command_id)
@@ -60,7 +60,7 @@ def open_door(*, user: User, door: Device, command_id: UUID) -> AccessEvent:
 
 @transaction.atomic
 def update_door(*, door_id: UUID, name: str = "", **changes: Any) -> None:
-    door = lock_device(door_id)
+    door = lock_device_for_change(door_id)
     door.name = name or door.name
     save_devices([door])
     settings = get_door_settings(door)
@@ -70,12 +70,11 @@ def update_door(*, door_id: UUID, name: str = "", **changes: Any) -> None:
     publish_rights_change(door.site, list_grant_holders(door.grants.all()))
 
 
-def _lock_latest_membership(user: User, site_id: UUID) -> Membership:
+def _lock_latest_membership(user: User, door_id: UUID) -> Membership:
     """The lock orders this attempt either before a revocation, which cancels it, or after."""
-    memberships = user.memberships.select_for_update(of=["self"], no_key=True)
-    membership = (
-        memberships.select_related("site").filter(site_id=site_id).order_by("created_at").last()
-    )
+    memberships = user.memberships.filter(site__devices=door_id).select_related("site")
+    locked_memberships = memberships.select_for_update(of=["self"], no_key=True)
+    membership = locked_memberships.order_by("created_at").last()
     if membership is None:
         raise NotFound
     return membership

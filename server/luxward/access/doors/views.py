@@ -1,6 +1,5 @@
 from uuid import UUID, uuid4
 
-from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.exceptions import PermissionDenied
@@ -47,9 +46,9 @@ class OpenDoorView(AuthenticatedView):
     @extend_schema("openDoor", request=OpenDoorInputSerializer, responses={201: CommandSerializer})
     def post(self, request: Request, door_id: UUID) -> Response:
         """A denial is a 403 whose code is a `DenialReason`."""
-        door = get_object_or_404(list_doors(), id=door_id)
         data = validate_input(OpenDoorInputSerializer, request.data)
-        event = open_door(user=self.user, door=door, command_id=data.get("command_id") or uuid4())
+        command_id = data.get("command_id") or uuid4()
+        event = open_door(user=self.user, door_id=door_id, command_id=command_id)
         if event.command is None:
             raise PermissionDenied(DENIAL_LABELS[event.reason], code=str(event.reason))
         return SiteResponse(CommandSerializer(event.command), event.site, status.HTTP_201_CREATED)

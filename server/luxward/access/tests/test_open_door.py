@@ -169,3 +169,13 @@ def test_returning_contractor_is_told_that_access_has_not_started(occupant_api, 
     add_grant(valid_from="2027-02-01")
 
     assert get_error(occupant_api.open_door(door)) == (403, "grant_not_started", None)
+
+
+def test_device_of_another_type_is_not_found(owner_api, light):
+    assert get_error(owner_api.open_door(light)) == (404, "not_found", None)
+
+
+def test_removed_door_is_not_found(owner_api, door):
+    owner_api.delete(f"/devices/{door.id}")
+
+    assert get_error(owner_api.open_door(door)) == (404, "not_found", None)
