@@ -8,6 +8,7 @@ from uuid import UUID
 
 from luxward.access.models import AccessEvent
 from luxward.alerts.conditions import Condition
+from luxward.automation.live_zone import LiveZone
 from luxward.commands.models import Command
 from luxward.core.collections import group_by
 from luxward.devices.models import Device, Gateway
@@ -46,6 +47,9 @@ class Batch:
     zones_to_evaluate: set[Zone] = field(default_factory=set)
     resumed_gateway_ids: set[UUID] = field(default_factory=set)
     """The gateways whose backlog ends in this batch."""
+
+    def get_live_zone(self, zone: Zone) -> LiveZone:
+        return LiveZone(zone, self.devices_by_zone[zone.id])
 
     @cached_property
     def mode_changes(self) -> defaultdict[UUID, list[ZoneActivity]]:

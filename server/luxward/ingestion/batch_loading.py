@@ -37,10 +37,12 @@ def load_batch(messages: Sequence[ReceivedMessage]) -> Batch:
     gateway_ids = {message.gateway_id for message in messages}
     gateways = {gateway.id: gateway for gateway in lock_gateways(Q(id__any=gateway_ids))}
     reports = [message for message in messages if isinstance(message, ReceivedReport)]
-    events = group_by(chain(*(report.events for report in reports)), _is_measurement)
+    events = [event for report in reports for event in report.events]
+    measurements = [event for event in events if _is_measurement(event)]
+    zone_events = [event for event in events if not _is_measurement(event)]
     command_ids = {message.ack.id for message in messages if isinstance(message, ReceivedAck)}
 
-    sensors = _load_sensors(gateways, events[True]) if events[True] else {}
+    sensors = _load_sensors(gateways, measurements) if measurements else {}
     commanded_zone_ids, disarm_zone_ids = (
         _find_command_zones(command_ids) if command_ids else ([], {})
     )
@@ -48,7 +50,7 @@ def load_batch(messages: Sequence[ReceivedMessage]) -> Batch:
         *commanded_zone_ids,
         *chain(*disarm_zone_ids.values()),
         *(sensor.zone_id for sensor, can_affect_zone in sensors.items() if can_affect_zone),
-        *_find_event_zones(gateways, events[False]),
+        *_find_event_zones(gateways, zone_events),
     }
     zones, zone_devices = _lock_zones_with_devices(zone_ids, gateways) if zone_ids else ({}, [])
     devices = zone_devices + [sensor for sensor in sensors if sensor.zone_id not in zones]
@@ -78,12 +80,11 @@ def _is_measurement(event: GatewayEvent) -> bool:
 def _load_sensors(gateways: dict[UUID, Gateway], events: list[GatewayEvent]) -> dict[Device, bool]:
     """Return each addressed sensor, and whether its reading can affect its zone."""
     sensors = list_installed_devices().filter(serial__any={event.serial for event in events})
+    rows = sensors.defer(*UNUSED_SENSOR_COLUMNS).annotate(lux_target=F("zone__lux_target"))
     return {
         sensor: not sensor.is_reported_online
         or bool(sensor.type == DeviceType.LUX and sensor.lux_target)
-        for sensor in sensors.defer(*UNUSED_SENSOR_COLUMNS).annotate(
-            lux_target=F("zone__lux_target")
-        )
+        for sensor in rows
         if sensor.gateway_id in gateways
     }
 

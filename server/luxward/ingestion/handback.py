@@ -1,6 +1,5 @@
 """Resumes the server's control of a gateway's zones at the end of its backlog."""
 
-from luxward.automation.live_zone import LiveZone
 from luxward.automation.retries import reset_backoff
 from luxward.automation.rule_inputs import build_zone_state
 from luxward.commands.lifecycle import cancel_commands
@@ -20,7 +19,7 @@ def resume_zones(batch: Batch) -> None:
             reset_backoff(device)
             batch.devices_with_new_state.add(device)
     for zone in {batch.zones[device.zone_id] for device in devices}:
-        state = build_zone_state(LiveZone(zone, batch.devices_by_zone[zone.id]), calendar=None)
+        state = build_zone_state(batch.get_live_zone(zone), calendar=None)
         zone.memory = resume_lux_loop(state, batch.now)
         batch.zones_to_evaluate.add(zone)
 

@@ -5,11 +5,11 @@ from datetime import datetime
 from luxward.alerts.conditions import check_temperature
 from luxward.devices.models import Device
 from luxward.ingestion.batch import Batch
-from luxward.ingestion.states import apply_motion_change, apply_state, is_outdated, record_contact
-from luxward.readings.averages import average_last_readings
+from luxward.ingestion.motion import apply_motion_change
+from luxward.ingestion.states import apply_state, is_outdated, record_contact
 from luxward.readings.models import Reading
 from luxward_control import messages
-from luxward_control.devices import DeviceType, ReadingKind
+from luxward_control.devices import DeviceType
 from luxward_control.modes import ZoneMode
 from luxward_control.zone_state import StatusCode
 
@@ -57,7 +57,7 @@ def _apply_lux_reading(batch: Batch, sensor: Device) -> None:
     zone = batch.zones.get(sensor.zone_id)
     if zone is None or zone.lux_settings is None:
         return
-    lux = average_last_readings(batch.devices_by_zone[zone.id], ReadingKind.LUX)
+    lux = batch.get_live_zone(zone).lux
     needs_adjustment = zone.memory.lux_loop.is_running and not zone.lux_settings.is_met_by(lux or 0)
     # With a target, this status means that the loop was waiting for a reading.
     can_start = zone.mode is ZoneMode.AUTO and zone.status_code == StatusCode.OCCUPIED

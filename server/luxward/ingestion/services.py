@@ -8,7 +8,6 @@ from django.db import transaction
 from luxward.access.log.services import record_access_events
 from luxward.alerts.services import apply_conditions
 from luxward.automation.evaluation import evaluate_live_zones
-from luxward.automation.live_zone import LiveZone
 from luxward.commands.lifecycle import report_progress
 from luxward.commands.models import Command
 from luxward.core.bulk_writes import update_columns
@@ -35,7 +34,7 @@ from luxward_control.devices import ReadingKind
 class IngestResult:
     last_sequences: dict[UUID, int]
     """By gateway id. A removed gateway has no entry."""
-    site_ids_by_read_device: dict[UUID, UUID]
+    site_ids_by_sensor: dict[UUID, UUID]
     """Covers the devices that have a new latest reading."""
 
 
@@ -44,6 +43,19 @@ def ingest_messages(messages: Sequence[ReceivedMessage]) -> IngestResult:
     """Apply reports and acknowledgements in order. The query count is independent of their size."""
     batch = load_batch(messages)
     fingerprints = {zone: get_config_fingerprint(zone) for zone in batch.zones.values()}
+
+    _apply_messages(batch, messages)
+    _store_changes(batch)
+    _evaluate_and_publish(batch)
+    _refresh_changed_configs(batch, fingerprints)
+
+    return IngestResult(
+        last_sequences={id: gateway.last_sequence for id, gateway in batch.gateways.items()},
+        site_ids_by_sensor={sensor.id: sensor.site_id for sensor in batch.devices_with_new_reading},
+    )
+
+
+def _apply_messages(batch: Batch, messages: Sequence[ReceivedMessage]) -> None:
     for message in messages:
         if message.gateway_id not in batch.gateways:
             continue
@@ -53,6 +65,8 @@ def ingest_messages(messages: Sequence[ReceivedMessage]) -> IngestResult:
             apply_ack(batch, message)
     resume_zones(batch)
 
+
+def _store_changes(batch: Batch) -> None:
     Reading.objects.bulk_create(batch.new_readings)
     save_devices(batch.devices_with_new_state)
     update_columns(
@@ -65,22 +79,15 @@ def ingest_messages(messages: Sequence[ReceivedMessage]) -> IngestResult:
     store_reported_transitions(batch.new_transitions, batch.now)
     update_columns(Gateway, batch.gateways.values(), ["last_sequence", "has_backlog"])
 
-    # Events leave in this order: commands to gateways, new state, and last the settled commands,
-    # so that a phone never shows a control's old value between the two.
-    live_zones = [
-        LiveZone(zone, batch.devices_by_zone[zone.id]) for zone in batch.zones_to_evaluate
-    ]
+
+def _evaluate_and_publish(batch: Batch) -> None:
+    """Publish new state before the settled commands, so that no control shows its old value."""
+    live_zones = [batch.get_live_zone(zone) for zone in batch.zones_to_evaluate]
     evaluate_live_zones(live_zones, batch.now)
     publish_devices(batch.devices_with_new_state)
     record_access_events(batch.new_access_events)
     apply_conditions(batch.conditions)
     report_progress(batch.changed_commands)
-    _refresh_changed_configs(batch, fingerprints)
-
-    return IngestResult(
-        last_sequences={id: gateway.last_sequence for id, gateway in batch.gateways.items()},
-        site_ids_by_read_device={item.id: item.site_id for item in batch.devices_with_new_reading},
-    )
 
 
 def _refresh_changed_configs(batch: Batch, fingerprints: dict[Zone, tuple[object, ...]]) -> None:

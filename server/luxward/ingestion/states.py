@@ -4,14 +4,13 @@ from datetime import datetime
 
 from luxward.alerts.conditions import Condition, check_battery
 from luxward.alerts.models import AlertKind
-from luxward.automation.live_zone import LiveZone
 from luxward.automation.manual_changes import adopt_new_aircon
 from luxward.automation.retries import reset_backoff
-from luxward.automation.rule_inputs import track_occupancy
 from luxward.devices.availability import update_availability
 from luxward.devices.models import Device, DeviceState
 from luxward.devices.registry import DEVICE_PROFILES
 from luxward.ingestion.batch import Batch
+from luxward.ingestion.motion import apply_motion_change
 from luxward.ingestion.zone_effects import DeviceChange, apply_change_to_zone
 from luxward.zones.models import Cause
 from luxward_control import messages
@@ -51,12 +50,6 @@ def is_outdated(at: datetime, latest_at: datetime | None) -> bool:
 
 def record_contact(device: Device, at: datetime) -> None:
     device.last_seen_at = max(at, device.last_seen_at or at)
-
-
-def apply_motion_change(batch: Batch, sensor: Device, at: datetime) -> None:
-    zone = batch.zones[sensor.zone_id]
-    batch.new_transitions += track_occupancy(LiveZone(zone, batch.devices_by_zone[zone.id]), at)
-    batch.zones_to_evaluate.add(zone)
 
 
 def _apply_availability(

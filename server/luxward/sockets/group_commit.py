@@ -57,7 +57,7 @@ class GroupCommitter:
             return
         for submission in group:
             submission.set_result(result.last_sequences.get(submission.message.gateway_id))
-        self._on_readings(result.site_ids_by_read_device)
+        self._on_readings(result.site_ids_by_sensor)
 
     async def _handle_failure(self, group: list[Submission], error: Exception) -> None:
         """Bisect `group` to isolate a failing message, unless the database itself failed."""

@@ -17,8 +17,8 @@ class ReadingCoalescer:
         self._partitions: list[set[UUID]] = [set() for _ in range(PARTITION_COUNT)]
         self._indexes = cycle(range(PARTITION_COUNT))
 
-    def add_devices(self, site_ids_by_device: dict[UUID, UUID]) -> None:
-        for device_id, site_id in site_ids_by_device.items():
+    def add_devices(self, site_ids_by_sensor: dict[UUID, UUID]) -> None:
+        for device_id, site_id in site_ids_by_sensor.items():
             self._partitions[site_id.int % PARTITION_COUNT].add(device_id)
 
     async def publish_next_partition(self) -> None:

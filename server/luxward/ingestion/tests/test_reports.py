@@ -1,5 +1,8 @@
+from unittest.mock import Mock
+
 import pytest
 
+from luxward.devices.models import Device
 from luxward.ingestion.messages import parse_report
 from luxward.ingestion.services import ingest_messages
 from luxward.readings.models import Reading
@@ -116,3 +119,19 @@ def test_query_count_is_independent_of_the_group_size(clock, events):
 
     assert count_group_queries(20) == count_group_queries(1)
     assert len(events.list_payloads("command")) == 21
+
+
+@pytest.mark.parametrize("state", ["online", "offline"])
+@pytest.mark.parametrize(
+    ("sensor_type", "value"),
+    [("temp", 21), ("temp", 40), ("lux", 300), ("meter", 5)],
+    ids=["temperature", "temperature alert", "lux", "meter"],
+)
+def test_measurement_loads_no_deferred_column(monkeypatch, gateway, sensor_type, value, state):
+    sensor = gateway.add_device(sensor_type, state=state)
+    refresh_from_db = Mock()
+    monkeypatch.setattr(Device, "refresh_from_db", refresh_from_db)
+
+    gateway.send_reading(sensor, value)
+
+    assert (list_stored_values(), refresh_from_db.call_count) == ([value], 0)

@@ -5,7 +5,7 @@ from luxward.sockets.group_commit import GroupCommitter
 
 
 async def commit_as_one_group(reports):
-    committer = GroupCommitter(on_readings=lambda site_ids_by_device: None)
+    committer = GroupCommitter(on_readings=lambda site_ids_by_sensor: None)
     submissions = [committer.commit_message(report) for report in reports]
     *last_sequences, _ = await asyncio.gather(*submissions, committer.commit_next_group())
     return last_sequences

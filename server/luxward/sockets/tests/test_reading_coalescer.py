@@ -29,10 +29,10 @@ async def test_readings_of_one_site_are_published_together(publications):
 
 async def test_every_reading_is_published_once(publications):
     coalescer = ReadingCoalescer()
-    site_ids_by_device = {uuid4(): UUID(int=index) for index in range(2 * PARTITION_COUNT)}
-    coalescer.add_devices(site_ids_by_device)
+    site_ids_by_sensor = {uuid4(): UUID(int=index) for index in range(2 * PARTITION_COUNT)}
+    coalescer.add_devices(site_ids_by_sensor)
 
     await run_interval(coalescer)
     await run_interval(coalescer)
 
-    assert sorted(id for ids in publications for id in ids) == sorted(site_ids_by_device)
+    assert sorted(id for ids in publications for id in ids) == sorted(site_ids_by_sensor)
