@@ -9,12 +9,14 @@ from luxward.core.errors import FieldError
 from luxward.core.fields import EnumField, NameField, NumberField
 from luxward.devices.models import DeviceState, GatewayStatus
 from luxward.devices.registry import DEVICE_PROFILES
-from luxward_control.devices import AirconMode, DeviceType, FanMode
+from luxward_control.devices import AirconMode, DeviceType, FanMode, ReadingKind
+from luxward_control.messages import MAX_ENDPOINT_LENGTH, READING_RANGES
 from luxward_control.serials import is_device_serial, is_gateway_serial, normalize_serial
 
 MAX_TYPED_SERIAL_LENGTH = 200
 MAX_URL_LENGTH = 2000
 MAX_BATCH_SIZE = 500
+MIN_TEMP_C, MAX_TEMP_C = READING_RANGES[ReadingKind.TEMP]
 
 
 def validate_stream_url(url: str) -> None:
@@ -52,7 +54,9 @@ class DeviceInputSerializer(serializers.Serializer[Any]):
     name = NameField()
     zone_id = serializers.UUIDField()
     gateway_id = serializers.UUIDField()
-    endpoint = serializers.CharField(max_length=32, required=False, allow_blank=True)
+    endpoint = serializers.CharField(
+        max_length=MAX_ENDPOINT_LENGTH, required=False, allow_blank=True
+    )
     stream_url = serializers.CharField(max_length=MAX_URL_LENGTH, required=False, allow_blank=True)
 
     def validate_serial(self, text: str) -> str:
@@ -79,8 +83,8 @@ class DiscoveredDeviceSerializer(serializers.Serializer[Any]):
 
 
 class DeviceSettingsSerializer(serializers.Serializer[Any]):
-    min_temp_c = NumberField(min_value=-100, max_value=200)
-    max_temp_c = NumberField(min_value=-100, max_value=200)
+    min_temp_c = NumberField(min_value=MIN_TEMP_C, max_value=MAX_TEMP_C)
+    max_temp_c = NumberField(min_value=MIN_TEMP_C, max_value=MAX_TEMP_C)
     temp_delay_min = serializers.IntegerField(min_value=0, max_value=240)
     contact_serial = serializers.CharField(
         max_length=MAX_TYPED_SERIAL_LENGTH,

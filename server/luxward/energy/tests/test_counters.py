@@ -2,10 +2,9 @@ from datetime import timedelta
 from itertools import permutations
 
 import pytest
-from django.db import transaction
 
 from luxward.core.buckets import EPOCH
-from tests.helpers import parse_site_time
+from tests.helpers import parse_site_time, roll_back_changes
 
 
 @pytest.mark.parametrize("is_read_after_each", [False, True])
@@ -54,11 +53,10 @@ def test_every_order_of_arrival_gives_the_same_hours(clock, send_late_counter, g
 
     results = set()
     for order in permutations(readings):
-        with transaction.atomic():
+        with roll_back_changes():
             for at in order:
                 send_late_counter({at: readings[at]})
                 series = get_energy()["series"]
-            transaction.set_rollback(True)
         results.add(tuple(point["kwh"] for point in series[9:12]))
 
     assert results == {(3.667, 4, 0.333)}

@@ -7,6 +7,7 @@ from uuid import UUID
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, model_validator
 from pydantic.alias_generators import to_camel
 
+from luxward_control.aircon import MAX_SETPOINT_C, MIN_SETPOINT_C
 from luxward_control.devices import (
     AccessMethod,
     AccessResult,
@@ -28,6 +29,8 @@ MAX_REPORT_EVENTS = 500
 MAX_INVENTORY_DEVICES = 2000
 MAX_SEQUENCE = 2**63 - 1
 MAX_ERROR_LENGTH = 200
+MAX_ENDPOINT_LENGTH = 32
+
 READING_RANGES = {
     ReadingKind.OCCUPANCY: (0, 1),
     ReadingKind.TEMP: (-100, 200),
@@ -68,7 +71,7 @@ class GatewayAuth(Message):
 class DeviceAddress(Message):
     serial: Serial
     type: DeviceType
-    endpoint: Annotated[Text, Field(max_length=32)] = ""
+    endpoint: Annotated[Text, Field(max_length=MAX_ENDPOINT_LENGTH)] = ""
 
     def to_address(self) -> "DeviceAddress":
         """Return the address without a subclass's fields, for use as a dictionary key."""
@@ -179,7 +182,7 @@ class DimValue(Message):
 class AirconValue(Message):
     """The value of `setpoint`, which never starts a stopped unit, and of an air-con's `on`."""
 
-    setpoint_c: Annotated[float, Field(ge=16, le=30)] | None = None
+    setpoint_c: Annotated[float, Field(ge=MIN_SETPOINT_C, le=MAX_SETPOINT_C)] | None = None
     aircon_mode: AirconMode | None = None
     fan_mode: FanMode | None = None
 
