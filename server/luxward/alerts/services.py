@@ -7,17 +7,14 @@ from django.utils import timezone
 
 from luxward.accounts.models import User
 from luxward.alerts.conditions import Condition, check_temperature
+from luxward.alerts.events import publish_alert
 from luxward.alerts.models import Alert, AlertKind, AlertState
-from luxward.alerts.serializers import AlertSerializer
 from luxward.core.bulk_writes import save_locked_rows
 from luxward.devices.locks import lock_gateways
 from luxward.devices.models import Device, Gateway
 from luxward.devices.selectors import list_installed_devices
 from luxward.devices.services import save_devices
-from luxward.sites.events import publish_site_event
 from luxward.zones.models import Zone
-
-ALERT = "alert"
 
 
 def apply_conditions(conditions: Sequence[Condition]) -> None:
@@ -105,5 +102,5 @@ def _save_alerts(alerts: Collection[Alert]) -> None:
     prefetch_related_objects(list(alerts), "site")
     for alert in alerts:
         alert.revision += 1
-        publish_site_event(ALERT, AlertSerializer, alert, site=alert.site)
+        publish_alert(alert)
     save_locked_rows(Alert, alerts)

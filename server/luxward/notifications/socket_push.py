@@ -2,12 +2,10 @@
 
 from collections.abc import Collection, Iterable
 from datetime import timedelta
-from typing import Any
 from uuid import UUID, uuid4
 
 from django.utils import timezone
 from django.utils.translation import gettext as _
-from rest_framework import serializers
 
 from luxward.accounts.models import User
 from luxward.core.camel_case import camelize_keys
@@ -16,16 +14,10 @@ from luxward.core.rooms import get_user_room
 from luxward.notifications.mail import Mail, cancel_mail, queue_mail
 from luxward.notifications.models import OutgoingMail
 from luxward.notifications.push import PushSender
+from luxward.notifications.serializers import PushEventSerializer
 
 PUSH = "push"
 CONFIRMATION_TIMEOUT = timedelta(seconds=15)
-
-
-class PushEventSerializer(serializers.Serializer[Any]):
-    id = serializers.UUIDField()
-    title = serializers.CharField()
-    body = serializers.CharField()
-    alert_id = serializers.UUIDField(allow_null=True)
 
 
 class SocketPushSender(PushSender):

@@ -1,8 +1,7 @@
-from typing import Any
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
-from rest_framework import serializers, status
+from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -10,11 +9,8 @@ from luxward.accounts.base_view import AuthenticatedView
 from luxward.core.validation import validate_input
 from luxward.notifications.models import PushToken
 from luxward.notifications.push import get_push_sender
+from luxward.notifications.serializers import PushTokenInputSerializer
 from luxward.notifications.socket_push import cancel_push_mail
-
-
-class PushTokenInputSerializer(serializers.Serializer[Any]):
-    token = serializers.CharField(max_length=500)
 
 
 class PushTokenView(AuthenticatedView):

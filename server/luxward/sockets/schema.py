@@ -8,15 +8,16 @@ from rest_framework.views import APIView
 
 from luxward.access.log.serializers import AccessEventSerializer
 from luxward.access.log.services import ACCESS_EVENT
+from luxward.alerts.events import ALERT
 from luxward.alerts.serializers import AlertSerializer
-from luxward.alerts.services import ALERT
 from luxward.automation import events as automation_events
 from luxward.commands.events import COMMAND_UPDATE
 from luxward.commands.serializers import CommandSerializer
 from luxward.core.schema import ApiSchema
 from luxward.devices import events as device_events
 from luxward.devices.serializers import DoorStateSerializer, GatewaySerializer
-from luxward.notifications.socket_push import PUSH, PushEventSerializer
+from luxward.notifications.serializers import PushEventSerializer
+from luxward.notifications.socket_push import PUSH
 from luxward.readings.events import READING, ReadingEventSerializer
 from luxward.scenes.events import SCENE_UPDATE, SceneUpdateEventSerializer
 from luxward.schedules.calendar_changes import SCHEDULE_UPDATE, ScheduleUpdateEventSerializer

@@ -1,9 +1,8 @@
-from typing import Any
 from uuid import UUID
 
 from django.db import transaction
 from drf_spectacular.utils import extend_schema
-from rest_framework import serializers, status
+from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -16,16 +15,11 @@ from luxward.devices.serializers import (
     GatewayChangesSerializer,
     GatewaySerializer,
 )
-from luxward.energy.serializers import FigureField
 from luxward.sites.permissions import get_managed_object
 from luxward.sites.responses import SiteResponse
 from luxward.workflows.devices import services
 from luxward.workflows.devices.history import list_history_points
-
-
-class HistoryPointSerializer(serializers.Serializer[Any]):
-    start = serializers.DateTimeField()
-    value = FigureField(help_text="Mean °C or lx, share of time with motion, or kWh used.")
+from luxward.workflows.devices.serializers import HistoryPointSerializer
 
 
 class DeviceDetailView(AuthenticatedView):
