@@ -1,19 +1,17 @@
-const path = require('node:path');
-
 const { getDefaultConfig } = require('expo/metro-config');
 const { withUniwindConfig } = require('uniwind/metro');
 
-// These hold no app code, and crawling the server's virtual environment slows every start.
-const IGNORED_DIRECTORIES = ['server', '.local'];
-
-function createDirectoryPattern(directory) {
-  const prefix = path.join(__dirname, directory, path.sep);
-  return new RegExp(`^${prefix.replace(/\W/g, '\\$&')}`);
-}
+const blockList = require('./metro.block-list');
 
 const config = getDefaultConfig(__dirname);
-config.resolver.blockList.push(...IGNORED_DIRECTORIES.map(createDirectoryPattern));
+config.resolver.blockList.push(...blockList);
 
-module.exports = withUniwindConfig(config, {
-  cssEntryFile: './src/global.css',
-});
+// Expo CLI sets NODE_ENV and loads the .env files before it reads this file.
+if (process.env.NODE_ENV === 'production') {
+  const { parseApiUrl } = require('tsx/cjs/api').require('./src/lib/env.ts', __filename);
+  const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL, false);
+  // Babel inlines the URL, so a cached module would keep the URL of an earlier build.
+  config.cacheVersion += apiUrl;
+}
+
+module.exports = withUniwindConfig(config, { cssEntryFile: './src/global.css' });

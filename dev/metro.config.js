@@ -4,10 +4,10 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withUniwindConfig } = require('uniwind/metro');
 
-const rootConfig = require('../metro.config');
+const blockList = require('../metro.block-list');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
-config.resolver.blockList = rootConfig.resolver.blockList;
+config.resolver.blockList.push(...blockList);
 
 module.exports = withUniwindConfig(config, { cssEntryFile: './src/global.css' });
