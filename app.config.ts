@@ -22,6 +22,35 @@ const FONTS = [
   weight,
 }));
 
+const UNUSED_ANDROID_PERMISSIONS = [
+  // From Expo's template and modules.
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  // From androidx.biometric, a Maven dependency of expo-secure-store.
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  // From ShortcutBadger, a Maven dependency of expo-notifications. The app sets no icon badge.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 const themeCss = readFileSync(join(__dirname, 'src/global.css'), 'utf8');
 
 /** Returns the values of `--color-<name>`; global.css declares the light theme first. */
@@ -71,14 +100,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
-    // Expo's template and modules declare these for features that the app does not use.
-    blockedPermissions: [
-      'android.permission.ACCESS_WIFI_STATE',
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.RECEIVE_BOOT_COMPLETED',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-    ],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -147,7 +169,10 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-localization', { supportedLocales: ['en', 'vi'] }],
-    ['expo-notifications', { icon: './assets/adaptive-icon.png' }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: getThemeColors('success').light },
+    ],
   ],
 };
 
