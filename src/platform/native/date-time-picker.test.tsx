@@ -69,6 +69,12 @@ describe('on iOS', () => {
 
   beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'ios'));
 
+  it('uses a locale with a 24-hour clock in English', () => {
+    renderPicker('time', '18:00');
+
+    expect(screen.UNSAFE_getByType(NativeDateTimePicker).props.locale).toBe('en-GB');
+  });
+
   it('reports the selected date on Done', async () => {
     const { onChange } = renderPicker('date', '2027-03-01');
 

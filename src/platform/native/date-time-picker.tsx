@@ -15,6 +15,8 @@ type Mode = DateTimePickerProps['mode'];
 // The values are the site's wall clock. In UTC, the phone's timezone cannot shift or skip one.
 const TIME_ZONE_NAME = 'UTC';
 const VALUE_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
+/** Like the app, this locale has a 24-hour clock and starts the week on Monday. Plain `en` has neither. */
+const ENGLISH_LOCALE = 'en-GB';
 
 function parseValue(mode: Mode, value: string): Date {
   return new Date(mode === 'date' ? `${value}T12:00:00Z` : `2000-01-01T${value}:00Z`);
@@ -64,7 +66,7 @@ function IosPicker({ mode, ...sheetProps }: DateTimePickerProps) {
           display={mode === 'date' ? 'inline' : 'spinner'}
           value={parseValue(mode, draftValue)}
           timeZoneName={TIME_ZONE_NAME}
-          locale={i18n.language}
+          locale={i18n.language === 'en' ? ENGLISH_LOCALE : i18n.language}
           accentColor={accentColor}
           themeVariant={theme === 'dark' ? 'dark' : 'light'}
           onValueChange={(_event, date) => setDraftValue(formatValue(mode, date))}
