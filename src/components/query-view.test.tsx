@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderSiteNames } from '@/components/query-test-utils';
 import { buildApiError } from '@dev/fake-api';
@@ -22,6 +22,31 @@ describe('QueryView', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
     expect(await screen.findByText('Shop A')).toBeOnTheScreen();
+  });
+
+  it('keeps the error during a background refetch', async () => {
+    const { api, queryClient } = await renderSiteNames({
+      prepareApi: (api) => api.fail('listSites', SERVER_ERROR),
+    });
+    await screen.findByText(/The server has a problem/);
+
+    api.delay('listSites');
+    void queryClient.refetchQueries();
+    await act(() => new Promise((resolve) => setTimeout(resolve)));
+
+    expect(screen.getByText(/The server has a problem/)).toBeOnTheScreen();
+  });
+
+  it('marks Retry as busy until the response arrives', async () => {
+    const { api } = await renderSiteNames({
+      prepareApi: (api) => api.fail('listSites', SERVER_ERROR),
+    });
+    const retryButton = await screen.findByRole('button', { name: 'Retry' });
+
+    api.delay('listSites');
+    fireEvent.press(retryButton);
+
+    expect(await screen.findByRole('button', { name: 'Retry', busy: true })).toBeOnTheScreen();
   });
 
   it('explains that nothing is cached when offline', async () => {

@@ -5,6 +5,7 @@ export function combineQueries<Data>(queries: readonly UseQueryResult[], data: D
   return {
     data,
     isPending: queries.some((query) => query.isPending),
+    isFetched: queries.some((query) => query.isFetched),
     error: queries.find((query) => query.error)?.error,
     refetch: () => Promise.all(queries.map((query) => query.refetch())),
   };
