@@ -1,37 +1,48 @@
-import { Pressable, View } from 'react-native';
+import { Pressable, type PressableProps, View } from 'react-native';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { tv } from './variants';
 
 const chipVariants = tv({
-  base: 'min-h-9 min-w-11 items-center justify-center rounded-full bg-card px-3.5',
+  base: 'min-h-9 min-w-11 flex-row items-center justify-center gap-1 rounded-full px-3.5',
   variants: {
+    surface: { card: 'bg-card', fill: 'bg-fill' },
     isSelected: { true: 'bg-foreground' },
   },
 });
 
-type ChipProps = {
+type PressableChipProps = Pick<PressableProps, 'role' | 'onPress'> & {
   label: string;
-  isSelected: boolean;
-  onPress: () => void;
+  icon?: IconName;
+  surface?: 'card' | 'fill';
+  isSelected?: boolean;
+  isDisabled?: boolean;
 };
 
-/** One option of a single-choice filter. The parent has `role="radiogroup"`. */
-export function Chip({ label, isSelected, onPress }: ChipProps) {
+/** A 36-point chip inside a 44-point target. */
+export function PressableChip({
+  label,
+  icon,
+  surface = 'card',
+  isSelected,
+  isDisabled,
+  ...pressableProps
+}: PressableChipProps) {
+  const enabledColor = isSelected ? 'inverse' : 'foreground';
+  const color = isDisabled ? 'muted' : enabledColor;
+
   return (
     <Pressable
-      role="radio"
+      aria-label={label}
       aria-checked={isSelected}
-      onPress={onPress}
-      className="py-1 active:opacity-70"
+      disabled={isDisabled}
+      className="max-w-full py-1 active:opacity-70"
+      {...pressableProps}
     >
-      <View className={chipVariants({ isSelected })}>
-        <Text
-          variant="captionStrong"
-          color={isSelected ? 'inverse' : 'foreground'}
-          numberOfLines={1}
-        >
+      <View className={chipVariants({ surface, isSelected })}>
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <Text variant="captionStrong" color={color} numberOfLines={1} className="shrink">
           {label}
         </Text>
       </View>
@@ -39,26 +50,16 @@ export function Chip({ label, isSelected, onPress }: ChipProps) {
   );
 }
 
+type ChipProps = { label: string; isSelected: boolean; onPress: () => void };
+
+/** One option of a single-choice filter. The parent has `role="radiogroup"`. */
+export function Chip(props: ChipProps) {
+  return <PressableChip role="radio" {...props} />;
+}
+
 type ActionChipProps = { label: string; icon: IconName; onPress: () => void; isDisabled?: boolean };
 
 /** A button in a row of chips. */
-export function ActionChip({ label, icon, onPress, isDisabled }: ActionChipProps) {
-  const color = isDisabled ? 'muted' : 'foreground';
-
-  return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      disabled={isDisabled}
-      onPress={onPress}
-      className="py-1 active:opacity-70"
-    >
-      <View className={chipVariants({ className: 'flex-row gap-1' })}>
-        <Icon name={icon} size={16} color={color} />
-        <Text variant="captionStrong" color={color} numberOfLines={1}>
-          {label}
-        </Text>
-      </View>
-    </Pressable>
-  );
+export function ActionChip(props: ActionChipProps) {
+  return <PressableChip role="button" {...props} />;
 }

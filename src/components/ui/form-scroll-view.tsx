@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { FormFooter } from './form-footer';
 import { GAP, GUTTER, useBottomInset } from './layout';
 import { useMeasuredHeight } from './use-measured-height';
 
@@ -9,7 +9,7 @@ import { useMeasuredHeight } from './use-measured-height';
 const CARET_CLEARANCE = 64;
 
 type FormScrollViewProps = PropsWithChildren<{
-  /** Pinned to the bottom of the screen, and above the keyboard while it is open. */
+  /** The content of a `FormFooter`. */
   footer?: ReactElement;
   /** Extra space kept visible under the focused field, for a submit button among `children`. */
   keyboardOffset?: number;
@@ -33,17 +33,7 @@ export function FormScrollView({ footer, keyboardOffset = 0, children }: FormScr
       >
         {children}
       </KeyboardAwareScrollView>
-      {footer && (
-        <KeyboardStickyView offset={{ opened: bottomInset - GAP }}>
-          <View
-            onLayout={measureFooter}
-            className="gap-2 bg-background px-4 pt-3"
-            style={{ paddingBottom: bottomInset }}
-          >
-            {footer}
-          </View>
-        </KeyboardStickyView>
-      )}
+      {footer && <FormFooter onLayout={measureFooter}>{footer}</FormFooter>}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 
-import { SegmentedControl } from './segmented-control';
+import { SegmentedControl } from './radio-row';
 
 function renderControl() {
   const onChange = jest.fn();
