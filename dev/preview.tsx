@@ -2,7 +2,7 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/application/app';
@@ -25,8 +25,11 @@ const apiUrl = new URL(parseApiUrl(apiUrlParameter ?? process.env.EXPO_PUBLIC_AP
 // The configured hostname is the LAN address for phones, which a browser may be unable to reach.
 apiUrl.hostname = window.location.hostname;
 
-// BottomSheetTextInput calls `currentlyFocusedInput`, which react-native-web does not implement.
+// react-native-web implements neither of these methods.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+Object.assign(AccessibilityInfo, {
+  announceForAccessibilityWithOptions: AccessibilityInfo.announceForAccessibility,
+});
 
 export function Preview() {
   const [areFontsLoaded] = useFonts(FONTS);

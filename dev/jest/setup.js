@@ -33,6 +33,12 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('./bottom-sheet-modal'),
 }));
 
+// That modal renders inside its screen instead of a portal, so hiding the screen would hide it too.
+jest.mock('@/components/ui/sheet-stack', () => ({
+  ...jest.requireActual('@/components/ui/sheet-stack'),
+  useLayerAccessibilityProps: () => ({}),
+}));
+
 jest.mock('expo-video', () => require('./expo-video'));
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createSite } from '@/api/generated';
 import { renderSiteNames } from '@/components/query-test-utils';
@@ -74,6 +75,17 @@ describe('network', () => {
     await phone.setHasNetwork(false);
 
     expect(screen.getByText(OFFLINE_TITLE)).toBeOnTheScreen();
+  });
+
+  it('announces the loss to screen readers', async () => {
+    const { phone } = await renderLoadedScreen();
+    jest.clearAllMocks();
+
+    await phone.setHasNetwork(false);
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls).toEqual([
+      ["You're offline", { queue: true }],
+    ]);
   });
 
   it('refetches when the network returns', async () => {

@@ -1,11 +1,13 @@
 import { type Query, type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { isNetworkError, isServerError } from '@/api/errors';
 import type { OpenSocket } from '@/api/socket';
 import { useSocket } from '@/application/use-socket';
 import { useSessionStore } from '@/features/auth/session-store';
+import { useAnnouncement } from '@/lib/announcements';
 import { useConnectionStore, useIsOnline } from '@/lib/connection';
 import { useIsForeground } from '@/platform';
 
@@ -60,6 +62,7 @@ function recordUpdateTime(queryClient: QueryClient): void {
 
 /** Maintains the socket and the connection store that `useIsOnline` reads. */
 export function ConnectionMonitor({ openSocket }: { openSocket: OpenSocket }) {
+  const { t } = useTranslation();
   const queryClient = useQueryClient();
   const token = useSessionStore((state) => state.token);
   const hasNetwork = useConnectionStore((state) => state.hasNetwork);
@@ -70,6 +73,8 @@ export function ConnectionMonitor({ openSocket }: { openSocket: OpenSocket }) {
   const isSocketConnected = useSocket(openSocket, canConnect ? token : null);
   useNetworkMonitor(isForeground);
   useQueryRetries(canConnect);
+  // Not in `OfflineBanner`, which every screen of the stack keeps mounted.
+  useAnnouncement(isOnline ? undefined : t('errors.offline.title'));
 
   const isReceivingEvents = isSocketConnected && isOnline;
   useEffect(

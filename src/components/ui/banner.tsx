@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
+import { useAnnouncement } from '@/lib/announcements';
+
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { type TextAction, TextButton } from './text-button';
@@ -16,6 +18,7 @@ type BannerProps = {
   className?: string;
 };
 
+/** A `danger` banner announces its `message` to screen readers. */
 export function Banner({
   message,
   title,
@@ -25,6 +28,7 @@ export function Banner({
   className,
 }: BannerProps) {
   const { color, surface } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
 
   return (
     <View

@@ -1,18 +1,16 @@
+import { useAnnouncement } from '@/lib/announcements';
+
 import { Text } from './text';
 
 export type FieldMessageProps = { error?: string; hint?: string };
 
 /** The line under a field. `error` takes precedence over `hint`. */
 export function FieldMessage({ error, hint }: FieldMessageProps) {
+  useAnnouncement(error);
+
   if (error) {
     return (
-      <Text
-        role="alert"
-        aria-live="polite"
-        variant="caption"
-        color="danger"
-        className="px-4 pt-1.5"
-      >
+      <Text role="alert" variant="caption" color="danger" className="px-4 pt-1.5">
         {error}
       </Text>
     );

@@ -66,7 +66,13 @@ export function FloatingTabBar({ state, descriptors, navigation, icons }: Floati
             className={tabVariants({ isSelected })}
           >
             {icon && <Icon name={icon} size={24} color={color} />}
-            <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="micro"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
+            >
               {title}
             </Text>
             {badgeCount > 0 && <CountBadge count={badgeCount} />}

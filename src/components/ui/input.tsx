@@ -1,6 +1,6 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import type { ComponentType, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { withUniwind } from 'uniwind';
 
 import { useThemeColor } from './use-theme-color';
@@ -14,7 +14,12 @@ export function Input(props: InputProps) {
   const isInsideSheet = useBottomSheetInternal(true) !== null;
   const Component: ComponentType<TextInputProps> = isInsideSheet ? SheetTextInput : TextInput;
   const placeholderColor = useThemeColor('muted');
-  const cursorColor = useThemeColor('success');
+  const accentColor = useThemeColor('success');
+  // iOS colours the caret with `selectionColor`, which on Android is an opaque highlight.
+  const caretProps =
+    Platform.OS === 'ios'
+      ? { selectionColor: accentColor }
+      : { cursorColor: accentColor, selectionHandleColor: accentColor };
 
-  return <Component placeholderTextColor={placeholderColor} cursorColor={cursorColor} {...props} />;
+  return <Component placeholderTextColor={placeholderColor} {...caretProps} {...props} />;
 }

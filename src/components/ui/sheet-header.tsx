@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/lib/announcements';
+
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
@@ -8,6 +10,7 @@ export type SheetHeaderProps = { title: string; subtitle?: string; onClose: () =
 
 export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps) {
   const { t } = useTranslation();
+  useAnnouncement(title);
 
   return (
     <View className="flex-row items-center gap-3 px-5 pb-3">

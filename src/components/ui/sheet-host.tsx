@@ -2,11 +2,11 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
-import { useTalkBackProps } from './sheet-stack';
+import { useLayerAccessibilityProps } from './sheet-stack';
 
 function ScreenLayer({ children }: PropsWithChildren) {
   return (
-    <View className="flex-1" {...useTalkBackProps()}>
+    <View className="flex-1" {...useLayerAccessibilityProps()}>
       {children}
     </View>
   );

@@ -16,9 +16,12 @@ import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GAP, TRANSITION_DURATION_MS } from './layout';
-import { useSheetStackEntry, useTalkBackProps } from './sheet-stack';
+import { useSheetStackEntry, useLayerAccessibilityProps } from './sheet-stack';
+import { DIRECTION_THRESHOLD } from './use-slider';
 
 const ANIMATION_CONFIG = { duration: TRANSITION_DURATION_MS };
+/** By default the sheet's pan activates in any direction, and cancels a slider's horizontal drag. */
+const PAN_OFFSET_Y: [number, number] = [-DIRECTION_THRESHOLD, DIRECTION_THRESHOLD];
 
 export type SheetVisibilityProps = { isOpen: boolean; onClose: () => void };
 
@@ -54,7 +57,7 @@ export function SheetModal({
     () => (isFullHeight ? [maxHeight] : undefined),
     [isFullHeight, maxHeight],
   );
-  const talkBackProps = useTalkBackProps(useSheetStackEntry(isOpen));
+  const accessibilityProps = useLayerAccessibilityProps(useSheetStackEntry(isOpen));
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   // Read through a ref, so that a new `onClose` neither remounts the backdrop nor reorders the
@@ -139,6 +142,7 @@ export function SheetModal({
       snapPoints={snapPoints}
       enableDynamicSizing={!isFullHeight}
       enablePanDownToClose={canSwipeToClose}
+      activeOffsetY={PAN_OFFSET_Y}
       keyboardBlurBehavior="restore"
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={renderBackdrop}
@@ -152,7 +156,7 @@ export function SheetModal({
         aria-modal
         onAccessibilityEscape={onClose}
         className="flex-1"
-        {...talkBackProps}
+        {...accessibilityProps}
       >
         {children}
       </View>

@@ -1,5 +1,5 @@
 import { useEffect, useId } from 'react';
-import { Platform, type ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 import { create } from 'zustand';
 
 const useSheetStackStore = create<{ sheetIds: string[] }>(() => ({ sheetIds: [] }));
@@ -23,17 +23,16 @@ export function useSheetStackEntry(isOpen: boolean): string {
 }
 
 /**
- * Returns props that hide a view from TalkBack, which ignores `aria-modal`, while a sheet covers
- * it. The view is the sheet with `sheetId`, or the screens if `sheetId` is omitted.
+ * Returns props that hide a view from screen readers while a sheet covers it; React Native's `View`
+ * ignores `aria-modal`. The view is the sheet with `sheetId`, or the screens if it is omitted.
  */
-export function useTalkBackProps(sheetId?: string): ViewProps {
-  const isHidden = useSheetStackStore(
-    ({ sheetIds }) => Platform.OS === 'android' && sheetIds.at(-1) !== sheetId,
-  );
+export function useLayerAccessibilityProps(sheetId?: string): ViewProps {
+  const isHidden = useSheetStackStore(({ sheetIds }) => sheetIds.at(-1) !== sheetId);
 
   // Without `collapsable`, each change would flatten or unflatten the view and move its children.
   return {
     collapsable: false,
+    accessibilityElementsHidden: isHidden,
     importantForAccessibility: isHidden ? 'no-hide-descendants' : 'auto',
   };
 }

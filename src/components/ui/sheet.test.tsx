@@ -1,9 +1,11 @@
 import '@/lib/i18n';
 
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler } from 'react-native';
+
+import { pressButton } from '@/lib/input-test-utils';
 
 import { Button } from './button';
 import { Sheet } from './sheet';
@@ -17,10 +19,6 @@ function RenameSheet({ isDirty }) {
       <Sheet title="Rename" isOpen={isOpen} isDirty={isDirty} onClose={() => setIsOpen(false)} />
     </BottomSheetModalProvider>
   );
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function openSheet({ isDirty = false } = {}) {

@@ -5,6 +5,8 @@ import { Text, type TextColor } from './text';
 
 export type TextAction = {
   label: string;
+  /** Replaces `label` for screen readers, where several buttons share one `label`. */
+  'aria-label'?: string;
   onPress: () => void;
   isDisabled?: boolean;
   isLoading?: boolean;
@@ -15,6 +17,7 @@ type TextButtonProps = TextAction & { color: TextColor; variant: 'label' | 'capt
 /** The inline action of a banner or a section header. */
 export function TextButton({
   label,
+  'aria-label': accessibilityLabel,
   onPress,
   isDisabled = false,
   isLoading = false,
@@ -26,6 +29,7 @@ export function TextButton({
   return (
     <Pressable
       role="button"
+      aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isInactive}
       onPress={onPress}

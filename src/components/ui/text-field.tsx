@@ -32,7 +32,7 @@ export function TextField({
         className={fieldVariants({
           isFocused,
           isInvalid: Boolean(error),
-          isDisabled: props.editable === false,
+          isDisabled: props.readOnly || props.editable === false,
         })}
       >
         <View className="flex-1">

@@ -1,6 +1,8 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { VariantProps } from 'tailwind-variants';
 
+import { useChangeAnnouncement } from '@/lib/announcements';
+
 import { tv } from './variants';
 
 const textVariants = tv({
@@ -41,9 +43,18 @@ type TextProps = NativeTextProps &
 
 export type TextColor = NonNullable<TextProps['color']>;
 
+/** Announces each new string in `children`. React Native's `Text` ignores `aria-live`. */
+function LiveText(props: NativeTextProps) {
+  useChangeAnnouncement(typeof props.children === 'string' ? props.children : undefined);
+
+  return <NativeText {...props} />;
+}
+
 export function Text({ variant, color, isTabular, className, style, ...props }: TextProps) {
+  const Component = props['aria-live'] === 'polite' ? LiveText : NativeText;
+
   return (
-    <NativeText
+    <Component
       className={textVariants({ variant, color, className })}
       style={[isTabular && { fontVariant: ['tabular-nums'] }, style]}
       {...props}

@@ -17,8 +17,9 @@ function renderToast() {
 it('announces the toast to screen readers', () => {
   renderToast();
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
     'Device did not respond. Pendant is still off.',
+    { queue: true },
   );
 });
 

@@ -1,10 +1,12 @@
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import FlashMessage, {
   hideMessage,
   type MessageComponentProps,
   showMessage,
 } from 'react-native-flash-message';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
+
+import { announceMessage } from '@/lib/announcements';
 
 import { Icon } from './icon';
 import { GAP, GUTTER, TAB_BAR_HEIGHT, TRANSITION_DURATION_MS, useBottomInset } from './layout';
@@ -16,7 +18,7 @@ type ToastOptions = { title: string; message?: string; tone?: 'success' | 'dange
 
 export function showToast({ title, message, tone = 'success' }: ToastOptions): void {
   showMessage({ message: title, description: message, type: tone, duration: DURATIONS_MS[tone] });
-  AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
+  announceMessage(message ? `${title}. ${message}` : title);
 }
 
 function Toast({ message: { message: title, description, type } }: MessageComponentProps) {
@@ -28,7 +30,7 @@ function Toast({ message: { message: title, description, type } }: MessageCompon
       <Pressable
         role="alert"
         onPress={() => hideMessage()}
-        className="min-h-13 flex-row items-center gap-3 rounded-tile bg-foreground px-4 py-3.5 shadow-lg"
+        className="min-h-13 flex-row items-center gap-3 rounded-tile bg-foreground px-4 py-3.5 shadow-lg active:opacity-80"
       >
         <Icon
           name={type === 'success' ? 'check-circle-outline' : 'alert-circle-outline'}
@@ -59,7 +61,6 @@ export function ToastHost() {
     <FlashMessage
       position={{ bottom, left: GUTTER, right: GUTTER }}
       animated={false}
-
       MessageComponent={Toast}
     />
   );

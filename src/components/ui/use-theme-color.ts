@@ -36,6 +36,7 @@ export type ThemeColor =
   | 'chart-blue'
   | 'chart-violet'
   | 'chart-amber'
+  | 'chart-pink'
   | 'heat'
   | 'fan'
   | 'thumb';
