@@ -1,12 +1,22 @@
 import { type AnyFormApi, useStore } from '@tanstack/react-form';
-import { type ComponentProps, type ComponentType, type PropsWithChildren, useEffect } from 'react';
+import {
+  type ComponentProps,
+  type ComponentType,
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+} from 'react';
+import { View } from 'react-native';
 
 import { FormErrorBanner } from '@/components/form-error-banner';
 import { OfflineBanner } from '@/components/offline-banner';
 import { type Button, Sheet } from '@/components/ui';
 import { useIsOnline } from '@/lib/connection';
 
-type SubmitButtonProps = Pick<ComponentProps<typeof Button>, 'label' | 'variant' | 'isDisabled'>;
+type SubmitButtonProps = Pick<
+  ComponentProps<typeof Button>,
+  'label' | 'variant' | 'isDisabled' | 'className'
+>;
 
 type FormSheetProps = PropsWithChildren<{
   /** The result of `useAppForm`. */
@@ -18,7 +28,11 @@ type FormSheetProps = PropsWithChildren<{
   subtitle?: string;
   submitLabel: string;
   submitVariant?: SubmitButtonProps['variant'];
+  /** A button to the left of the submit button. */
+  footerAction?: ReactNode;
   isOpen: boolean;
+  /** Hides an open sheet without resetting `form`, while another screen covers its own. */
+  isHidden?: boolean;
   onClose: () => void;
 }>;
 
@@ -27,6 +41,9 @@ export function FormSheet({
   form,
   submitLabel,
   submitVariant,
+  footerAction,
+  isOpen,
+  isHidden = false,
   children,
   ...sheetProps
 }: FormSheetProps) {
@@ -34,20 +51,28 @@ export function FormSheet({
   const isDirty = useStore(form.store, (state) => !state.isDefaultValue);
 
   useEffect(() => {
-    if (sheetProps.isOpen) {
+    if (isOpen) {
       form.reset();
     }
-  }, [form, sheetProps.isOpen]);
+  }, [form, isOpen]);
 
   const footer = (
     <form.AppForm>
       {isOnline ? <FormErrorBanner form={form} /> : <OfflineBanner />}
-      <form.SubmitButton label={submitLabel} variant={submitVariant} isDisabled={!isOnline} />
+      <View className="flex-row gap-3">
+        {footerAction}
+        <form.SubmitButton
+          label={submitLabel}
+          variant={submitVariant}
+          isDisabled={!isOnline}
+          className="flex-1"
+        />
+      </View>
     </form.AppForm>
   );
 
   return (
-    <Sheet {...sheetProps} isDirty={isDirty} footer={footer}>
+    <Sheet {...sheetProps} isOpen={isOpen && !isHidden} isDirty={isDirty} footer={footer}>
       {children}
     </Sheet>
   );
