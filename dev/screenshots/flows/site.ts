@@ -1,11 +1,18 @@
+import type { Gateway } from '@/api/generated';
+
 import {
   captureScreen,
+  closeSheet,
   fillField,
   type Flow,
+  goBack,
   openOffice,
   pressControl,
+  pressEntity,
   respondWithError,
+  scrollVertically,
   selectTab,
+  type Step,
   stubApi,
   visitScreen,
   visitSheet,
@@ -14,6 +21,35 @@ import {
 
 const EMPTY_PAGE = { next: null, previous: null, results: [] };
 
+const OUTAGE_DURATION_MS = 40 * 60_000;
+
+const OPEN_SETTINGS_STEPS = [openOffice, selectTab('settings.title')];
+const scrollToEnd = scrollVertically(3000);
+
+function openSiteDetails(siteName: string): Step {
+  return ({ app }) => app.getCard(siteName).last().click();
+}
+
+/** Lists the site's gateway as offline, and a second one that has never connected. */
+const stubDisconnectedGateways: Step = (context) =>
+  stubApi('GET', '/sites/*/gateways', async (route) => {
+    const [gateway]: [Gateway] = await (await route.fetch()).json();
+    const offlineGateway: Gateway = {
+      ...gateway,
+      name: context.formatName(gateway.name),
+      status: 'offline',
+      lastSeenAt: new Date(Date.now() - OUTAGE_DURATION_MS).toISOString(),
+    };
+    const waitingGateway: Gateway = {
+      ...offlineGateway,
+      id: 'waiting-gateway',
+      name: context.formatName('Roof gateway'),
+      firmware: '',
+      lastSeenAt: null,
+    };
+    await route.fulfill({ json: [offlineGateway, waitingGateway] });
+  })(context);
+
 export const SITE_FLOWS: Flow[] = [
   {
     name: 'signed out',
@@ -21,8 +57,12 @@ export const SITE_FLOWS: Flow[] = [
       waitForText('auth.signIn.title'),
       captureScreen('sign-in'),
       ...visitScreen('auth.signUp.submit', 'sign-up'),
-      ...visitScreen('auth.signIn.forgotPassword', 'forgot-password'),
       ...visitScreen('invitations.useCode', 'join-site'),
+      fillField('auth.fields.email', 'alex@example.com'),
+      pressControl('auth.signIn.forgotPassword'),
+      captureScreen('forgot-password'),
+      pressControl('auth.reset.hasCode'),
+      captureScreen('reset-password'),
     ],
   },
   {
@@ -44,15 +84,49 @@ export const SITE_FLOWS: Flow[] = [
     steps: [waitForText('sites.empty.title'), captureScreen('state-empty-sites')],
   },
   {
-    name: 'sites and account',
+    name: 'site list loading',
     role: 'owner',
+    setup: [stubApi('GET', '/sites', () => undefined)],
+    steps: [captureScreen('state-loading-sites', waitForText('sites.title'))],
+  },
+  {
+    name: 'site list and creation',
+    role: 'owner',
+    setup: [({ page }) => page.context().grantPermissions([])],
     steps: [
       waitForText('sites.title'),
       captureScreen('site-list'),
-      ...visitScreen('sites.create', 'create-site'),
+      pressControl('sites.create'),
+      captureScreen('create-site'),
+      pressControl('sites.form.timezone'),
+      ({ page, translateKey }) =>
+        page.getByPlaceholder(translateKey('sites.form.timezoneSearch')).fill('Australia'),
+      captureScreen('timezone-sheet'),
+      closeSheet,
+      pressControl('sites.location.use'),
+      pressControl('sites.create'),
+      captureScreen('state-site-location-denied', waitForText('sites.location.refused')),
+    ],
+  },
+  {
+    name: 'account',
+    role: 'owner',
+    steps: [
       pressControl('sites.account'),
       captureScreen('account'),
       ...visitSheet('account.password.action', 'password-sheet'),
+      scrollToEnd,
+      captureScreen('account-bottom'),
+      ...visitSheet('account.signOutEverywhere.action', 'sign-out-sheet'),
+      pressControl('account.delete.action'),
+      captureScreen('owned-sites-sheet'),
+    ],
+  },
+  {
+    name: 'account deletion',
+    role: 'occupant',
+    steps: [
+      pressControl('sites.account'),
       pressControl('account.delete.action'),
       captureScreen('delete-account-sheet'),
     ],
@@ -91,14 +165,56 @@ export const SITE_FLOWS: Flow[] = [
     name: 'settings',
     role: 'owner',
     steps: [
-      openOffice,
-      selectTab('settings.title'),
+      ...OPEN_SETTINGS_STEPS,
       captureScreen('settings'),
+      openSiteDetails('Harbour Point Office'),
+      captureScreen('site-details'),
+      goBack,
       ...visitScreen('energyPolicy.title', 'energy-policy'),
       ...visitScreen('schedules.closedDays.title', 'closed-days'),
       ...visitScreen('notifications.title', 'notification-settings'),
-      ({ app }) => app.getCard('Harbour Point Office').last().click(),
-      captureScreen('site-details'),
+      scrollToEnd,
+      captureScreen('settings-bottom'),
+      ...visitSheet('settings.language.title', 'language-sheet'),
+      ...visitSheet('sites.delete.action', 'delete-site-sheet'),
+      ({ app }) => app.disconnectNetwork(),
+      scrollVertically(-3000),
+      captureScreen('state-offline-settings', waitForText('errors.offline.bannerTitle')),
+    ],
+  },
+  {
+    name: 'manager settings',
+    role: 'owner',
+    setup: [
+      ({ page }) =>
+        page.addInitScript(() => localStorage.setItem('notification-permission', 'refused')),
+    ],
+    steps: [
+      // The owner login is a manager of this site.
+      pressEntity('Riverside Car Park'),
+      selectTab('settings.title'),
+      openSiteDetails('Riverside Car Park'),
+      captureScreen('site-details-read-only', waitForText('sites.details.ownerOnly')),
+      goBack,
+      ...visitScreen('notifications.title', 'state-notifications-denied'),
+      pressControl('sites.leave.action'),
+      captureScreen('leave-site-sheet'),
+    ],
+  },
+  {
+    name: 'disconnected gateways',
+    role: 'owner',
+    setup: [stubDisconnectedGateways],
+    steps: [
+      ...OPEN_SETTINGS_STEPS,
+      captureScreen('state-disconnected-gateways'),
+      pressEntity('Level 2 gateway'),
+      captureScreen('state-offline-gateway'),
+      ...visitSheet('settings.gateway.remove.action', 'remove-gateway-sheet'),
+      goBack,
+      pressEntity('Roof gateway'),
+      scrollToEnd,
+      captureScreen('state-waiting-gateway'),
     ],
   },
 ];

@@ -2,10 +2,10 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import { parseInviteCode } from '@/features/invitations/invite-code';
+import { createOptionalNameSchema } from '@/features/sites/name-schema';
 
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
-const MAX_DISPLAY_NAME_LENGTH = 60;
 
 // Only the outline is checked, so that every address the server accepts passes.
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
@@ -31,13 +31,7 @@ export function createSignInSchema(t: TFunction) {
 
 export function createSignUpSchema(t: TFunction) {
   return createSignInSchema(t).extend({
-    displayName: z
-      .string()
-      .trim()
-      .max(
-        MAX_DISPLAY_NAME_LENGTH,
-        t('auth.validation.tooLong', { count: MAX_DISPLAY_NAME_LENGTH }),
-      ),
+    displayName: createOptionalNameSchema(t),
     password: createNewPasswordSchema(t),
   });
 }

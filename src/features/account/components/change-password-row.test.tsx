@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { fillField, pressButton } from '@/lib/input-test-utils';
 import { renderScreen } from '@/lib/test-utils';
@@ -24,6 +24,17 @@ it('sends both passwords as typed', async () => {
   expect(api.getRequests('changePassword')).toMatchObject([
     { body: { currentPassword: 'old password', newPassword: ' new password ' } },
   ]);
+});
+
+it("submits from the keyboard's Go key", async () => {
+  await renderScreen(<ChangePasswordRow />);
+  await pressButton('Change password');
+  await fillField('Current password', 'old password');
+  await fillField('New password', 'new password');
+
+  await fireEventAsync(screen.getByLabelText('New password'), 'submitEditing');
+
+  expect(await screen.findByText('Password changed')).toBeOnTheScreen();
 });
 
 it('rejects a short new password', async () => {

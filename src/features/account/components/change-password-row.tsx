@@ -6,8 +6,10 @@ import type { TextInput } from 'react-native';
 import { setServerErrors } from '@/api/errors';
 import { changePassword } from '@/api/generated';
 import { FormSheet } from '@/components/form-sheet';
-import { IconTile, ListRow, showToast, Text, useAppForm } from '@/components/ui';
+import { IconTile, ListRow, Text, useAppForm } from '@/components/ui';
+import { NewPasswordField } from '@/features/auth/components/new-password-field';
 import { PasswordField } from '@/features/auth/components/password-field';
+import { showPasswordChangedToast } from '@/features/auth/password-changed-toast';
 import { createPasswordChangeSchema } from '@/features/auth/schemas';
 import { useIsOnline } from '@/lib/connection';
 
@@ -25,10 +27,7 @@ export function ChangePasswordRow() {
       try {
         await changePassword({ body: value, throwOnError: true });
         setIsSheetOpen(false);
-        showToast({
-          title: t('auth.passwordChanged.title'),
-          message: t('auth.passwordChanged.message'),
-        });
+        showPasswordChangedToast(t);
       } catch (error) {
         setServerErrors(formApi, error);
       }
@@ -61,16 +60,11 @@ export function ChangePasswordRow() {
             />
           )}
         </form.AppField>
-        <form.AppField name="newPassword">
-          {() => (
-            <PasswordField
-              isNew
-              ref={newPasswordInput}
-              label={t('auth.fields.newPassword')}
-              onSubmitEditing={() => void form.handleSubmit()}
-            />
-          )}
-        </form.AppField>
+        <NewPasswordField
+          form={form}
+          fields={{ password: 'newPassword' }}
+          input={newPasswordInput}
+        />
       </FormSheet>
     </>
   );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { User } from '@/api/generated';
-import { Card, Skeleton, Text } from '@/components/ui';
+import { Card, Skeleton, SkeletonGroup, Text } from '@/components/ui';
 import { PhotoButton } from '@/features/account/components/photo-button';
 import { getUserName } from '@/features/auth/user-name';
 import { formatSiteTime } from '@/lib/time';
@@ -35,11 +35,13 @@ export function ProfileCard({ user }: { user: User }) {
 
 export function ProfileCardSkeleton() {
   return (
-    <Card className="items-center gap-3 py-6">
-      <Skeleton className="size-19 rounded-full" />
-      <Skeleton className="h-6 w-36" />
-      <Skeleton className="h-4 w-48" />
-      <Skeleton className="h-4 w-40" />
-    </Card>
+    <SkeletonGroup>
+      <Card className="items-center gap-3 py-6">
+        <Skeleton className="size-19 rounded-full" />
+        <Skeleton className="h-6 w-36" />
+        <Skeleton className="h-4 w-48" />
+        <Skeleton className="h-4 w-40" />
+      </Card>
+    </SkeletonGroup>
   );
 }

@@ -1,4 +1,5 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { fillField, pressButton } from '@/lib/input-test-utils';
 import { accountStorage } from '@/lib/storage';
@@ -48,6 +49,15 @@ describe('AccountScreen', () => {
 
     await screen.findByText('Minh Tran');
     expect(api.data.user.displayName).toBe('Minh Tran');
+  });
+
+  it('refetches the profile on pull to refresh', async () => {
+    const { api } = await renderAccount();
+    api.data.user.displayName = 'Minh Tran';
+
+    await fireEventAsync(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+
+    expect(await screen.findByText('Minh Tran')).toBeOnTheScreen();
   });
 
   it('signs out on every phone', async () => {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
 
 import { OfflineBanner } from '@/components/offline-banner';
 import { QueryView } from '@/components/query-view';
@@ -14,15 +15,17 @@ import { AppearanceRow } from '@/features/settings/components/appearance-row';
 import { LanguageRow } from '@/features/settings/components/language-row';
 import { LeaveSiteSection } from '@/features/sites/components/leave-site-section';
 import type { RootScreenProps } from '@/lib/navigation';
+import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 
 export function AccountScreen({ navigation, route }: RootScreenProps<'Account'>) {
   const { t } = useTranslation();
   const userQuery = useCurrentUser();
+  const refreshProps = usePullToRefresh();
 
   return (
     <Screen>
       <ScreenHeader title={t('account.title')} onBack={navigation.goBack} />
-      <ScreenScrollView>
+      <ScreenScrollView refreshControl={<RefreshControl {...refreshProps} />}>
         <OfflineBanner />
         <QueryView query={userQuery} skeleton={<ProfileCardSkeleton />}>
           {(user) => (

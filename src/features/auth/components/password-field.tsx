@@ -17,6 +17,8 @@ export function PasswordField({ isNew = false, ...props }: PasswordFieldProps) {
       autoCapitalize="none"
       autoComplete={isNew ? 'new-password' : 'current-password'}
       autoCorrect={false}
+      // iOS suggests only passwords that follow these rules.
+      passwordRules={isNew ? `minlength: ${MIN_PASSWORD_LENGTH};` : undefined}
       returnKeyType="go"
       secureTextEntry
       {...props}

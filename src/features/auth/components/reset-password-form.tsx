@@ -7,9 +7,10 @@ import { setServerErrors } from '@/api/errors';
 import { resetPassword } from '@/api/generated';
 import { DiscardGuard } from '@/components/discard-guard';
 import { FormErrorBanner } from '@/components/form-error-banner';
-import { Card, showToast, useAppForm } from '@/components/ui';
-import { PasswordField } from '@/features/auth/components/password-field';
+import { Card, useAppForm } from '@/components/ui';
+import { NewPasswordField } from '@/features/auth/components/new-password-field';
 import { useStartSession } from '@/features/auth/hooks/use-start-session';
+import { showPasswordChangedToast } from '@/features/auth/password-changed-toast';
 import { createResetSchema } from '@/features/auth/schemas';
 
 export function ResetPasswordForm({ email }: { email: string }) {
@@ -27,10 +28,7 @@ export function ResetPasswordForm({ email }: { email: string }) {
         const body = { ...schema.parse(value), email };
         const response = await resetPassword({ body, throwOnError: true });
         await startSession(response.data);
-        showToast({
-          title: t('auth.passwordChanged.title'),
-          message: t('auth.passwordChanged.message'),
-        });
+        showPasswordChangedToast(t);
       } catch (error) {
         setServerErrors(formApi, error);
       }
@@ -53,16 +51,7 @@ export function ResetPasswordForm({ email }: { email: string }) {
           />
         )}
       </form.AppField>
-      <form.AppField name="password">
-        {() => (
-          <PasswordField
-            isNew
-            ref={passwordInput}
-            label={t('auth.fields.newPassword')}
-            onSubmitEditing={() => void form.handleSubmit()}
-          />
-        )}
-      </form.AppField>
+      <NewPasswordField form={form} fields={{ password: 'password' }} input={passwordInput} />
       <FormErrorBanner form={form} />
       <form.AppForm>
         <form.SubmitButton label={t('auth.reset.submit')} />

@@ -9,8 +9,10 @@ import { signIn } from '@/api/generated';
 import { FormErrorBanner } from '@/components/form-error-banner';
 import { Button, Card, useAppForm } from '@/components/ui';
 import type { AuthFormProps } from '@/features/auth/auth-form-props';
-import { EmailField } from '@/features/auth/components/email-field';
-import { PasswordField } from '@/features/auth/components/password-field';
+import {
+  CREDENTIAL_FIELD_NAMES,
+  CredentialFields,
+} from '@/features/auth/components/credential-fields';
 import { useStartSession } from '@/features/auth/hooks/use-start-session';
 import { createSignInSchema } from '@/features/auth/schemas';
 
@@ -39,19 +41,12 @@ export function SignInForm({ invitation, onAuthenticated }: AuthFormProps) {
 
   return (
     <Card className="gap-3">
-      <form.AppField name="email">
-        {() => (
-          <EmailField
-            isInvited={Boolean(invitation)}
-            onSubmitEditing={() => passwordInput.current?.focus()}
-          />
-        )}
-      </form.AppField>
-      <form.AppField name="password">
-        {() => (
-          <PasswordField ref={passwordInput} onSubmitEditing={() => void form.handleSubmit()} />
-        )}
-      </form.AppField>
+      <CredentialFields
+        form={form}
+        fields={CREDENTIAL_FIELD_NAMES}
+        isInvited={Boolean(invitation)}
+        passwordInput={passwordInput}
+      />
       <FormErrorBanner form={form} />
       <form.AppForm>
         <form.SubmitButton label={t('auth.signIn.submit')} />

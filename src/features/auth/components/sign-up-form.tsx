@@ -9,8 +9,10 @@ import { DiscardGuard } from '@/components/discard-guard';
 import { FormErrorBanner } from '@/components/form-error-banner';
 import { Card, useAppForm } from '@/components/ui';
 import type { AuthFormProps } from '@/features/auth/auth-form-props';
-import { EmailField } from '@/features/auth/components/email-field';
-import { PasswordField } from '@/features/auth/components/password-field';
+import {
+  CREDENTIAL_FIELD_NAMES,
+  CredentialFields,
+} from '@/features/auth/components/credential-fields';
 import { useStartSession } from '@/features/auth/hooks/use-start-session';
 import { createSignUpSchema } from '@/features/auth/schemas';
 
@@ -52,24 +54,14 @@ export function SignUpForm({ invitation, onAuthenticated }: AuthFormProps) {
           />
         )}
       </form.AppField>
-      <form.AppField name="email">
-        {() => (
-          <EmailField
-            ref={emailInput}
-            isInvited={Boolean(invitation)}
-            onSubmitEditing={() => passwordInput.current?.focus()}
-          />
-        )}
-      </form.AppField>
-      <form.AppField name="password">
-        {() => (
-          <PasswordField
-            isNew
-            ref={passwordInput}
-            onSubmitEditing={() => void form.handleSubmit()}
-          />
-        )}
-      </form.AppField>
+      <CredentialFields
+        form={form}
+        fields={CREDENTIAL_FIELD_NAMES}
+        isInvited={Boolean(invitation)}
+        isNewPassword
+        emailInput={emailInput}
+        passwordInput={passwordInput}
+      />
       <FormErrorBanner form={form} />
       <form.AppForm>
         <form.SubmitButton label={t('auth.signUp.submit')} />

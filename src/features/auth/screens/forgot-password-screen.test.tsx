@@ -51,7 +51,7 @@ it('shows a failed request', async () => {
   expect(await screen.findByText(/Can't reach the server/)).toBeOnTheScreen();
 });
 
-it('resets the password with the normalized code and signs in', async () => {
+it('resets the password with the normalised code and signs in', async () => {
   const { api } = await openScreen();
 
   await submitCode(' abcd 2345 wxyz');

@@ -5,21 +5,12 @@ import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import { requestPasswordResetMutation } from '@/api/generated/@tanstack/react-query.gen';
-import {
-  Button,
-  FormScrollView,
-  Screen,
-  ScreenHeader,
-  showToast,
-  ZoneArtwork,
-} from '@/components/ui';
+import { Button, showToast, ZoneArtwork } from '@/components/ui';
 import { AuthHeading } from '@/features/auth/components/auth-heading';
+import { AuthLayout } from '@/features/auth/components/auth-layout';
 import { ResetPasswordForm } from '@/features/auth/components/reset-password-form';
 import { ResetRequestForm } from '@/features/auth/components/reset-request-form';
 import type { RootScreenProps } from '@/lib/navigation';
-
-/** The height of the button, which stays above the keyboard. */
-const KEYBOARD_OFFSET = 64;
 
 function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail: () => void }) {
   const { t } = useTranslation();
@@ -59,7 +50,7 @@ function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail: () =
   );
 }
 
-export function ForgotPasswordScreen({ navigation, route }: RootScreenProps<'ForgotPassword'>) {
+export function ForgotPasswordScreen({ route }: RootScreenProps<'ForgotPassword'>) {
   const { t } = useTranslation();
   const [email, setEmail] = useState(route.params?.email ?? '');
   const [step, setStep] = useState<'email' | 'code'>('email');
@@ -70,22 +61,19 @@ export function ForgotPasswordScreen({ navigation, route }: RootScreenProps<'For
   }
 
   return (
-    <Screen>
-      <ScreenHeader title={t('common.appName')} onBack={navigation.goBack} />
-      <FormScrollView keyboardOffset={KEYBOARD_OFFSET}>
-        {step === 'code' ? (
-          <CodeStep email={email} onChangeEmail={() => setStep('email')} />
-        ) : (
-          <>
-            <AuthHeading
-              artwork={<ZoneArtwork kind="lobby" width={200} level={0} />}
-              title={t('auth.reset.title')}
-              subtitle={t('auth.reset.subtitle')}
-            />
-            <ResetRequestForm defaultEmail={email} onContinue={openCodeStep} />
-          </>
-        )}
-      </FormScrollView>
-    </Screen>
+    <AuthLayout>
+      {step === 'code' ? (
+        <CodeStep email={email} onChangeEmail={() => setStep('email')} />
+      ) : (
+        <>
+          <AuthHeading
+            artwork={<ZoneArtwork kind="lobby" width={200} level={0} />}
+            title={t('auth.reset.title')}
+            subtitle={t('auth.reset.subtitle')}
+          />
+          <ResetRequestForm defaultEmail={email} onContinue={openCodeStep} />
+        </>
+      )}
+    </AuthLayout>
   );
 }

@@ -7,7 +7,7 @@ import {
   updateCurrentUserMutation,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { useCurrentUser } from '@/features/auth/hooks/use-current-user';
-import { useSessionStore } from '@/features/auth/session-store';
+import { useIsSignedIn } from '@/features/auth/session-store';
 import { i18n } from '@/lib/i18n';
 import { useResolvedLanguage } from '@/lib/i18n/language';
 
@@ -39,7 +39,7 @@ function UserLocaleSync({ language }: { language: Locale }) {
 /** Applies the resolved language to i18next and to `User.locale`, which mail and push use. */
 export function LanguageSync() {
   const language = useResolvedLanguage();
-  const isSignedIn = useSessionStore(({ token }) => token !== null);
+  const isSignedIn = useIsSignedIn();
 
   useEffect(() => {
     if (i18n.language !== language) {

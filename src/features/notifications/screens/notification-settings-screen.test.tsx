@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { renderApp } from '@/lib/test-utils';
 import { NETWORK_ERROR, SITE_ID } from '@dev/fake-api';
@@ -43,6 +44,16 @@ test('a failed save is reported and restores the switch', async () => {
 
   expect(await screen.findByText("Couldn't save your choice")).toBeOnTheScreen();
   await waitFor(async () => expect(await findBatterySwitch()).toBeChecked());
+});
+
+test('pull to refresh shows a change made on another phone', async () => {
+  const { api } = await renderPreferences([]);
+  await findBatterySwitch();
+  api.respond('getNotificationPreferences', () => ({ mutedAlertKinds: ['low_battery'] }));
+
+  await fireEventAsync(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+
+  await waitFor(async () => expect(await findBatterySwitch()).not.toBeChecked());
 });
 
 test('the switches are disabled offline', async () => {

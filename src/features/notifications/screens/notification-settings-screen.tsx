@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
 
 import { ListSkeleton } from '@/components/list-skeleton';
 import { OfflineBanner } from '@/components/offline-banner';
@@ -10,6 +11,7 @@ import { NotificationPrompt } from '@/features/notifications/components/notifica
 import { useNotificationPreferences } from '@/features/notifications/hooks/use-notification-preferences';
 import { useSite } from '@/features/sites/hooks/use-site';
 import type { RootScreenProps } from '@/lib/navigation';
+import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 
 export function NotificationSettingsScreen({
   navigation,
@@ -19,6 +21,7 @@ export function NotificationSettingsScreen({
   const { siteId } = route.params;
   const { data: site } = useSite(siteId);
   const preferencesQuery = useNotificationPreferences(siteId);
+  const refreshProps = usePullToRefresh();
 
   return (
     <Screen>
@@ -27,7 +30,7 @@ export function NotificationSettingsScreen({
         subtitle={site?.name}
         onBack={navigation.goBack}
       />
-      <ScreenScrollView>
+      <ScreenScrollView refreshControl={<RefreshControl {...refreshProps} />}>
         <OfflineBanner />
         <NotificationPrompt />
         <QueryView

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { Device, Gateway } from '@/api/generated';
 import { OfflineBanner } from '@/components/offline-banner';
 import {
+  Button,
   Card,
   DeviceImage,
   ListItemFrame,
@@ -51,10 +52,17 @@ export function GatewayDetails({ gateway, devices }: { gateway: Gateway; devices
         </View>
       }
       ListEmptyComponent={
-        <Card variant="dashed">
+        <Card variant="dashed" className="items-center gap-3 p-4">
           <Text color="muted" className="text-center">
             {t('settings.gateway.noDevices')}
           </Text>
+          <Button
+            size="small"
+            label={t('settings.gateway.openZones')}
+            onPress={() =>
+              navigation.dispatch(StackActions.popTo('SiteHome', { siteId, screen: 'Zones' }))
+            }
+          />
         </Card>
       }
       renderItem={({ item: device, index }) => (

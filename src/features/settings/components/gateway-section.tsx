@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { ListSkeleton } from '@/components/list-skeleton';
 import { QueryView } from '@/components/query-view';
-import { IconTile, ListGroup, ListRow, SectionHeader, Skeleton } from '@/components/ui';
+import { IconTile, ListGroup, ListRow, SectionHeader } from '@/components/ui';
 import { useGateways } from '@/features/devices/hooks/use-gateways';
 import { GatewayRow } from '@/features/settings/components/gateway-row';
 import { useIsOnline } from '@/lib/connection';
@@ -16,7 +17,7 @@ export function GatewaySection({ siteId }: { siteId: string }) {
   return (
     <>
       <SectionHeader title={t('settings.gateways.title')} />
-      <QueryView query={gatewaysQuery} skeleton={<Skeleton className="h-33 rounded-card" />}>
+      <QueryView query={gatewaysQuery} skeleton={<ListSkeleton rowCount={2} />}>
         {(gateways) => (
           <ListGroup>
             {gateways.map((gateway) => (

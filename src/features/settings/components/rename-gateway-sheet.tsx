@@ -48,7 +48,12 @@ export function RenameGatewaySheet({ gateway, isOpen, onClose }: RenameGatewaySh
     >
       <form.AppField name="name">
         {(field) => (
-          <field.TextField label={t('sites.form.name')} autoComplete="off" returnKeyType="done" />
+          <field.TextField
+            label={t('sites.form.name')}
+            autoComplete="off"
+            returnKeyType="done"
+            onSubmitEditing={() => void form.handleSubmit()}
+          />
         )}
       </form.AppField>
     </FormSheet>

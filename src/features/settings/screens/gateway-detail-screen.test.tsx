@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 import { fillField, pressButton } from '@/lib/input-test-utils';
@@ -19,14 +19,27 @@ function renderGateway(overrides = {}, deviceCount = 0) {
   });
 }
 
-test("only the gateway's devices are listed, and each opens its page", async () => {
-  const { navigation } = await renderGateway({}, 1);
-  const deviceRow = await screen.findByText('L1');
-  expect(screen.queryByText('Unrelated')).toBeNull();
+test("only the gateway's devices are listed", async () => {
+  await renderGateway({}, 1);
 
-  await userEvent.press(deviceRow);
+  expect(await screen.findByText('L1')).toBeOnTheScreen();
+  expect(screen.queryByText('Unrelated')).toBeNull();
+});
+
+test('a device row opens the device', async () => {
+  const { navigation } = await renderGateway({}, 1);
+
+  await userEvent.press(await screen.findByText('L1'));
 
   expect(navigation.getCurrentRoute().name).toBe('DeviceDetail');
+});
+
+test('a gateway without devices leads to Zones', async () => {
+  const { navigation } = await renderGateway();
+
+  await pressButton('Go to Zones');
+
+  expect(navigation.getCurrentRoute().name).toBe('Zones');
 });
 
 test.each([
@@ -53,11 +66,28 @@ test('renaming sends the trimmed name and updates the title', async () => {
   expect(api.getRequests('updateGateway')[0].body).toEqual({ name: 'Roof' });
 });
 
-test('removal names the devices, then closes the page', async () => {
-  const { navigation } = await renderGateway({}, 7);
+test("the keyboard's Done key saves the name", async () => {
+  await renderGateway();
+  await pressButton('Rename');
+  await fillField('Name', 'Roof');
+
+  await fireEventAsync(screen.getByLabelText('Name'), 'submitEditing');
+
+  expect(await screen.findByText('Roof')).toBeOnTheScreen();
+});
+
+test('the removal sheet names the devices', async () => {
+  await renderGateway({}, 7);
 
   await pressButton('Remove');
+
   expect(await screen.findByText(/7 devices .*: L1, L2, L3, L4, L5 and 2 more/)).toBeOnTheScreen();
+});
+
+test('removal closes the screen', async () => {
+  const { navigation } = await renderGateway();
+  await pressButton('Remove');
+
   await pressButton('Remove gateway');
 
   expect(await screen.findByText('Main gateway was removed')).toBeOnTheScreen();
@@ -81,6 +111,14 @@ test('a gateway:delete event replaces the details', async () => {
   await socket.emit('gateway:delete', route.params);
 
   expect(await screen.findByText('This gateway was removed')).toBeOnTheScreen();
+});
+
+test('a removed gateway offers the way back', async () => {
+  const { navigation } = await renderApp({ route, data: { gateways: [] } });
+
+  await pressButton('Back to Settings');
+
+  expect(navigation.getCurrentRoute().name).not.toBe('GatewayDetail');
 });
 
 test('the actions are disabled offline', async () => {

@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { listGatewaysOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { QueryView } from '@/components/query-view';
-import { DeviceImage, EmptyState, Screen, ScreenHeader, Skeleton } from '@/components/ui';
+import {
+  Card,
+  DeviceImage,
+  EmptyState,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+  SkeletonGroup,
+} from '@/components/ui';
 import { useDevices } from '@/features/devices/hooks/use-devices';
 import { GatewayDetails } from '@/features/settings/components/gateway-details';
 import { combineQueries } from '@/lib/combine-queries';
@@ -11,6 +19,20 @@ import type { RootScreenProps } from '@/lib/navigation';
 
 /** A heartbeat changes `lastSeenAt` without a socket event. */
 const GATEWAY_POLL_INTERVAL_MS = 30_000;
+
+function GatewayDetailsSkeleton() {
+  return (
+    <SkeletonGroup className="gap-3 px-4">
+      <Card className="gap-6">
+        <Skeleton className="size-32 self-center rounded-card" />
+        <Skeleton className="h-5" />
+        <Skeleton className="h-5" />
+        <Skeleton className="h-5" />
+      </Card>
+      <Skeleton className="h-11 rounded-full" />
+    </SkeletonGroup>
+  );
+}
 
 export function GatewayDetailScreen({ navigation, route }: RootScreenProps<'GatewayDetail'>) {
   const { t } = useTranslation();
@@ -32,7 +54,7 @@ export function GatewayDetailScreen({ navigation, route }: RootScreenProps<'Gate
         title={gateway?.name ?? t('settings.gateway.title')}
         onBack={navigation.goBack}
       />
-      <QueryView query={query} skeleton={<Skeleton className="mx-4 h-80 rounded-card" />}>
+      <QueryView query={query} skeleton={<GatewayDetailsSkeleton />}>
         {(devices) =>
           gateway ? (
             <GatewayDetails gateway={gateway} devices={devices} />
@@ -41,6 +63,7 @@ export function GatewayDetailScreen({ navigation, route }: RootScreenProps<'Gate
               artwork={<DeviceImage type="gateway" size={140} />}
               title={t('settings.gateway.removed.title')}
               message={t('settings.gateway.removed.message')}
+              action={{ label: t('settings.gateway.removed.action'), onPress: navigation.goBack }}
             />
           )
         }

@@ -1,7 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
-import { pressButton } from '@/lib/input-test-utils';
 import { renderApp } from '@/lib/test-utils';
 import { buildDevice, buildEnergyReport, buildGateway, buildSite, SITE_ID } from '@dev/fake-api';
 
@@ -50,17 +49,6 @@ test('a gateway row follows socket events', async () => {
   expect(await screen.findByText('Offline')).toBeOnTheScreen();
 });
 
-test.each([
-  [/Add gateway/, 'AddGateway'],
-  [/Account/, 'Account'],
-])('the row %s leads to %s', async (name, expectedRoute) => {
-  const { navigation } = await renderApp({ route });
-
-  await pressButton(name);
-
-  expect(navigation.getCurrentRoute().name).toBe(expectedRoute);
-});
-
 test('Add gateway is disabled offline', async () => {
   const { socket } = await renderApp({ route });
   const addButton = await screen.findByRole('button', { name: /Add gateway/ });
@@ -71,16 +59,18 @@ test('Add gateway is disabled offline', async () => {
 });
 
 test.each([
-  ['Notifications', 'NotificationSettings'],
-  ['Closed days', 'ClosedDays'],
-])('the row "%s" opens %s', async (title, expectedRouteName) => {
+  ['Add gateway', 'AddGateway', { siteId: SITE_ID }],
+  ['Notifications', 'NotificationSettings', { siteId: SITE_ID }],
+  ['Closed days', 'ClosedDays', { siteId: SITE_ID }],
+  ['Account', 'Account', undefined],
+])('the row "%s" opens %s', async (title, expectedRouteName, expectedParams) => {
   const { navigation } = await renderApp({ route });
 
   await userEvent.press(await screen.findByText(title));
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: expectedRouteName,
-    params: { siteId: SITE_ID },
+    params: expectedParams,
   });
 });
 

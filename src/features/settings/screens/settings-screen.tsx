@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
+import { ListSkeleton } from '@/components/list-skeleton';
 import { OfflineBanner } from '@/components/offline-banner';
 import { QueryView } from '@/components/query-view';
 import {
@@ -11,7 +12,6 @@ import {
   Screen,
   ScreenScrollView,
   SectionHeader,
-  Skeleton,
   Text,
 } from '@/components/ui';
 import { useCurrentUser } from '@/features/auth/hooks/use-current-user';
@@ -21,8 +21,8 @@ import { AppearanceRow } from '@/features/settings/components/appearance-row';
 import { GatewaySection } from '@/features/settings/components/gateway-section';
 import { LanguageRow } from '@/features/settings/components/language-row';
 import { SiteDetailsCard } from '@/features/settings/components/site-details-card';
-import { DeleteSiteRow } from '@/features/sites/components/delete-site-row';
 import { LeaveSiteSection } from '@/features/sites/components/leave-site-section';
+import { OwnershipSection } from '@/features/sites/components/ownership-section';
 import { SiteTabHeader } from '@/features/sites/components/site-tab-header';
 import { useSite } from '@/features/sites/hooks/use-site';
 import type { SiteTabProps } from '@/lib/navigation';
@@ -40,7 +40,7 @@ export function SettingsScreen({ navigation, route }: SiteTabProps<'Settings'>) 
       <SiteTabHeader siteId={siteId} title={t('settings.title')} />
       <ScreenScrollView refreshControl={<RefreshControl {...refreshProps} />}>
         <OfflineBanner />
-        <QueryView query={siteQuery} skeleton={<Skeleton className="h-29 rounded-card" />}>
+        <QueryView query={siteQuery} skeleton={<ListSkeleton rowCount={1} />}>
           {(site) =>
             site && (
               <SiteDetailsCard
@@ -51,7 +51,7 @@ export function SettingsScreen({ navigation, route }: SiteTabProps<'Settings'>) 
           }
         </QueryView>
         <GatewaySection siteId={siteId} />
-        <SectionHeader title={t('settings.preferences')} />
+        <SectionHeader title={t('settings.sections.site')} />
         <ListGroup>
           <EnergyPolicyRow siteId={siteId} />
           <ListRow
@@ -66,6 +66,9 @@ export function SettingsScreen({ navigation, route }: SiteTabProps<'Settings'>) 
             subtitle={t('settings.closedDaysHint')}
             onPress={() => navigation.navigate('ClosedDays', { siteId })}
           />
+        </ListGroup>
+        <SectionHeader title={t('settings.sections.personal')} />
+        <ListGroup>
           <PositioningRow />
           <LanguageRow />
           <AppearanceRow />
@@ -77,11 +80,7 @@ export function SettingsScreen({ navigation, route }: SiteTabProps<'Settings'>) 
           />
         </ListGroup>
         <LeaveSiteSection siteId={siteId} />
-        {siteQuery.data?.role === 'owner' && (
-          <ListGroup>
-            <DeleteSiteRow site={siteQuery.data} />
-          </ListGroup>
-        )}
+        {siteQuery.data?.role === 'owner' && <OwnershipSection site={siteQuery.data} />}
         <Text variant="caption" color="muted" className="text-center">
           {t('settings.version', { version: Constants.expoConfig?.version })}
         </Text>

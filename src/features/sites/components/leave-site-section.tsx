@@ -1,39 +1,34 @@
-import { useMutation } from '@tanstack/react-query';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/errors';
+import { removeSite } from '@/api/cache';
 import type { Site } from '@/api/generated';
 import { leaveSiteMutation } from '@/api/generated/@tanstack/react-query.gen';
-import { ConfirmSheet, IconTile, ListGroup, ListRow } from '@/components/ui';
+import { MutationConfirmSheet } from '@/components/mutation-confirm-sheet';
+import { IconTile, ListGroup, ListRow, showToast } from '@/components/ui';
 import { useSite } from '@/features/sites/hooks/use-site';
-import { useSiteExit } from '@/features/sites/hooks/use-site-exit';
 import { useIsOnline } from '@/lib/connection';
 
 function LeaveSiteRow({ site }: { site: Site }) {
   const { t } = useTranslation();
-  const exitSite = useSiteExit(site.id);
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const leaveSite = useMutation({
     ...leaveSiteMutation(),
-    onSuccess: () => exitSite(t('sites.leave.done', { siteName: site.name })),
+    onSuccess: () => {
+      // The `membership:update` event may have closed this screen already.
+      if (navigation.isFocused()) {
+        navigation.dispatch(StackActions.popTo('SiteList'));
+      }
+      removeSite(queryClient, site.id);
+      showToast({ title: t('sites.leave.done', { siteName: site.name }) });
+    },
   });
 
-  function openSheet() {
-    leaveSite.reset();
-    setIsSheetOpen(true);
-  }
-
-  if (site.role === 'owner') {
-    return (
-      <ListRow
-        leading={<IconTile icon="exit-run" tone="neutral" />}
-        title={t('sites.leave.action')}
-        subtitle={t('sites.leave.transferFirst')}
-      />
-    );
-  }
   return (
     <>
       <ListRow
@@ -42,16 +37,14 @@ function LeaveSiteRow({ site }: { site: Site }) {
         title={t('sites.leave.action')}
         subtitle={site.name}
         isDisabled={!isOnline}
-        onPress={openSheet}
+        onPress={() => setIsSheetOpen(true)}
       />
-      <ConfirmSheet
+      <MutationConfirmSheet
+        mutation={leaveSite}
         isOpen={isSheetOpen}
         title={t('sites.leave.title', { siteName: site.name })}
         message={t('sites.leave.message')}
         confirmLabel={t('sites.leave.confirm')}
-        isLoading={leaveSite.isPending}
-        isDisabled={!isOnline}
-        error={leaveSite.error ? getErrorMessage(leaveSite.error) : undefined}
         onConfirm={() => leaveSite.mutate({ path: { siteId: site.id } })}
         onClose={() => setIsSheetOpen(false)}
       />
@@ -59,10 +52,11 @@ function LeaveSiteRow({ site }: { site: Site }) {
   );
 }
 
+/** Renders nothing for the owner, who must transfer the site first. */
 export function LeaveSiteSection({ siteId }: { siteId: string }) {
   const { data: site } = useSite(siteId);
 
-  return site ? (
+  return site && site.role !== 'owner' ? (
     <ListGroup>
       <LeaveSiteRow site={site} />
     </ListGroup>

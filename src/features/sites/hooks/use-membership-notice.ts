@@ -16,9 +16,12 @@ export function useMembershipNotice(site: Site | null | undefined): void {
       return;
     }
     const siteName = previousSite.name;
-    // An owner's role changes only by their own transfer, which has its own confirmation.
+    // An owner loses a site only by deleting it, and their role only by a transfer, which has its
+    // own confirmation.
     const wasOwner = previousSite.role === 'owner';
-    if (site === null) {
+    if (site === null && wasOwner) {
+      showToast({ title: t('sites.delete.done', { siteName }) });
+    } else if (site === null) {
       showToast({
         tone: 'danger',
         title: t('sites.membership.revoked.title', { siteName }),

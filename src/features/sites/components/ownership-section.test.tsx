@@ -39,3 +39,21 @@ test('a manager has no Delete site row', async () => {
 
   expect(screen.queryByText('Delete site')).toBeNull();
 });
+
+test('Transfer ownership opens People', async () => {
+  await renderApp({ route });
+
+  await pressButton(/Transfer ownership/);
+
+  expect(await screen.findByRole('radio', { name: 'People' })).toBeChecked();
+});
+
+test('a deletion on another phone is not reported as a revocation', async () => {
+  const { api, socket } = await renderApp({ route });
+  await screen.findByText('Delete site');
+  api.data.sites = [];
+
+  await socket.emit('membership:update', { siteId: SITE_ID });
+
+  expect(await screen.findByText('Harbour Point Office was deleted')).toBeOnTheScreen();
+});
