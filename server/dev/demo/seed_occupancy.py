@@ -28,7 +28,7 @@ from luxward_control.time_windows import (
 HISTORY_DAY_COUNT = 42
 MIN_MEAN_VISIT_MINUTES = 4
 # For the zones that nobody enters in the simulator.
-RARE_VISITS = OccupancyPattern(range(8, 18), busy_share=0.1, quiet_share=0, mean_visit_minutes=5)
+RARE_VISITS = OccupancyPattern(range(8, 18), peak_share=0.1, off_peak_share=0, mean_visit_minutes=5)
 # By day index, from Sunday.
 OFFICE_ATTENDANCE = (0, 0.92, 1, 1, 0.96, 0.8, 0.12)
 PUBLIC_ATTENDANCE = (0.85, 0.75, 0.75, 0.8, 0.85, 0.95, 1)
@@ -66,14 +66,14 @@ def seed_zone_history(zone: Zone, pattern: OccupancyPattern, generator: random.R
 def _generate_visits(
     zone: Zone, pattern: OccupancyPattern, day: date, generator: random.Random
 ) -> Iterator[Interval]:
-    """Alternate gaps and visits through the busy hours, with the shortest gaps in their middle."""
+    """Alternate gaps and visits through the peak hours, with the shortest gaps in their middle."""
     attendances = OFFICE_ATTENDANCE if zone.site.type == SiteType.OFFICE else PUBLIC_ATTENDANCE
-    peak_share = pattern.busy_share * attendances[get_day_index(day)]
+    day_share = pattern.peak_share * attendances[get_day_index(day)]
     mean_visit = timedelta(minutes=max(pattern.mean_visit_minutes, MIN_MEAN_VISIT_MINUTES))
-    at = opening = resolve_wall_time(day, time(pattern.busy_hours.start), zone.site.tzinfo)
-    closing = opening + timedelta(hours=len(pattern.busy_hours))
-    while peak_share and at < closing:
-        share = peak_share * (1 + math.sin(math.pi * (at - opening) / (closing - opening))) / 2
+    at = opening = resolve_wall_time(day, time(pattern.peak_hours.start), zone.site.tzinfo)
+    closing = opening + timedelta(hours=len(pattern.peak_hours))
+    while day_share and at < closing:
+        share = day_share * (1 + math.sin(math.pi * (at - opening) / (closing - opening))) / 2
         start = at + mean_visit * generator.expovariate(share / (1 - share))
         at = start + mean_visit * generator.uniform(0.2, 1.8)
         if start < closing:

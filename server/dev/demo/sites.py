@@ -19,12 +19,14 @@ from luxward_control.devices import DeviceType
 ALEX = "alex@example.com"
 MINH = "minh@example.com"
 
-# Cleaners, guards and night shifts keep every quiet share above zero.
-DESK_WORK = OccupancyPattern(range(8, 19), busy_share=0.97, quiet_share=0.5, mean_visit_minutes=25)
-MEETINGS = OccupancyPattern(range(9, 18), busy_share=0.5, quiet_share=0.1, mean_visit_minutes=12)
-FOOTFALL = OccupancyPattern(range(7, 21), busy_share=0.6, quiet_share=0.4, mean_visit_minutes=1)
-ERRANDS = OccupancyPattern(range(6, 20), busy_share=0.2, quiet_share=0.08, mean_visit_minutes=2)
-SHOPPING = OccupancyPattern(range(7, 23), busy_share=0.97, quiet_share=0.6, mean_visit_minutes=8)
+# Cleaners, guards and night shifts keep every off-peak share above zero.
+DESK_WORK = OccupancyPattern(
+    range(8, 19), peak_share=0.97, off_peak_share=0.5, mean_visit_minutes=25
+)
+MEETINGS = OccupancyPattern(range(9, 18), peak_share=0.5, off_peak_share=0.1, mean_visit_minutes=12)
+FOOTFALL = OccupancyPattern(range(7, 21), peak_share=0.6, off_peak_share=0.4, mean_visit_minutes=1)
+ERRANDS = OccupancyPattern(range(6, 20), peak_share=0.2, off_peak_share=0.08, mean_visit_minutes=2)
+SHOPPING = OccupancyPattern(range(7, 23), peak_share=0.97, off_peak_share=0.6, mean_visit_minutes=8)
 
 HARBOUR_POINT = DemoSite(
     name="Harbour Point Office",

@@ -66,7 +66,7 @@ async def create_gateway(request: web.Request) -> web.Response:
         DeviceLayout(device.type, f"{device.type} {index}")
         for index, device in enumerate(body.devices, start=1)
     )
-    room = RoomLayout(name=f"Test room {number}", devices=devices, is_still=True)
+    room = RoomLayout(name=f"Test room {number}", devices=devices, is_static=True)
     layout = GatewayLayout(
         name=f"Test gateway {number}", secret=Identity().secret, timezone="UTC", rooms=(room,)
     )

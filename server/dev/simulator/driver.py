@@ -99,7 +99,7 @@ class SimulatedDriver:
         for room in self.rooms:
             room.advance_time(now.astimezone(self._timezone), elapsed_seconds)
             for device in room.devices:
-                if device.sensor and (device.reading or not room.layout.is_still):
+                if device.sensor and (device.reading or not room.layout.is_static):
                     value = self._measure_value(room, device, device.sensor.kind, elapsed_seconds)
                     events.append(device.sample_value(value, elapsed_seconds))
                 elif isinstance(device, SimulatedDoor) and device.state.online:
@@ -120,8 +120,8 @@ class SimulatedDriver:
         self._publish_events(device.report_access(kind))
 
     def set_reading(self, device: SimulatedDevice, reading: Reading, age: timedelta) -> None:
-        is_still = self.get_room(device).layout.is_still
-        hold_seconds = math.inf if is_still else READING_HOLD_SECONDS
+        is_static = self.get_room(device).layout.is_static
+        hold_seconds = math.inf if is_static else READING_HOLD_SECONDS
         device.hold_reading(reading, hold_seconds, age.total_seconds())
         self._publish_events([DeviceEvent(device.address, reading, age)])
 
@@ -143,7 +143,7 @@ class SimulatedDriver:
         self, room: SimulatedRoom, door: SimulatedDoor, elapsed_seconds: float
     ) -> list[DeviceEvent]:
         events = door.close_when_due(elapsed_seconds)
-        if not room.layout.is_still:
+        if not room.layout.is_static:
             events += door.open_after_unlock()
         if room.is_occupied and room.sample_event(1 / MEAN_CARD_INTERVAL_SECONDS, elapsed_seconds):
             events += door.report_access(AccessKind.CARD)

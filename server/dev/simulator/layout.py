@@ -21,15 +21,15 @@ class DeviceLayout:
 
 @dataclass(frozen=True)
 class OccupancyPattern:
-    """The share of time (below 1) that a room is occupied inside and outside `busy_hours`."""
+    """The share of time (below 1) that a room is occupied inside and outside `peak_hours`."""
 
-    busy_hours: range
-    busy_share: float
-    quiet_share: float
+    peak_hours: range
+    peak_share: float
+    off_peak_share: float
     mean_visit_minutes: float
 
     def get_share(self, hour: int) -> float:
-        return self.busy_share if hour in self.busy_hours else self.quiet_share
+        return self.peak_share if hour in self.peak_hours else self.off_peak_share
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -40,8 +40,8 @@ class RoomLayout:
     noon_daylight_lux: float = 0
     full_lamp_lux: float = 400
     ambient_temperature_c: float = 27
-    # The sensors and doors of a still room report only what the control API sets.
-    is_still: bool = False
+    # The sensors and doors of a static room report only what the control API sets.
+    is_static: bool = False
 
 
 @dataclass(frozen=True, kw_only=True)

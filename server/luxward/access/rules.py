@@ -1,4 +1,4 @@
-"""When a set of grants lets its holder in."""
+"""The intervals in which a set of grants allows access, and the reason for a denial."""
 
 from collections.abc import Collection, Iterable, Iterator
 from dataclasses import dataclass

@@ -33,7 +33,7 @@ def delete_photo(user: User) -> None:
 
 
 def _encode_photo(upload: IO[bytes]) -> bytes:
-    """Return an upright, square JPEG. Pasting onto a new image leaves all metadata behind."""
+    """Return an upright, square JPEG. Pasting onto a new image strips all metadata."""
     try:
         square = _crop_to_square(upload)
     except (OSError, ValueError, SyntaxError, Image.DecompressionBombError) as error:

@@ -16,13 +16,13 @@ from luxward.energy.occupancy_rollup import rebuild_occupancy_buckets
 from luxward.sites.locks import lock_site
 from luxward.sites.models import Site
 
-# Each rollup covers twice this much of the previous one again, so prompt data needs no request.
-MAX_PROMPT_DELAY = timedelta(minutes=2)
+# Each rollup overlaps the previous one by twice this, so only later data needs a request.
+MAX_REPORT_DELAY = timedelta(minutes=2)
 
 
 def request_late_rollups(changes: Iterable[tuple[UUID, datetime]], now: datetime) -> None:
     """Take the site id and the time of each new meter reading and occupancy transition."""
-    late_changes = (change for change in changes if change[1] < now - MAX_PROMPT_DELAY)
+    late_changes = (change for change in changes if change[1] < now - MAX_REPORT_DELAY)
     RollupRequest.objects.bulk_create(
         RollupRequest(site_id=site_id, since=min(at for _, at in site_changes))
         for site_id, site_changes in group_by(late_changes, lambda change: change[0]).items()
@@ -33,7 +33,7 @@ def request_late_rollups(changes: Iterable[tuple[UUID, datetime]], now: datetime
 def roll_up_site(site_id: UUID) -> None:
     site, now = lock_site(site_id), timezone.now()
     requests = list(site.rollup_requests.all())
-    rolled_up_until = (site.rolled_up_at or site.created_at) - 2 * MAX_PROMPT_DELAY
+    rolled_up_until = (site.rolled_up_at or site.created_at) - 2 * MAX_REPORT_DELAY
     since = min([rolled_up_until, *(request.since for request in requests)])
 
     rebuild_energy_buckets(site, since)

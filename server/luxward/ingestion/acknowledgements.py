@@ -23,7 +23,7 @@ def apply_ack(batch: Batch, message: ReceivedAck) -> None:
         logger.warning("Gateway %s acknowledged unknown command %s", message.gateway_id, ack.id)
         return
 
-    # A late acknowledgement leaves the command to expire, but still tells the device's state.
+    # A late acknowledgement leaves the command to expire, but still reports the device's state.
     if ack.status == "done" and command.status != CommandStatus.DONE:
         _apply_confirmed_state(batch, device, command, ack)
     if command.is_pending and batch.now < command.expires_at:

@@ -14,7 +14,7 @@ def resume_zones(batch: Batch) -> None:
     """Continue from the state in which the gateways left their zones."""
     devices = _list_resumed_devices(batch)
     for device in devices:
-        # Commands that expired during the outage say nothing about the device.
+        # Commands that expired during the outage do not indicate a device failure.
         if device.retry_at:
             reset_backoff(device)
             batch.devices_with_new_state.add(device)

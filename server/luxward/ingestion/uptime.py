@@ -1,4 +1,4 @@
-"""Tells a gateway's silence from the server's own downtime."""
+"""Distinguishes a gateway's missed heartbeats from the server's own downtime."""
 
 from datetime import datetime, timedelta
 

@@ -19,7 +19,7 @@ def find_empty_windows(
     observed_hours = _find_hours(empty, timezone)
     used_hours |= set(product(ALL_DAYS, range(24))) - observed_hours
     unused_days = ALL_DAYS - {day for day, _ in used_hours}
-    start_hour, hour_count = _find_longest_free_run({hour for _, hour in used_hours})
+    start_hour, hour_count = _find_longest_unused_run({hour for _, hour in used_hours})
     if hour_count < MIN_HOUR_COUNT or unused_days == ALL_DAYS:
         return [_build_window(unused_days, 0, 0)] if unused_days else []
 
@@ -47,16 +47,16 @@ def _list_hours(interval: Interval, timezone: tzinfo) -> list[tuple[int, int]]:
     return [(get_day_index(local), local.hour) for local in local_times]
 
 
-def _find_longest_free_run(used_hours: set[int]) -> tuple[int, int]:
+def _find_longest_unused_run(used_hours: set[int]) -> tuple[int, int]:
     """Return the first hour and the length of the longest run, which may pass midnight."""
 
-    def count_free_hours(start: int) -> int:
+    def count_unused_hours(start: int) -> int:
         return len(
             list(takewhile(lambda hour: hour % 24 not in used_hours, range(start, start + 24)))
         )
 
-    start_hour = max(range(24), key=count_free_hours)
-    return start_hour, count_free_hours(start_hour)
+    start_hour = max(range(24), key=count_unused_hours)
+    return start_hour, count_unused_hours(start_hour)
 
 
 def _build_window(days: frozenset[int], start_hour: int, end_hour: int) -> TimeWindow:

@@ -22,7 +22,7 @@ from luxward_control.time_windows import (
 HISTORY_DURATION = timedelta(days=28)
 MIN_HISTORY_DAYS = 7
 CANDIDATE_TIMEOUTS_MIN = (5, 10, 15, 20)
-# Switching off on someone costs as much as this many hours of unneeded light.
+# The cost of one retrigger, in lit hours.
 RETRIGGER_COST_HOURS = 1
 
 

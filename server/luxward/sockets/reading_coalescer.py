@@ -5,7 +5,7 @@ from luxward.readings.events import publish_readings
 from luxward.sockets.database import run_with_database
 
 SITE_INTERVAL_SECONDS = 1
-# Publishing every site at once would hold up ingestion, so the sites take turns in partitions.
+# Publishing every site at once would delay ingestion, so partitions are published round-robin.
 PARTITION_COUNT = 4
 PARTITION_INTERVAL_SECONDS = SITE_INTERVAL_SECONDS / PARTITION_COUNT
 

@@ -13,6 +13,6 @@ def callers(site, zone, owner_api, occupant_api, anonymous_api):
         "revoked": ApiClient(
             MembershipFactory(site=site, role="manager", status="revoked", zone=zone).user
         ),
-        "stranger": ApiClient(SiteFactory().owner),
+        "non_member": ApiClient(SiteFactory().owner),
         "anonymous": anonymous_api,
     }

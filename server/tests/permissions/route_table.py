@@ -8,7 +8,7 @@ from tests.factories import PASSWORD
 PLACEHOLDER = re.compile(r"{(\w+)(?:\.(\w+))?}")
 
 OK = "ok"
-# Expected results for: owner, manager, occupant, revoked member, stranger, anonymous.
+# Expected results for: owner, manager, occupant, revoked member, non-member, anonymous.
 PUBLIC = (OK, OK, OK, OK, OK, OK)
 SIGNED_IN = (OK, OK, OK, OK, OK, 401)
 MEMBERS = (OK, OK, OK, 404, 404, 401)

@@ -20,6 +20,9 @@ def test_each_site_has_a_complete_and_a_partial_scene_run():
     assert statuses == [{"done", "expired"}] * 3
 
 
-def test_each_zone_has_activity_and_none_is_in_the_future():
+def test_each_zone_has_activity():
     assert not Zone.objects.filter(activity__isnull=True).exists()
+
+
+def test_no_activity_is_in_the_future():
     assert not ZoneActivity.objects.filter(at__gt=timezone.now()).exists()

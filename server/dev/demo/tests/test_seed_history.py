@@ -10,9 +10,15 @@ from luxward.zones.models import Zone
 from luxward_control.time_windows import ONE_DAY
 
 
-def test_alerts_cover_every_kind_and_state_without_a_push(send_pushes):
+def test_alerts_cover_every_kind():
     assert {alert.kind for alert in Alert.objects.all()} == set(AlertKind)
+
+
+def test_alerts_cover_every_state():
     assert {alert.state for alert in Alert.objects.all()} == set(AlertState)
+
+
+def test_alerts_send_no_push(send_pushes):
     assert send_pushes() == []
 
 

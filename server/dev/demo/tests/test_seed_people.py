@@ -28,6 +28,9 @@ def test_invitation_can_be_accepted():
     assert get_open_invitation(invitation.invite_code) == invitation
 
 
-def test_log_has_every_result_and_no_future_event():
+def test_log_has_every_result():
     assert {event.result for event in AccessEvent.objects.all()} == {"granted", "denied", "forced"}
+
+
+def test_log_has_no_future_event():
     assert not AccessEvent.objects.filter(at__gt=timezone.now()).exists()

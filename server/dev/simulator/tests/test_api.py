@@ -43,10 +43,11 @@ def set_behaviour(send_request, gateway):
     return lambda behaviour: send_request("PUT", path, {"behaviour": behaviour})
 
 
-async def test_new_gateway_confirms_its_devices_without_readings(send_request, gateway, server):
-    (listed_gateway,) = await send_request("GET", "/gateways")
+async def test_new_gateway_is_listed_as_connected(send_request, gateway):
+    assert await send_request("GET", "/gateways") == [{**gateway, "isConnected": True}]
 
-    assert listed_gateway == {**gateway, "isConnected": True}
+
+async def test_new_gateway_confirms_its_devices_without_readings(gateway, server):
     assert [event["state"]["online"] for event in server.events] == [True, True, True]
 
 

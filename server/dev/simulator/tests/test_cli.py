@@ -85,7 +85,7 @@ async def test_bad_input_prints_an_error(run_cli, arguments, expected_error):
     assert expected_error in output.err
 
 
-def test_says_how_to_start_a_stopped_simulator(monkeypatch, capsys):
+def test_connection_error_names_the_start_command(monkeypatch, capsys):
     with socket.socket() as reserved_socket:
         reserved_socket.bind(("127.0.0.1", 0))
         monkeypatch.setenv("SIMULATOR_PORT", str(reserved_socket.getsockname()[1]))

@@ -35,11 +35,16 @@ def test_empty_room_has_no_card_entries():
     assert list_accesses(Simulation().advance_time(hours=5)) == []
 
 
-def test_offline_door_reports_no_access():
+def test_offline_door_has_no_card_entries():
     simulation = Simulation(occupancy=ALWAYS_OCCUPIED)
-    door = simulation.devices["door"]
-    door.update_state({"online": False})
+    simulation.devices["door"].update_state({"online": False})
 
     assert list_accesses(simulation.advance_time(hours=5)) == []
+
+
+def test_offline_door_refuses_an_access_event():
+    door = Simulation().devices["door"]
+    door.update_state({"online": False})
+
     with pytest.raises(DeviceOfflineError):
         door.report_access(AccessKind.FORCED)

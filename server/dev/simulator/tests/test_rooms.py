@@ -56,7 +56,7 @@ def test_devices_continue_from_the_last_reading_of_an_earlier_run():
 
 
 def test_occupancy_matches_the_pattern_for_the_local_hour():
-    pattern = OccupancyPattern(range(12), busy_share=0.8, quiet_share=0.2, mean_visit_minutes=2)
+    pattern = OccupancyPattern(range(12), peak_share=0.8, off_peak_share=0.2, mean_visit_minutes=2)
     simulation = Simulation(occupancy=pattern)
     sample_count = 12 * 360
 
@@ -69,9 +69,9 @@ def test_occupancy_matches_the_pattern_for_the_local_hour():
     assert sum(samples[sample_count:]) / sample_count == pytest.approx(0.2, abs=0.06)
 
 
-@pytest.mark.parametrize("is_still", [False, True])
-def test_triggered_motion_ends_after_20_seconds(is_still):
-    simulation = Simulation(is_still=is_still)
+@pytest.mark.parametrize("is_static", [False, True])
+def test_triggered_motion_ends_after_20_seconds(is_static):
+    simulation = Simulation(is_static=is_static)
 
     simulation.driver.trigger_motion(simulation.devices["pir"])
     simulation.advance_time(seconds=18)
@@ -82,10 +82,10 @@ def test_triggered_motion_ends_after_20_seconds(is_still):
 
 
 @pytest.mark.parametrize(
-    ("is_still", "minutes", "expected"), [(False, 4, 900), (False, 5, 2), (True, 600, 900)]
+    ("is_static", "minutes", "expected"), [(False, 4, 900), (False, 5, 2), (True, 600, 900)]
 )
-def test_set_reading_holds_for_5_minutes_unless_the_room_is_still(is_still, minutes, expected):
-    simulation = Simulation(is_still=is_still)
+def test_set_reading_holds_for_5_minutes_unless_the_room_is_static(is_static, minutes, expected):
+    simulation = Simulation(is_static=is_static)
     reading = Reading(kind="lux", value=900)
 
     simulation.driver.set_reading(simulation.devices["lux"], reading, timedelta())
@@ -98,8 +98,8 @@ def test_unchanged_room_reports_nothing():
     assert Simulation().advance_time(seconds=30) == []
 
 
-def test_still_room_never_reports_by_itself():
-    assert Simulation(is_still=True).advance_time(hours=12) == []
+def test_static_room_sends_no_unrequested_event():
+    assert Simulation(is_static=True).advance_time(hours=12) == []
 
 
 def test_dim_to_0_switches_off_and_on_restores_the_level():

@@ -130,7 +130,7 @@ def test_repeated_request_unlocks_and_logs_once(owner_api, door, events):
     assert AccessEvent.objects.count() == len(events.list_payloads("command")) == 1
 
 
-def test_log_tells_when_the_door_did_not_respond(owner_api, clock, site, door):
+def test_log_records_an_expired_unlock(owner_api, clock, site, door):
     owner_api.open_door(door)
 
     clock.advance_by(seconds=15)
@@ -164,7 +164,9 @@ def test_occupant_can_poll_their_own_command(occupant_api, door, add_grant):
     assert occupant_api.get_command(occupant_api.open_door(door).json())["status"] == "queued"
 
 
-def test_returning_contractor_is_told_that_access_has_not_started(occupant_api, door, add_grant):
+def test_future_grant_determines_the_denial_reason_beside_an_expired_one(
+    occupant_api, door, add_grant
+):
     add_grant(valid_until="2026-12-01")
     add_grant(valid_from="2027-02-01")
 

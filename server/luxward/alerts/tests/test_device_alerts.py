@@ -112,7 +112,7 @@ def test_alert_that_cleared_before_its_push_sends_none(gateway, light, send_push
     assert len(send_pushes()) == 0
 
 
-def test_rename_is_not_a_repeat(owner_api, gateway):
+def test_rename_does_not_increase_the_alert_count(owner_api, gateway):
     sensor = gateway.add_device("temp")
     gateway.send_reading(sensor, 40)
 

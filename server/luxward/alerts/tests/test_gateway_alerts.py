@@ -29,7 +29,9 @@ def test_heartbeat_and_offline_check_agree_in_either_order(
     assert (gateway.row.status, owner_api.list_alerts("id", state="open")) == ("online", [])
 
 
-def test_only_the_gateway_that_stays_away_after_downtime_alerts(owner_api, clock, zone, events):
+def test_only_a_gateway_that_does_not_reconnect_after_downtime_raises_an_alert(
+    owner_api, clock, zone, events
+):
     missing_gateway, *returning_gateways = (FakeGateway(zone, events) for _ in range(50))
     record_uptime()
     clock.jump_to("09:09")

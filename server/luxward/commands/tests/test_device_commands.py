@@ -6,7 +6,7 @@ from luxward.commands.models import Command
 from tests.helpers import get_error, run_sweep
 
 
-def test_command_is_queued_until_the_gateway_picks_it_up(owner_api, light):
+def test_command_is_queued_until_the_gateway_acknowledges_it(owner_api, light):
     assert owner_api.send_command(light, "on").json()["status"] == "queued"
 
 

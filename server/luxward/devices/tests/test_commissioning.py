@@ -69,14 +69,21 @@ def test_door_cannot_blink(owner_api, door):
     assert owner_api.post(f"/devices/{door.id}/identify").status_code == 400
 
 
-def test_retry_opens_joining_and_restarts_the_pending_time(owner_api, clock, gateway, events):
+def test_retry_sends_a_pairing_request(owner_api, gateway, events):
+    device = gateway.add_device("light", state="pending")
+
+    owner_api.post(f"/devices/{device.id}/pair")
+
+    assert [payload["serial"] for payload in events.list_payloads("device:pair")] == [device.serial]
+
+
+def test_retry_restarts_the_pending_time(owner_api, clock, gateway):
     device = gateway.add_device("light", state="pending")
     clock.advance_to("09:06")
 
     response = owner_api.post(f"/devices/{device.id}/pair")
 
     assert response.json()["stateChangedAt"] == "2027-01-04T09:06:00+08:00"
-    assert len(events.list_payloads("device:pair")) == 1
 
 
 def test_offline_light_cannot_blink(owner_api, gateway, light):

@@ -42,7 +42,7 @@ def test_measured_baseline_is_the_average_of_the_first_seven_days(measure_days):
     assert measure_days(10, 20, 30, 40, 50, 60, 70, 900)["kwhPerDay"] == 40
 
 
-def test_entered_baseline_wins(update_site, measure_days):
+def test_entered_baseline_takes_precedence_over_the_measured_one(update_site, measure_days):
     update_site(baselineKwhPerDay=180)
 
     assert measure_days(*[10] * 7)["kwhPerDay"] == 180

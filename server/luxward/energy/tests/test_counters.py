@@ -20,7 +20,7 @@ from tests.helpers import parse_site_time, roll_back_changes
         ([48210, 12, 15], 3),
     ],
 )
-def test_glitches_and_resets_are_told_apart(
+def test_glitches_are_distinguished_from_resets(
     clock, gateway, meter, get_energy, values, expected_kwh, is_read_after_each
 ):
     for value in values:

@@ -49,7 +49,7 @@ def test_todays_baseline_follows_the_same_weekday(send_counter, get_energy):
     assert get_energy()["baselineKwh"] == 10
 
 
-def test_days_after_a_meter_falls_silent_are_no_saving(clock, send_counter, get_energy):
+def test_days_after_a_meters_last_reading_are_not_compared(clock, send_counter, get_energy):
     send_counter({"Tue 00:00": 0, "Wed 00:00": 100, "Wed 06:00": 125})
     clock.jump_to("Sun 12:00")
 

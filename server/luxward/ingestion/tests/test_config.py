@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+import pytest
+
 from luxward.devices.models import DeviceSettings
 from luxward.ingestion.config import build_config
 from luxward_control.messages import GatewayConfig
@@ -18,19 +20,30 @@ def list_sent_zones(events):
     return [GatewayConfig.model_validate(item).zones[0] for item in events.list_payloads("config")]
 
 
-def test_config_round_trips_with_settings_memory_and_calendar(owner_api, zone, gateway, light):
+@pytest.fixture
+def configured_zone(owner_api, zone, light):
     owner_api.patch(f"/zones/{zone.id}", {"vacancyTimeoutMin": 3})
     owner_api.create_schedule(zone, "08:00", "18:00")
     owner_api.create_closed_day(zone, "2027-01-06", "2027-01-06")
     run_sweep()
 
-    config = fetch_config(gateway)
 
-    [config_zone] = config.zones
-    assert config == build_config(gateway.row.id)
-    assert config_zone.settings.vacancy_timeout == timedelta(minutes=3)
-    assert config_zone.memory.mode == "stealth"
-    assert (len(config_zone.calendar.schedules), len(config_zone.calendar.closed_days)) == (1, 1)
+def test_config_round_trips_through_its_payload(gateway, configured_zone):
+    assert fetch_config(gateway) == build_config(gateway.row.id)
+
+
+def test_zone_has_its_settings(gateway, configured_zone):
+    assert fetch_config(gateway).zones[0].settings.vacancy_timeout == timedelta(minutes=3)
+
+
+def test_zone_has_its_current_mode(gateway, configured_zone):
+    assert fetch_config(gateway).zones[0].memory.mode == "stealth"
+
+
+def test_zone_has_its_calendar(gateway, configured_zone):
+    calendar = fetch_config(gateway).zones[0].calendar
+
+    assert (len(calendar.schedules), len(calendar.closed_days)) == (1, 1)
 
 
 def test_nested_keys_are_in_camel_case(gateway, light):
@@ -45,12 +58,17 @@ def test_door_has_its_contact_serial(gateway):
     assert fetch_config(gateway).devices[0].contact_serial == "CONTACT1"
 
 
-def test_marks_a_zone_with_another_gateways_motion_sensor(zone, events, gateway, light):
+def test_motion_sensor_is_remote_only_for_the_other_gateways(zone, events, gateway, light):
     other_gateway = FakeGateway(zone, events)
     other_gateway.add_device("pir")
 
     assert fetch_config(gateway).zones[0].has_remote_motion_sensors
     assert not fetch_config(other_gateway).zones[0].has_remote_motion_sensors
+
+
+def test_devices_of_another_gateway_are_omitted(zone, events, gateway, light):
+    FakeGateway(zone, events).add_device("pir")
+
     assert [device.serial for device in fetch_config(gateway).devices] == [light.serial]
 
 

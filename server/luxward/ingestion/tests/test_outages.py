@@ -127,7 +127,7 @@ def test_motion_after_a_schedule_end_that_the_server_missed_is_no_intrusion(
     ("user_mode", "gateway_mode", "expected_alerts"),
     [("auto", "antitheft", []), ("antitheft", "auto", ["intrusion"])],
 )
-def test_users_later_selection_wins_over_the_gateways_mode(
+def test_users_later_selection_takes_precedence_over_the_gateways_mode(
     owner_api, clock, zone, gateway, pir, user_mode, gateway_mode, expected_alerts
 ):
     owner_api.send_command(zone, "mode", mode=user_mode)

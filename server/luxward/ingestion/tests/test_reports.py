@@ -73,7 +73,7 @@ def test_endpoint_selects_the_device(owner_api, gateway, light):
     assert owner_api.get_device(light)["lastReading"]["on"] is False
 
 
-def test_future_timestamp_does_not_hide_later_readings(owner_api, gateway, thermometer):
+def test_future_timestamp_does_not_supersede_later_readings(owner_api, gateway, thermometer):
     gateway.send_reading(thermometer, 21, at=parse_site_time("Sun 12:00"))
 
     gateway.send_reading(thermometer, 22)

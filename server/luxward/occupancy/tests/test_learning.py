@@ -13,7 +13,7 @@ def is_eco_at(owner_api, clock, zone, gateway, pir):
     return advance_and_read
 
 
-def test_aircon_is_ready_20_minutes_early_and_returns_if_nobody_comes(
+def test_eco_is_suspended_from_20_minutes_before_to_30_after_an_expected_arrival(
     owner_api, zone, record_visits, is_eco_at
 ):
     record_visits([7, 14, 28], ("14:00", "15:00"))

@@ -26,7 +26,7 @@ def test_uninterrupted_visits_suggest_the_shortest_timeout(record_visits, get_su
     assert get_suggestions()["suggestedTimeoutMin"] == 5
 
 
-def test_pauses_suggest_a_timeout_that_outlasts_them(record_visits, get_suggestions):
+def test_suggested_timeout_exceeds_the_recurring_pauses(record_visits, get_suggestions):
     record_visits(TWO_WEEKS, ("09:00", "10:00"), ("10:06", "11:00"), ("11:11", "12:00"))
 
     assert get_suggestions()["suggestedTimeoutMin"] == 15

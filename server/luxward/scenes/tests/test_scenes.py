@@ -82,7 +82,7 @@ def test_recent_runs_hold_only_scene_commands(owner_api, site, light, scene):
     assert [run["actorName"] for run in runs] == ["Presentation"]
 
 
-def test_removed_device_drops_out(owner_api, site, zone, scene):
+def test_removed_device_is_omitted_from_the_actions(owner_api, site, zone, scene):
     owner_api.delete(f"/zones/{zone.id}")
 
     assert owner_api.get(f"/sites/{site.id}/scenes").json()[0]["actions"] == []

@@ -77,7 +77,7 @@ def test_scene_of_another_site_is_not_found(owner_api, zone):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_only_one_of_several_simultaneous_saves_passes(site, zone):
+def test_only_one_of_several_concurrent_saves_succeeds(site, zone):
     clients = [ApiClient(site.owner) for _ in range(6)]
     barrier = Barrier(len(clients))
 

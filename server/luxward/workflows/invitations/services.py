@@ -65,7 +65,9 @@ def invite_people(
     _issue_codes(actor, invitations)
     save_locked_rows(Membership, invitations)
     _add_to_groups(invitations, groups)
-    return invitations, [_describe_skipped(row) for row in existing.values() if row not in expired]
+    return invitations, [
+        _build_skipped_address(row) for row in existing.values() if row not in expired
+    ]
 
 
 def invite_person(*, actor: Membership, email: str, **rights: Any) -> Membership:
@@ -105,7 +107,7 @@ def _add_to_groups(invitations: list[Membership], groups: list[AccessGroup]) -> 
     link_model.objects.bulk_create(links, ignore_conflicts=True)
 
 
-def _describe_skipped(membership: Membership) -> SkippedAddress:
+def _build_skipped_address(membership: Membership) -> SkippedAddress:
     is_invited = membership.status == MembershipStatus.INVITED
     reason = SkipReason.ALREADY_INVITED if is_invited else SkipReason.ALREADY_MEMBER
     return SkippedAddress(membership.email, reason)

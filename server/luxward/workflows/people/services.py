@@ -27,7 +27,7 @@ def update_membership(
 ) -> None:
     site = actor.site
     if "role" in changes or membership != actor:
-        _protect_owner(actor, membership)
+        _require_non_owner(actor, membership)
     is_demoted = membership.can_manage and changes.get("role") == Role.OCCUPANT
 
     membership.role = changes.get("role", membership.role)
@@ -46,8 +46,8 @@ def update_membership(
 
 def revoke_membership(*, actor: Membership, membership: Membership) -> None:
     """Remove a member or cancel an invitation. A member who leaves is their own `actor`."""
-    _protect_owner(actor, membership)
-    mark_revoked([membership])
+    _require_non_owner(actor, membership)
+    mark_memberships_revoked([membership])
     publish_rights_change(actor.site, [membership])
     _cancel_pending_actions(membership)
 
@@ -67,7 +67,7 @@ def transfer_ownership(*, actor: Membership, membership: Membership) -> None:
     publish_rights_change(actor.site, [actor, membership])
 
 
-def _protect_owner(actor: Membership, membership: Membership) -> None:
+def _require_non_owner(actor: Membership, membership: Membership) -> None:
     if membership.role != Role.OWNER:
         return
     if membership != actor:
@@ -75,7 +75,7 @@ def _protect_owner(actor: Membership, membership: Membership) -> None:
     raise PermissionDenied(_("Make someone else the owner first."), code="transfer_required")
 
 
-def mark_revoked(memberships: Collection[Membership]) -> None:
+def mark_memberships_revoked(memberships: Collection[Membership]) -> None:
     ids = [membership.id for membership in memberships]
     Membership.objects.filter(id__in=ids).update(status=MembershipStatus.REVOKED, zone=None)
     DoorGrant.objects.filter(membership_id__in=ids).delete()
@@ -88,7 +88,9 @@ def _cancel_pending_actions(membership: Membership) -> None:
     user, site = membership.user, membership.site
     if user is None:
         return
-    mark_revoked(list(site.memberships.filter(status=MembershipStatus.INVITED, invited_by=user)))
+    mark_memberships_revoked(
+        list(site.memberships.filter(status=MembershipStatus.INVITED, invited_by=user))
+    )
     unsent_alerts = site.alerts.filter(id__in=list_unsent_push_ids(user))
     cancel_push_mail(push_ids=unsent_alerts.values_list("id", flat=True), user=user)
     unlocks = list_pending_commands().filter(

@@ -19,7 +19,7 @@ from luxward.sites.events import publish_rights_change
 from luxward.sites.locks import lock_site
 from luxward.sites.models import Site
 from luxward.sites.selectors import list_current_memberships
-from luxward.workflows.people.services import mark_revoked
+from luxward.workflows.people.services import mark_memberships_revoked
 from luxward.zones.locks import lock_zones
 from luxward.zones.models import ZoneActivity
 
@@ -34,7 +34,7 @@ def delete_site(*, site_id: UUID, name: str) -> None:
         raise FieldError("name", "name_mismatch", _("This is not the site's name."))
 
     memberships = list(list_current_memberships().filter(site=site))
-    mark_revoked(memberships)
+    mark_memberships_revoked(memberships)
     publish_rights_change(site, memberships)
 
     lock_gateways(Q(site=site))

@@ -94,7 +94,7 @@ def test_transfer_makes_the_previous_owner_a_manager(owner_api, occupant_api, oc
     assert roles == ["manager", "owner"]
 
 
-def test_ownership_cannot_go_to_an_invitation(owner_api, site):
+def test_ownership_cannot_be_transferred_to_an_invitation(owner_api, site):
     invitation = owner_api.invite_person(site).json()
 
     response = owner_api.post(f"/memberships/{invitation['id']}/transfer-ownership")

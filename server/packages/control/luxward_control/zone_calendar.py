@@ -113,7 +113,7 @@ def _list_periods_by_priority(calendar: Calendar, now: datetime) -> list[Period]
         for schedule in calendar.schedules:
             if occurrence := schedule.window.get_occurrence(day, timezone):
                 periods.append(Period(schedule, day, occurrence))
-    # Anti-theft wins over a closed day, which wins over every other schedule.
+    # Priority: Anti-theft, then a closed day, then every other schedule.
     return sorted(periods, key=lambda period: period.rule.mode is not ZoneMode.ANTITHEFT)
 
 

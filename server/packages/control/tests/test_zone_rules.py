@@ -67,7 +67,7 @@ def test_auto_follows_the_online_sensors(sensors, expected_level, expected_code)
     assert (decision.light_level, decision.status.code) == (expected_level, expected_code)
 
 
-def test_zone_without_lights_says_so():
+def test_zone_without_lights_has_the_no_lights_status():
     assert evaluate_state(MOTION, light_level=None).status.code is StatusCode.NO_LIGHTS
 
 
