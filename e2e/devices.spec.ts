@@ -1,8 +1,13 @@
-import { listDevices } from '@/api/generated';
+import { listDevices, type Site } from '@/api/generated';
+import type { Client } from '@/api/generated/client';
 
 import { expect, test } from './support/fixtures';
 import { setGatewayBehaviour } from './support/simulator';
 import { createTestZone, getDeviceSerial } from './support/test-data';
+
+async function fetchDevices(client: Client, site: Site) {
+  return (await listDevices({ client, path: { siteId: site.id } })).data;
+}
 
 test('Acceptance check 2: add a device', async ({ app, page, account, site, zone, gateway }) => {
   await app.signIn(account);
@@ -20,7 +25,7 @@ test('Acceptance check 2: add a device', async ({ app, page, account, site, zone
   await expect(app.getText('Online')).toBeVisible();
 });
 
-test('a device is moved to another zone and removed', async ({
+test('a device is moved to another zone', async ({
   app,
   page,
   account,
@@ -30,7 +35,6 @@ test('a device is moved to another zone and removed', async ({
   light,
 }) => {
   const targetZone = await createTestZone(client, site, 'Workshop');
-  const fetchDevices = async () => (await listDevices({ client, path: { siteId: site.id } })).data;
   await app.signIn(account);
   await app.openSettings(site);
   await app.getCard(gateway.name).click();
@@ -41,12 +45,19 @@ test('a device is moved to another zone and removed', async ({
   await page.getByRole('radio', { name: targetZone.name }).click();
   await app.getButton('Save').click();
   await expect(app.getCard('Move to another zone')).toContainText(targetZone.name);
-  expect(await fetchDevices()).toMatchObject([{ zoneId: targetZone.id }]);
+  expect(await fetchDevices(client, site)).toMatchObject([{ zoneId: targetZone.id }]);
+});
+
+test('a device is removed', async ({ app, page, account, client, site, gateway, light }) => {
+  await app.signIn(account);
+  await app.openSettings(site);
+  await app.getCard(gateway.name).click();
+  await app.getCard(light.name).click();
 
   await app.getButton('Remove device').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Remove', exact: true }).click();
   await expect(app.getText(/^No devices yet/)).toBeVisible();
-  expect(await fetchDevices()).toEqual([]);
+  expect(await fetchDevices(client, site)).toEqual([]);
 });
 
 test('devices found by the gateway are added together', async ({
@@ -69,7 +80,7 @@ test('devices found by the gateway are added together', async ({
 
   await expect(app.getText('0 of 3 selected')).toBeVisible();
   await expect
-    .poll(async () => (await listDevices({ client, path: { siteId: site.id } })).data)
+    .poll(() => fetchDevices(client, site))
     .toMatchObject([
       { name: 'Light 1', zoneId: zone.id, state: 'online' },
       { name: 'Motion sensor 1', zoneId: zone.id, state: 'online' },

@@ -1,59 +1,106 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Device } from '@/api/generated';
+import type { Device, Gateway } from '@/api/generated';
 
 import {
   captureScreen,
+  closeSheet,
+  fillField,
   type Flow,
+  goBack,
   OPEN_ZONE_STEPS,
   openOffice,
   pressControl,
   pressEntity,
+  scrollVertically,
   selectTab,
   type Step,
   stubApi,
   visitScreen,
+  visitSheet,
+  waitForText,
 } from '../steps';
 
-/** Answers "add device" with a pending device whose pairing has timed out, and lists it afterwards. */
-const stubPendingDevice: Step = async (context) => {
-  const addedDevices: Device[] = [];
-  await stubApi('POST', '/sites/*/devices', async (route) => {
-    const [template]: [Device] = await (await route.fetch({ method: 'GET', postData: '' })).json();
-    const { name, serial }: Device = route.request().postDataJSON();
-    const device: Device = {
-      ...template,
-      id: randomUUID(),
-      name: context.formatName(name),
-      serial,
-      state: 'pending',
-      stateChangedAt: new Date(0).toISOString(),
-      lastSeenAt: null,
-      lastReading: {},
-    };
-    addedDevices.push(device);
-    await route.fulfill({ status: 201, json: device });
-  })(context);
-  await stubApi('GET', '/sites/*/devices', async (route) => {
-    const devices: Device[] = await (await route.fetch()).json();
-    await route.fulfill({ json: [...devices, ...addedDevices] });
-  })(context);
-};
+const GATEWAY_SERIAL = 'GWABCDEFGHIJKLMNOP2345';
+
+/** Answers a POST to `pathPattern` with a copy of the list's first entity, and lists it afterwards. */
+function stubCreation<Entity extends Device | Gateway>(
+  pathPattern: string,
+  overrides: Partial<Entity>,
+): Step {
+  return async (context) => {
+    const addedEntities: Entity[] = [];
+    await stubApi('POST', pathPattern, async (route) => {
+      const [template]: [Entity] = await (
+        await route.fetch({ method: 'GET', postData: '' })
+      ).json();
+      const { name, serial }: Entity = route.request().postDataJSON();
+      const entity = {
+        ...template,
+        ...overrides,
+        id: randomUUID(),
+        name: context.formatName(name),
+        serial,
+      };
+      addedEntities.push(entity);
+      await route.fulfill({ status: 201, json: entity });
+    })(context);
+    await stubApi('GET', pathPattern, async (route) => {
+      const entities: Entity[] = await (await route.fetch()).json();
+      await route.fulfill({ json: [...entities, ...addedEntities] });
+    })(context);
+  };
+}
+
+const stubTimedOutDevice = stubCreation<Device>('/sites/*/devices', {
+  state: 'pending',
+  stateChangedAt: new Date(0).toISOString(),
+  lastSeenAt: null,
+  lastReading: {},
+});
+const stubWaitingGateway = stubCreation<Gateway>('/sites/*/gateways', {
+  status: 'offline',
+  lastSeenAt: null,
+});
 
 export const DEVICE_FLOWS: Flow[] = [
   {
-    name: 'gateway and devices',
+    name: 'gateway scanner',
     role: 'owner',
+    setup: [stubWaitingGateway],
     steps: [
       openOffice,
       selectTab('settings.title'),
       pressControl('devices.gateway.add'),
       captureScreen('add-gateway'),
-      pressControl('common.close'),
+      ({ app }) => app.scanQrCode('00124B0000000001'),
+      captureScreen('state-refused-scan', waitForText('devices.gateway.wrongKind')),
+      ({ app }) => app.scanQrCode(GATEWAY_SERIAL),
+      captureScreen('gateway-sheet', waitForText('devices.gateway.found')),
+      pressControl('devices.gateway.add'),
+      captureScreen('gateway-added', waitForText('devices.gateway.added')),
+    ],
+  },
+  {
+    name: 'device pages',
+    role: 'owner',
+    steps: [
+      openOffice,
+      selectTab('settings.title'),
       pressEntity('Level 2 gateway'),
       captureScreen('gateway-detail'),
       pressEntity('Thermometer'),
       captureScreen('device-thermometer'),
+      ...visitSheet('deviceDetail.limits.title', 'temperature-limits-sheet'),
+      scrollVertically(3000),
+      captureScreen('device-bottom'),
+      ...visitSheet('deviceDetail.remove.action', 'remove-device-sheet'),
+      goBack,
+      pressEntity('Window row'),
+      captureScreen('device-light'),
+      goBack,
+      pressEntity('Air-con'),
+      captureScreen('device-aircon'),
     ],
   },
   {
@@ -62,6 +109,9 @@ export const DEVICE_FLOWS: Flow[] = [
     steps: [
       openOffice,
       pressEntity('Store room'),
+      pressEntity('Ceiling light'),
+      captureScreen('light-sheet'),
+      closeSheet,
       pressEntity('Store room door'),
       captureScreen('device-door'),
       pressControl('deviceDetail.contactSensor.title'),
@@ -69,9 +119,9 @@ export const DEVICE_FLOWS: Flow[] = [
     ],
   },
   {
-    name: 'scanner',
+    name: 'device scanner',
     role: 'owner',
-    setup: [stubPendingDevice],
+    setup: [stubTimedOutDevice],
     steps: [
       ...OPEN_ZONE_STEPS,
       pressControl('devices.device.add'),
@@ -81,11 +131,26 @@ export const DEVICE_FLOWS: Flow[] = [
       pressControl('devices.types.light'),
       captureScreen('device-sheet'),
       pressControl('devices.device.addAndScanNext'),
-      captureScreen('added-devices'),
+      captureScreen('added-devices', waitForText('devices.pairingTimedOut')),
       ({ app }) => app.getButton('Refuse camera').click(),
       captureScreen('state-camera-denied'),
-      pressControl('devices.pendingHelp.summary'),
+      pressControl('devices.pairingTimedOut'),
       captureScreen('state-pending-device'),
+      goBack,
+      pressControl('devices.scanner.typeSerial'),
+      captureScreen('device-sheet-typed'),
+      fillField('devices.form.serial', 'HUE:Z:83FED340'),
+      captureScreen('device-sheet-install-code'),
+    ],
+  },
+  {
+    name: 'no gateway',
+    role: 'owner',
+    setup: [stubApi('GET', '/sites/*/gateways', (route) => route.fulfill({ json: [] }))],
+    steps: [
+      ...OPEN_ZONE_STEPS,
+      pressControl('devices.device.add'),
+      captureScreen('state-no-gateway'),
     ],
   },
 ];

@@ -1,5 +1,6 @@
 import {
   captureScreen,
+  closeSheet,
   type Flow,
   goBack,
   openOffice,
@@ -7,38 +8,94 @@ import {
   pressEntity,
   scrollVertically,
   selectTab,
+  type Step,
+  stubApi,
+  visitSheet,
+  waitForText,
 } from '../steps';
+
+const openIntrusion: Step = ({ app, translateKey }) =>
+  app.getCard(translateKey('alerts.titles.intrusion', { name: 'Records room' })).click();
+
+const waitForReport: Step = ({ page }) =>
+  page.locator('[aria-busy="true"]').first().waitFor({ state: 'detached' });
 
 export const MONITORING_FLOWS: Flow[] = [
   {
-    name: 'energy',
+    name: 'energy report',
     role: 'owner',
     steps: [
       openOffice,
       selectTab('energy.tabLabel'),
       captureScreen('energy'),
-      scrollVertically(),
+      pressControl('energy.periods.day.label'),
+      captureScreen('energy-day', waitForReport),
+      pressControl('energy.periods.month.label'),
+      pressControl('energy.periods.month.previous'),
+      captureScreen('energy-month', waitForReport),
+      ...visitSheet('energy.calculation.title', 'calculation-sheet'),
+      scrollVertically(3000),
       captureScreen('energy-bottom'),
+      selectTab('settings.title'),
+      pressControl('energyPolicy.title'),
+      pressControl('energyPolicy.measurement.start'),
+      captureScreen('manual-mode-sheet'),
+      closeSheet,
+      scrollVertically(3000),
+      captureScreen('energy-policy-bottom'),
+    ],
+  },
+  {
+    name: 'energy baseline',
+    role: 'owner',
+    steps: [
+      pressEntity('Riverside Car Park'),
+      selectTab('energy.tabLabel'),
+      captureScreen('state-no-baseline'),
+      selectTab('settings.title'),
+      pressControl('energyPolicy.title'),
+      captureScreen('energy-policy-read-only'),
     ],
   },
   {
     name: 'alerts and cameras',
     role: 'owner',
     steps: [
-      pressEntity('Green Basket Market'),
+      openOffice,
       selectTab('alerts.title'),
       captureScreen('alerts'),
-      ({ app }) =>
-        app
-          .getText(/Motion sensor/)
-          .first()
-          .click(),
+      openIntrusion,
       captureScreen('alert-detail'),
       goBack,
+      pressControl('alerts.states.cleared'),
+      captureScreen('alerts-cleared'),
       pressControl('alerts.cameras'),
       captureScreen('cameras'),
-      pressEntity('Dock camera'),
-      captureScreen('camera-view'),
+      pressEntity('Records room camera'),
+      captureScreen('camera-view', waitForText('cameras.live')),
+      pressEntity('Entrance camera'),
+      captureScreen('state-camera-unavailable', waitForText('cameras.unavailable.title')),
+    ],
+  },
+  {
+    name: 'no meters or cameras',
+    role: 'owner',
+    setup: [
+      stubApi('GET', '/sites/*/devices', (route) => route.fulfill({ json: [] })),
+      stubApi('GET', '/sites/*/energy?*', async (route) => {
+        const report = await (await route.fetch()).json();
+        await route.fulfill({
+          json: { ...report, meters: [], actualKwh: null, previousDate: null },
+        });
+      }),
+    ],
+    steps: [
+      openOffice,
+      selectTab('energy.tabLabel'),
+      captureScreen('state-no-meter'),
+      selectTab('alerts.title'),
+      pressControl('alerts.cameras'),
+      captureScreen('state-empty-cameras'),
     ],
   },
 ];

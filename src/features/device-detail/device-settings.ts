@@ -6,7 +6,7 @@ import type { Device, PatchedDeviceChanges, Zone } from '@/api/generated';
 import type { IconName, Option, Tone } from '@/components/ui';
 import { createLimitsSchema } from '@/features/device-detail/limits-schema';
 import { createDeviceSerialSchema, createStreamUrlSchema } from '@/features/devices/schemas';
-import { SERIAL_INPUT_PROPS } from '@/features/devices/serial-input-props';
+import { DEVICE_SERIAL_LISTENERS, SERIAL_INPUT_PROPS } from '@/features/devices/serial-input-props';
 import { formatDecimalInput } from '@/features/energy-policy/decimal-input';
 import { createNameSchema } from '@/features/sites/name-schema';
 import { formatMinutes } from '@/lib/time';
@@ -23,6 +23,7 @@ type SettingField = {
   /** Makes the field a select. */
   options?: Option<string>[];
   inputProps?: TextInputProps;
+  listeners?: typeof DEVICE_SERIAL_LISTENERS;
 };
 
 /** A row of the settings list, and the form that it opens. */
@@ -97,7 +98,8 @@ export const buildContactSensorSetting: SettingBuilder = ({ device: { settings }
       name: 'contactSerial',
       label: t('deviceDetail.contactSensor.serial'),
       hint: t('deviceDetail.contactSensor.hint'),
-      inputProps: SERIAL_INPUT_PROPS,
+      inputProps: { ...SERIAL_INPUT_PROPS, placeholder: t('devices.device.serialPlaceholder') },
+      listeners: DEVICE_SERIAL_LISTENERS,
     },
   ],
   defaultValues: { contactSerial: settings.contactSerial },

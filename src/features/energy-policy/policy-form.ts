@@ -7,6 +7,7 @@ import { createDecimalSchema, formatDecimalInput } from '@/features/energy-polic
 
 const BASELINE_RANGE = { min: 0.1, max: 10_000_000 };
 const TARIFF_RANGE = { min: 0, max: 1_000_000 };
+export const TARIFF_FRACTION_DIGITS = 6;
 const LIGHT_LEVEL_RANGE = { min: 30, max: 100, step: 5 };
 
 export const POLICY_LIMITS = [

@@ -3,20 +3,23 @@ import { useTranslation } from 'react-i18next';
 
 import { storeAlert } from '@/api/cache';
 import { getErrorMessage } from '@/api/errors';
+import type { Alert } from '@/api/generated';
 import { acknowledgeAlertMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { Button, showToast } from '@/components/ui';
+import { useAlertTitle } from '@/features/alerts/hooks/use-alert-title';
 import { useIsOnline } from '@/lib/connection';
 import { playErrorHaptic, playSuccessHaptic } from '@/lib/haptics';
 
-export function AcknowledgeButton({ alertId, className }: { alertId: string; className: string }) {
+export function AcknowledgeButton({ alert, className }: { alert: Alert; className: string }) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
+  const title = useAlertTitle(alert);
   const isOnline = useIsOnline();
   const mutation = useMutation({
     ...acknowledgeAlertMutation(),
-    onSuccess: (alert) => {
+    onSuccess: (updatedAlert) => {
       playSuccessHaptic();
-      storeAlert(queryClient, alert);
+      storeAlert(queryClient, updatedAlert);
     },
     onError: (error) => {
       playErrorHaptic();
@@ -30,9 +33,10 @@ export function AcknowledgeButton({ alertId, className }: { alertId: string; cla
       variant="inverse"
       size="small"
       label={t('alerts.acknowledge')}
+      accessibilityHint={title}
       isLoading={mutation.isPending}
       isDisabled={!isOnline}
-      onPress={() => mutation.mutate({ path: { alertId } })}
+      onPress={() => mutation.mutate({ path: { alertId: alert.id } })}
       className={className}
     />
   );

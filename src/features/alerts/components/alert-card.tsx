@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { Alert } from '@/api/generated';
-import { Card, Icon, Text, useThemeColor } from '@/components/ui';
+import { Badge, Card, Icon, Text, useThemeColor } from '@/components/ui';
 import { ALERT_KIND_STYLES } from '@/features/alerts/alert-kinds';
 import { formatAlertDescription } from '@/features/alerts/alert-text';
 import { AcknowledgeButton } from '@/features/alerts/components/acknowledge-button';
@@ -41,6 +41,14 @@ function AlertSummary({ alert, hasChevron }: { alert: Alert; hasChevron?: boolea
         <Text variant="caption" color="muted">
           {age}
         </Text>
+        {alert.state !== 'open' && (
+          <Badge
+            label={t(`alerts.states.${alert.state}`)}
+            icon="check"
+            tone={alert.state === 'cleared' ? 'success' : 'neutral'}
+            className="mt-2 self-start"
+          />
+        )}
       </View>
       {hasChevron && <Icon name="chevron-right" color="muted" />}
     </View>
@@ -68,7 +76,7 @@ export function AlertCard({ alert, onPress }: { alert: Alert; onPress?: () => vo
             <ViewCameraButton siteId={siteId} zoneId={zoneId} className={ACTION_CLASS_NAME} />
           )}
           {/* The key keeps a recycled list cell from inheriting a pending mutation. */}
-          <AcknowledgeButton key={id} alertId={id} className={ACTION_CLASS_NAME} />
+          <AcknowledgeButton key={id} alert={alert} className={ACTION_CLASS_NAME} />
         </View>
       )}
     </Card>

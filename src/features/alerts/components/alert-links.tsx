@@ -5,6 +5,7 @@ import type { Alert } from '@/api/generated';
 import { DeviceImage, IconTile, ListGroup, ListRow, SectionHeader } from '@/components/ui';
 import { useZoneCameras } from '@/features/cameras/hooks/use-cameras';
 import { useDevice } from '@/features/device-detail/hooks/use-device';
+import { useGateways } from '@/features/devices/hooks/use-gateways';
 import { useZones } from '@/features/zones/hooks/use-zones';
 
 export function AlertLinks({ alert }: { alert: Alert }) {
@@ -14,6 +15,7 @@ export function AlertLinks({ alert }: { alert: Alert }) {
   const zone = useZones(siteId).data?.find(({ id }) => id === zoneId);
   const { data: cameras = [] } = useZoneCameras(siteId, zoneId);
   const { data: device } = useDevice(siteId, deviceId);
+  const gateway = useGateways(siteId).data?.find(({ id }) => id === gatewayId);
   const hasDoorLog = kind === 'door_forced' || kind === 'intrusion';
 
   function openDoorLog() {
@@ -21,7 +23,7 @@ export function AlertLinks({ alert }: { alert: Alert }) {
     navigation.navigate('AccessHistory', { siteId, deviceId: doorId ?? undefined });
   }
 
-  if (!zone && !device && !hasDoorLog && !gatewayId) {
+  if (!zone && !device && !hasDoorLog && !gateway) {
     return null;
   }
   return (
@@ -60,11 +62,12 @@ export function AlertLinks({ alert }: { alert: Alert }) {
             onPress={openDoorLog}
           />
         )}
-        {gatewayId && (
+        {gateway && (
           <ListRow
-            leading={<IconTile icon="router-wireless" />}
-            title={t('alerts.detail.gateway')}
-            onPress={() => navigation.navigate('GatewayDetail', { siteId, gatewayId })}
+            leading={<DeviceImage type="gateway" size={40} />}
+            title={gateway.name}
+            subtitle={t('devices.form.gateway')}
+            onPress={() => navigation.navigate('GatewayDetail', { siteId, gatewayId: gateway.id })}
           />
         )}
       </ListGroup>

@@ -1,18 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
-import { useZoneCameras } from '@/features/cameras/hooks/use-cameras';
+import { useZoneCameraLink } from '@/features/cameras/hooks/use-zone-camera-link';
 
 type ViewCameraButtonProps = { siteId: string; zoneId: string; className: string };
 
-/** Opens the zone's only camera, or the list of its cameras. Renders nothing if it has none. */
+/** Renders nothing for a zone without a camera. */
 export function ViewCameraButton({ siteId, zoneId, className }: ViewCameraButtonProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [camera, ...otherCameras] = useZoneCameras(siteId, zoneId).data ?? [];
+  const { cameraCount, openCameras } = useZoneCameraLink(siteId, zoneId);
 
-  if (!camera) {
+  if (cameraCount === 0) {
     return null;
   }
   return (
@@ -21,11 +19,7 @@ export function ViewCameraButton({ siteId, zoneId, className }: ViewCameraButton
       size="small"
       icon="cctv"
       label={t('alerts.viewCamera')}
-      onPress={() =>
-        otherCameras.length > 0
-          ? navigation.navigate('Cameras', { siteId, zoneId })
-          : navigation.navigate('CameraView', { siteId, deviceId: camera.id })
-      }
+      onPress={openCameras}
       className={className}
     />
   );

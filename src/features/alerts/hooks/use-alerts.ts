@@ -1,12 +1,14 @@
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { type AlertFilters, findCachedAlert } from '@/api/cache';
+import type { Alert } from '@/api/generated';
 import {
   getAlertOptions,
   listAlertsInfiniteOptions,
   listSitesQueryKey,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { flattenPages } from '@/api/pages';
+import { ALERT_KINDS } from '@/features/alerts/alert-kinds';
 import { useSite } from '@/features/sites/hooks/use-site';
 
 /** Returns paginated alerts, newest first. A list that is filtered by kind is not persisted. */
@@ -20,10 +22,6 @@ export function useAlerts(filters: AlertFilters) {
     select: flattenPages,
     gcTime: filters.kind ? 0 : Infinity,
   });
-}
-
-export function useOpenAlerts(siteId: string) {
-  return useAlerts({ siteId, state: 'open' });
 }
 
 export function useOpenAlertCount(siteId: string): number {
@@ -41,4 +39,13 @@ export function useAlert(alertId: string) {
     initialDataUpdatedAt: () => queryClient.getQueryState(listSitesQueryKey())?.dataUpdatedAt,
     staleTime: 0,
   });
+}
+
+/** Returns the most urgent open alert of `zoneId`, if it has one. */
+export function useZoneAlert(siteId: string, zoneId: string): Alert | undefined {
+  const { data: alerts = [] } = useAlerts({ siteId, state: 'open' });
+  return alerts
+    .filter((alert) => alert.zoneId === zoneId)
+    .sort((first, second) => ALERT_KINDS.indexOf(first.kind) - ALERT_KINDS.indexOf(second.kind))
+    .at(0);
 }

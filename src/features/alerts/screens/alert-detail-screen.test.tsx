@@ -43,6 +43,12 @@ it('adds an acknowledgement to the history', async () => {
   expect(screen.queryByText('Acknowledge')).toBeNull();
 });
 
+it('labels an alert that is no longer open with its state', async () => {
+  await renderAlert([{ ...alert, state: 'cleared', clearedAt: alert.at }]);
+
+  expect(await screen.findByText('Cleared')).toBeOnTheScreen();
+});
+
 it.each([
   ['Dock', { name: 'ZoneDetail', params: { zoneId: zone.id } }],
   ['Bay camera', { name: 'CameraView', params: { deviceId: camera.id } }],
@@ -61,7 +67,7 @@ it('links an offline gateway to its page', async () => {
     buildAlert({ id: alert.id, kind: 'offline', gatewayId: 'gateway-1' }),
   ]);
 
-  await userEvent.press(await screen.findByText('Gateway settings'));
+  await userEvent.press(await screen.findByText('Main gateway'));
 
   expect(navigation.getCurrentRoute().name).toBe('GatewayDetail');
 });

@@ -23,15 +23,23 @@ const pressText = async (text) => userEvent.press(await screen.findByText(text))
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-04T14:04:00+07:00') }));
 
-it('replaces "All clear" with a live alert and counts it on the chip and the tab', async () => {
+async function renderLiveAlert() {
   const { api, socket } = await renderAlerts({});
   await screen.findByText('All clear');
-
   api.data.sites[0].summary.openAlertCount = 1;
   await socket.emit('alert', intrusion);
+}
+
+it('replaces "All clear" with a live alert and its age', async () => {
+  await renderLiveAlert();
 
   expect(await screen.findByText('Motion in Store room')).toBeOnTheScreen();
   expect(screen.getByText('2 min ago')).toBeOnTheScreen();
+});
+
+it('counts a live alert on the chip and the tab', async () => {
+  await renderLiveAlert();
+
   expect(await screen.findByText('Open 1')).toBeOnTheScreen();
   expect(screen.getByLabelText('Alerts, 1 open')).toBeOnTheScreen();
 });
@@ -56,6 +64,14 @@ it('keeps an alert open when acknowledging fails', async () => {
 
   expect(await screen.findByText("Couldn't acknowledge the alert")).toBeOnTheScreen();
   expect(screen.getByLabelText('Acknowledge')).toBeEnabled();
+});
+
+it('tells a screen reader which alert Acknowledge applies to', async () => {
+  await renderAlerts({ alerts: [intrusion, forcedDoor] });
+
+  expect(await screen.findByHintText('Loading bay forced open')).toHaveAccessibleName(
+    'Acknowledge',
+  );
 });
 
 it('disables Acknowledge offline', async () => {

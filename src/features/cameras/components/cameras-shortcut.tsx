@@ -1,26 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Zone } from '@/api/generated';
 import { IconTile, ListGroup, ListRow } from '@/components/ui';
-import { useZoneCameras } from '@/features/cameras/hooks/use-cameras';
+import { useZoneCameraLink } from '@/features/cameras/hooks/use-zone-camera-link';
 
-/** A full-width row that opens the zone's only camera, or its list. Hidden without a camera. */
+/** Renders nothing for a zone without a camera. */
 export function CamerasShortcut({ zone: { siteId, id: zoneId } }: { zone: Zone }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { data: cameras = [] } = useZoneCameras(siteId, zoneId);
-  const onlyCamera = cameras.length === 1 ? cameras[0] : undefined;
+  const { cameraCount, openCameras } = useZoneCameraLink(siteId, zoneId);
 
-  function openCameras() {
-    if (onlyCamera) {
-      navigation.navigate('CameraView', { siteId, deviceId: onlyCamera.id });
-    } else {
-      navigation.navigate('Cameras', { siteId, zoneId });
-    }
-  }
-
-  if (cameras.length === 0) {
+  if (cameraCount === 0) {
     return null;
   }
   return (
@@ -28,7 +17,7 @@ export function CamerasShortcut({ zone: { siteId, id: zoneId } }: { zone: Zone }
       <ListRow
         leading={<IconTile icon="cctv" tone="info" />}
         title={t('cameras.watchLive')}
-        subtitle={t('cameras.count', { count: cameras.length })}
+        subtitle={t('cameras.count', { count: cameraCount })}
         onPress={openCameras}
       />
     </ListGroup>

@@ -46,6 +46,8 @@ export function StreamPlayer({ streamUrl, onFailure }: StreamPlayerProps) {
         contentFit={isFullscreen ? 'contain' : 'cover'}
         nativeControls={isFullscreen}
         fullscreenOptions={FULLSCREEN_OPTIONS}
+        // The Live Text button of iOS would appear under the sound and full-screen buttons.
+        allowsVideoFrameAnalysis={false}
         // Android does not clip the default SurfaceView to rounded corners.
         surfaceType="textureView"
         onFullscreenEnter={() => setIsFullscreen(true)}

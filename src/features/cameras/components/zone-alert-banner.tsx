@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Alert } from '@/api/generated';
 import { Banner } from '@/components/ui';
-import { ALERT_KIND_STYLES, ALERT_KINDS } from '@/features/alerts/alert-kinds';
+import { ALERT_KIND_STYLES } from '@/features/alerts/alert-kinds';
 import { useAlertAge } from '@/features/alerts/hooks/use-alert-age';
-import { useOpenAlerts } from '@/features/alerts/hooks/use-alerts';
+import { useZoneAlert } from '@/features/alerts/hooks/use-alerts';
 
 function AlertBanner({ alert }: { alert: Alert }) {
   const { t } = useTranslation();
@@ -27,10 +27,7 @@ function AlertBanner({ alert }: { alert: Alert }) {
 
 /** Shows the zone's most urgent open alert, if it has one. */
 export function ZoneAlertBanner({ siteId, zoneId }: { siteId: string; zoneId: string }) {
-  const { data: alerts = [] } = useOpenAlerts(siteId);
-  const [mostUrgentAlert] = alerts
-    .filter((alert) => alert.zoneId === zoneId)
-    .sort((first, second) => ALERT_KINDS.indexOf(first.kind) - ALERT_KINDS.indexOf(second.kind));
+  const alert = useZoneAlert(siteId, zoneId);
 
-  return mostUrgentAlert ? <AlertBanner alert={mostUrgentAlert} /> : null;
+  return alert ? <AlertBanner alert={alert} /> : null;
 }

@@ -14,6 +14,7 @@ import {
   ScreenScrollView,
   SectionHeader,
   Skeleton,
+  SkeletonGroup,
 } from '@/components/ui';
 import { CameraRow } from '@/features/cameras/components/camera-row';
 import { LiveView } from '@/features/cameras/components/live-view';
@@ -77,7 +78,11 @@ export function CameraViewScreen({ navigation, route }: RootScreenProps<'CameraV
         <OfflineBanner />
         <QueryView
           query={camerasQuery}
-          skeleton={<Skeleton className="aspect-[1.6] rounded-card" />}
+          skeleton={
+            <SkeletonGroup>
+              <Skeleton className="aspect-[1.6] rounded-card" />
+            </SkeletonGroup>
+          }
         >
           {() => <CameraSection camera={camera} />}
         </QueryView>

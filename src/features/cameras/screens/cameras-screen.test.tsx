@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { renderApp } from '@/lib/test-utils';
-import { buildDevice, buildZone, SITE_ID } from '@dev/fake-api';
+import { buildAlert, buildDevice, buildZone, SITE_ID } from '@dev/fake-api';
 
 const storeRoom = buildZone({ name: 'Store room' });
 const shelfCamera = buildDevice({ type: 'camera', name: 'Shelf camera', zoneId: storeRoom.id });
@@ -66,4 +66,17 @@ test('the shortcut of a zone with several cameras opens their list', async () =>
   await userEvent.press(await screen.findByText('Watch live'));
 
   expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Cameras', params });
+});
+
+test("a camera's card names its zone's open alert", async () => {
+  await renderApp({
+    route: { name: 'Cameras', params: { siteId: SITE_ID } },
+    data: {
+      zones: [storeRoom],
+      devices: [shelfCamera],
+      alerts: [buildAlert({ zoneId: storeRoom.id })],
+    },
+  });
+
+  expect(await screen.findByText('Intrusion')).toBeOnTheScreen();
 });

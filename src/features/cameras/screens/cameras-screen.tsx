@@ -1,25 +1,36 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
+import { RefreshControl, View } from 'react-native';
 
-import { ListSkeleton } from '@/components/list-skeleton';
 import { OfflineBanner } from '@/components/offline-banner';
 import { QueryView } from '@/components/query-view';
 import {
   DeviceImage,
   EmptyState,
   IconButton,
-  ListItemFrame,
   Screen,
   ScreenHeader,
+  ScreenScrollView,
+  Skeleton,
+  SkeletonGroup,
   useContentPadding,
 } from '@/components/ui';
-import { CameraRow } from '@/features/cameras/components/camera-row';
+import { CameraCard } from '@/features/cameras/components/camera-card';
 import { useZoneCameras } from '@/features/cameras/hooks/use-cameras';
 import { useSite } from '@/features/sites/hooks/use-site';
 import { useZones } from '@/features/zones/hooks/use-zones';
 import { useIsOnline } from '@/lib/connection';
 import type { RootScreenProps } from '@/lib/navigation';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
+
+function CameraListSkeleton() {
+  return (
+    <SkeletonGroup className="gap-3">
+      <Skeleton className="h-58 rounded-card" />
+      <Skeleton className="h-58 rounded-card" />
+    </SkeletonGroup>
+  );
+}
 
 export function CamerasScreen({ navigation, route }: RootScreenProps<'Cameras'>) {
   const { t } = useTranslation();
@@ -47,20 +58,10 @@ export function CamerasScreen({ navigation, route }: RootScreenProps<'Cameras'>)
         onBack={navigation.goBack}
         action={cameras.length > 0 && <IconButton {...addAction} />}
       />
-      <FlashList
-        data={cameras}
-        keyExtractor={(camera) => camera.id}
-        renderItem={({ item, index }) => (
-          <ListItemFrame isFirst={index === 0} isLast={index === cameras.length - 1}>
-            <CameraRow
-              camera={item}
-              onPress={() => navigation.navigate('CameraView', { siteId, deviceId: item.id })}
-            />
-          </ListItemFrame>
-        )}
-        ListHeaderComponent={<OfflineBanner className="mb-3" />}
-        ListEmptyComponent={
-          <QueryView query={camerasQuery} skeleton={<ListSkeleton rowCount={3} />}>
+      {cameras.length === 0 ? (
+        <ScreenScrollView refreshControl={<RefreshControl {...refreshProps} />}>
+          <OfflineBanner />{' '}
+          <QueryView query={camerasQuery} skeleton={<CameraListSkeleton />}>
             {() => (
               <EmptyState
                 artwork={<DeviceImage type="camera" size={160} />}
@@ -70,10 +71,24 @@ export function CamerasScreen({ navigation, route }: RootScreenProps<'Cameras'>)
               />
             )}
           </QueryView>
-        }
-        contentContainerStyle={contentPadding}
-        {...refreshProps}
-      />
+        </ScreenScrollView>
+      ) : (
+        <FlashList
+          data={cameras}
+          keyExtractor={(camera) => camera.id}
+          renderItem={({ item }) => (
+            <View className="pb-3">
+              <CameraCard
+                camera={item}
+                onPress={() => navigation.navigate('CameraView', { siteId, deviceId: item.id })}
+              />
+            </View>
+          )}
+          ListHeaderComponent={<OfflineBanner className="mb-3" />}
+          contentContainerStyle={contentPadding}
+          {...refreshProps}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,12 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Device } from '@/api/generated';
-import { Card, SwitchRow } from '@/components/ui';
+import { Card, IconTile, ListGroup, ListRow, SwitchRow } from '@/components/ui';
 import { useCommand } from '@/features/commands/hooks/use-command';
 import { DeviceHero } from '@/features/device-detail/components/device-hero';
 
 export function AirconSection({ device }: { device: Device }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { siteId, zoneId } = device;
   const { sendCommand, pendingCommand, isPending, isDisabled } = useCommand();
 
   return (
@@ -22,6 +25,14 @@ export function AirconSection({ device }: { device: Device }) {
           onChange={(isOn) => sendCommand({ deviceId: device.id, action: isOn ? 'on' : 'off' })}
         />
       </Card>
+      <ListGroup>
+        <ListRow
+          leading={<IconTile icon="thermostat" tone="info" />}
+          title={t('deviceDetail.climate.title')}
+          subtitle={t('deviceDetail.climate.hint')}
+          onPress={() => navigation.navigate('ZoneDetail', { siteId, zoneId }, { pop: true })}
+        />
+      </ListGroup>
     </>
   );
 }

@@ -5,7 +5,15 @@ import { View } from 'react-native';
 
 import type { Device, Door } from '@/api/generated';
 import { QueryView } from '@/components/query-view';
-import { Card, DeviceImage, IconTile, ListGroup, ListRow, Skeleton } from '@/components/ui';
+import {
+  Card,
+  DeviceImage,
+  IconTile,
+  ListGroup,
+  ListRow,
+  Skeleton,
+  SkeletonGroup,
+} from '@/components/ui';
 import { DoorSettingsSheet } from '@/features/access/components/door-settings-sheet';
 import { DoorStatusText } from '@/features/access/components/door-status-text';
 import { OpenDoorButton } from '@/features/access/components/open-door-button';
@@ -51,7 +59,14 @@ export function DoorSection({ device }: { device: Device }) {
   const door = doorsQuery.data?.find(({ id }) => id === device.id);
 
   return (
-    <QueryView query={doorsQuery} skeleton={<Skeleton className="h-64 rounded-card" />}>
+    <QueryView
+      query={doorsQuery}
+      skeleton={
+        <SkeletonGroup>
+          <Skeleton className="h-64 rounded-card" />
+        </SkeletonGroup>
+      }
+    >
       {() => door && <DoorControls door={door} />}
     </QueryView>
   );

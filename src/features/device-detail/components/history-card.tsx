@@ -6,7 +6,7 @@ import type { HistoryPoint } from '@/api/generated';
 import { getDeviceHistoryOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { LineChart } from '@/components/charts';
 import { QueryView } from '@/components/query-view';
-import { Card, Skeleton, StatRow, Text } from '@/components/ui';
+import { Card, Skeleton, SkeletonGroup, StatRow, Text } from '@/components/ui';
 import {
   computeStatistics,
   HISTORY_SERIES,
@@ -80,7 +80,14 @@ export function HistoryCard({ deviceId, kind }: { deviceId: string; kind: Series
       <Text role="heading" variant="heading">
         {t('deviceDetail.history.title')}
       </Text>
-      <QueryView query={historyQuery} skeleton={<Skeleton className="h-61" />}>
+      <QueryView
+        query={historyQuery}
+        skeleton={
+          <SkeletonGroup>
+            <Skeleton className="h-61" />
+          </SkeletonGroup>
+        }
+      >
         {(history) => <HistoryChart history={history} kind={kind} />}
       </QueryView>
     </Card>

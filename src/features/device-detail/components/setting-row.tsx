@@ -46,8 +46,8 @@ export function SettingRow({ deviceId, setting }: { deviceId: string; setting: D
         title={title}
         submitLabel={t('common.save')}
       >
-        {fields.map(({ name, label, hint, options, inputProps }) => (
-          <form.AppField key={name} name={name}>
+        {fields.map(({ name, label, hint, options, inputProps, listeners }) => (
+          <form.AppField key={name} name={name} listeners={listeners}>
             {(field) =>
               options ? (
                 <field.SelectField label={label} hint={hint} options={options} />

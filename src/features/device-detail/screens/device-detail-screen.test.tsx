@@ -65,23 +65,28 @@ test('explains a history without readings', async () => {
   expect(await screen.findByText(/^No readings in the last 24 hours/)).toBeOnTheScreen();
 });
 
-test('offers help for a pending device after the pairing timeout', async () => {
-  await renderDevice({ state: 'pending', stateChangedAt: '2020-01-01T09:00:00+07:00' });
+test("shows a pending sensor's pairing help in place of its state and history", async () => {
+  await renderDevice({
+    type: 'temp',
+    state: 'pending',
+    stateChangedAt: '2020-01-01T09:00:00+07:00',
+  });
 
   expect(screen.getByText('Still not connected')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Not found|^Last 24 hours/)).not.toBeOnTheScreen();
 });
 
 test("replaces an offline light's controls with advice", async () => {
   await renderDevice({ state: 'offline' });
 
   expect(screen.getByText(/^Check its power or battery/)).toBeOnTheScreen();
-  expect(screen.queryByText('Blink')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Blink to find it')).not.toBeOnTheScreen();
 });
 
 test('confirms a successful Blink', async () => {
   const { api } = await renderDevice();
 
-  await pressText('Blink');
+  await pressText('Blink to find it');
 
   expect(await screen.findByText('Look for the blinking light')).toBeOnTheScreen();
   expect(api.getRequests('identifyDevice')).toMatchObject([{ path: { deviceId: device.id } }]);
@@ -91,7 +96,7 @@ test('reports a refused Blink', async () => {
   const { api } = await renderDevice();
   api.fail('identifyDevice', buildApiError(409, 'device_offline'));
 
-  await pressText('Blink');
+  await pressText('Blink to find it');
 
   expect(await screen.findByText("Couldn't blink the light")).toBeOnTheScreen();
 });
@@ -103,6 +108,17 @@ test('switches one air-con on', async () => {
 
   expect(await waitForCommand(app.api)).toMatchObject({ deviceId: device.id, action: 'on' });
   await emitCommandUpdate(app, { status: 'done' });
+});
+
+test("an air-con links to its zone's temperature controls", async () => {
+  const { navigation } = await renderDevice({ type: 'aircon' });
+
+  await pressText('Temperature, mode and fan');
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'ZoneDetail',
+    params: { zoneId: device.zoneId },
+  });
 });
 
 test("opens a door's history", async () => {
@@ -203,7 +219,7 @@ test('disables changes while the API is unreachable', async () => {
   const { api } = await renderDevice();
   api.fail('identifyDevice', NETWORK_ERROR);
 
-  await pressText('Blink');
+  await pressText('Blink to find it');
 
   await waitFor(() => expect(screen.getByLabelText('Remove device')).toBeDisabled());
 });

@@ -1,13 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, View } from 'react-native';
+import { RefreshControl } from 'react-native';
 
 import type { Device, Zone } from '@/api/generated';
 import { OfflineBanner } from '@/components/offline-banner';
 import { QueryView } from '@/components/query-view';
 import {
-  Banner,
   ListGroup,
   Screen,
   ScreenHeader,
@@ -15,14 +14,16 @@ import {
   SectionHeader,
   showToast,
   Skeleton,
+  SkeletonGroup,
 } from '@/components/ui';
 import { DeviceFacts } from '@/features/device-detail/components/device-facts';
 import { HistoryCard } from '@/features/device-detail/components/history-card';
+import { PairingCard } from '@/features/device-detail/components/pairing-card';
 import { RemoveDeviceButton } from '@/features/device-detail/components/remove-device-button';
 import { SettingRow } from '@/features/device-detail/components/setting-row';
 import { DEVICE_PAGES } from '@/features/device-detail/device-pages';
 import { useDevice } from '@/features/device-detail/hooks/use-device';
-import { PendingDeviceHelp } from '@/features/devices/components/pending-device-help';
+import { OfflineDeviceBanner } from '@/features/devices/components/offline-device-banner';
 import { useZones } from '@/features/zones/hooks/use-zones';
 import type { RootScreenProps } from '@/lib/navigation';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
@@ -30,15 +31,13 @@ import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 function DeviceContent({ device, zones }: { device: Device; zones: Zone[] }) {
   const { t } = useTranslation();
   const { Section, seriesKind, settings } = DEVICE_PAGES[device.type];
+  const isPending = device.state === 'pending';
 
   return (
     <>
-      <Section device={device} />
-      {device.state === 'pending' && <PendingDeviceHelp device={device} />}
-      {device.state === 'offline' && (
-        <Banner icon="cloud-off-outline" message={t('deviceDetail.offlineAdvice')} />
-      )}
-      {seriesKind && <HistoryCard deviceId={device.id} kind={seriesKind} />}
+      {isPending ? <PairingCard device={device} /> : <Section device={device} />}
+      {device.state === 'offline' && <OfflineDeviceBanner device={device} />}
+      {seriesKind && !isPending && <HistoryCard deviceId={device.id} kind={seriesKind} />}
       <SectionHeader title={t('deviceDetail.settings')} />
       <ListGroup>
         {settings.map((buildSetting, index) => (
@@ -76,10 +75,10 @@ export function DeviceDetailScreen({ navigation, route }: RootScreenProps<'Devic
   );
 
   const skeleton = (
-    <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-3">
+    <SkeletonGroup className="gap-3">
       <Skeleton className="h-48 rounded-card" />
       <Skeleton className="h-64 rounded-card" />
-    </View>
+    </SkeletonGroup>
   );
 
   return (

@@ -11,7 +11,7 @@ function AddedDeviceRow({ device }: { device: Device }) {
   const stateText = useDeviceStateText(device);
   return (
     <ListRow
-      leading={<DeviceImage type={device.type} size={40} />}
+      leading={<DeviceImage type={device.type} size={48} />}
       title={device.name}
       subtitle={device.state === 'online' ? device.serial : stateText}
       trailing={<StatusBadge status={device.state} />}

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Device } from '@/api/generated';
 import { OfflineBanner } from '@/components/offline-banner';
-import { Banner, Button, Sheet } from '@/components/ui';
+import { Button, Sheet } from '@/components/ui';
+import { OfflineDeviceBanner } from '@/features/devices/components/offline-device-banner';
 import { DEVICE_TYPE_REGISTRY } from '@/features/devices/device-types';
 import { useDeviceStateText } from '@/features/devices/hooks/use-device-state-text';
 
@@ -23,9 +24,7 @@ export function DeviceControlSheet({ device, isOpen, onClose }: DeviceControlShe
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={device.name} subtitle={stateText}>
       <OfflineBanner />
-      {device.state === 'offline' && (
-        <Banner icon="cloud-off-outline" message={t('devices.offlineAdvice')} />
-      )}
+      {device.state === 'offline' && <OfflineDeviceBanner device={device} />}
       {ControlPanel && <ControlPanel key={device.id} device={device} />}
       <Button
         variant="secondary"

@@ -9,7 +9,6 @@ import { DeviceFormSheet } from '@/features/devices/components/device-form-sheet
 import { SerialScanner } from '@/features/devices/components/serial-scanner';
 import type { Camera } from '@/features/devices/hooks/use-camera';
 import { useEnrollment } from '@/features/devices/hooks/use-enrollment';
-import { playSuccessHaptic } from '@/lib/haptics';
 
 type DeviceEnrollmentProps = {
   siteId: string;
@@ -24,32 +23,29 @@ export function DeviceEnrollment({ camera, ...formProps }: DeviceEnrollmentProps
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { siteId, devices, gateways } = formProps;
-  const { step, showScanner, showForm } = useEnrollment();
-  const [addedIds, setAddedIds] = useState<string[]>([]);
-  const addedDevices = addedIds.flatMap((id) => devices.find((device) => device.id === id) ?? []);
-  const latestDevice = addedDevices.at(0);
+  const { draft, lastAddedId, openForm, closeForm, handleAdded } = useEnrollment();
+  // Also counts the devices that were added from "Found by the gateway".
+  const [initialIds] = useState(() => new Set(devices.map(({ id }) => id)));
+  const latestDevice = devices.find(({ id }) => id === lastAddedId);
+  const addedDevices = devices
+    .filter(({ id }) => !initialIds.has(id))
+    .sort((first, second) => Number(second === latestDevice) - Number(first === latestDevice));
   const latestGateway = gateways.find(({ id }) => id === latestDevice?.gatewayId);
   const zoneId = latestDevice?.zoneId ?? formProps.zoneId;
-
-  function handleAdded({ id }: Device) {
-    playSuccessHaptic();
-    setAddedIds((ids) => [id, ...ids]);
-    showScanner();
-  }
 
   return (
     <>
       <SerialScanner
         kind="device"
         camera={camera}
-        isPaused={step.name !== 'scanning'}
-        onSerial={showForm}
-        onTypeSerial={() => showForm(null)}
+        isPaused={draft !== null}
+        onSerial={openForm}
+        onTypeSerial={() => openForm(null)}
       >
         {latestGateway?.status === 'offline' && (
           <Banner message={t('devices.device.gatewayOffline')} />
         )}
-        {latestDevice && <AddedDeviceList devices={addedDevices} />}
+        {addedDevices.length > 0 && <AddedDeviceList devices={addedDevices} />}
         <ListGroup>
           <ListRow
             leading={<DeviceImage type="gateway" size={48} />}
@@ -59,15 +55,15 @@ export function DeviceEnrollment({ camera, ...formProps }: DeviceEnrollmentProps
           />
         </ListGroup>
       </SerialScanner>
-      {step.name === 'editing' && (
+      {draft && (
         <DeviceFormSheet
           {...formProps}
           zoneId={zoneId}
           type={latestDevice?.type ?? formProps.type}
           gatewayId={latestGateway?.id}
-          scannedSerial={step.scannedSerial}
+          scannedSerial={draft.scannedSerial}
           onAdded={handleAdded}
-          onClose={showScanner}
+          onClose={closeForm}
         />
       )}
     </>

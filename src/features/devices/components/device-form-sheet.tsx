@@ -9,8 +9,8 @@ import {
   type AddDeviceFormOptions,
   useAddDeviceForm,
 } from '@/features/devices/hooks/use-add-device-form';
-import { SERIAL_INPUT_PROPS } from '@/features/devices/serial-input-props';
-import { normalizeSerial, parseInstallCode } from '@/features/devices/serials';
+import { DEVICE_SERIAL_LISTENERS, SERIAL_INPUT_PROPS } from '@/features/devices/serial-input-props';
+import { KEY_MASK_CHARACTER, normalizeSerial } from '@/features/devices/serials';
 import { useIsOnline } from '@/lib/connection';
 
 type DeviceFormSheetProps = AddDeviceFormOptions & { onClose: () => void };
@@ -22,18 +22,12 @@ export function DeviceFormSheet({ onClose, ...formOptions }: DeviceFormSheetProp
   const form = useAddDeviceForm(formOptions);
   const { values, isDefaultValue, isSubmitting } = useStore(form.store, (state) => state);
   const serial = normalizeSerial(values.serial);
+  const hasMaskedKey = values.serial.includes(KEY_MASK_CHARACTER);
   const gateway = gateways.find(({ id }) => id === values.gatewayId);
   // Not an error: a multi-sensor is added once for each of its types.
   const knownDevices = devices.filter((device) => device.serial === serial);
   const duplicateDevice = knownDevices.find(({ type }) => type === values.type);
   const knownDevice = duplicateDevice ?? knownDevices.at(0);
-
-  function stripInstallKey({ value }: { value: string }) {
-    const address = parseInstallCode(value);
-    if (address) {
-      form.setFieldValue('serial', address);
-    }
-  }
 
   return (
     <Sheet
@@ -55,11 +49,12 @@ export function DeviceFormSheet({ onClose, ...formOptions }: DeviceFormSheetProp
     >
       <OfflineBanner />
       {scannedSerial === null && (
-        <form.AppField name="serial" listeners={{ onChange: stripInstallKey }}>
+        <form.AppField name="serial" listeners={DEVICE_SERIAL_LISTENERS}>
           {(field) => (
             <field.TextField
               label={t('devices.form.serial')}
               placeholder={t('devices.device.serialPlaceholder')}
+              hint={hasMaskedKey ? t('devices.form.keyMasked') : undefined}
               {...SERIAL_INPUT_PROPS}
             />
           )}

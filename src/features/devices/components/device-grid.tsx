@@ -12,6 +12,7 @@ import {
   DeviceImage,
   SectionHeader,
   Skeleton,
+  SkeletonGroup,
   Text,
   useContentPadding,
 } from '@/components/ui';
@@ -27,12 +28,11 @@ const COLUMN_COUNT = 2;
 type DeviceGridProps = { siteId: string; zoneId: string; header: ReactNode };
 
 function DeviceGridSkeleton() {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} className="flex-row gap-3">
+    <SkeletonGroup className="flex-row gap-3">
       <Skeleton className="h-33 flex-1 rounded-tile" />
       <Skeleton className="h-33 flex-1 rounded-tile" />
-    </View>
+    </SkeletonGroup>
   );
 }
 

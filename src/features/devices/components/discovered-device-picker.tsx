@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -34,14 +35,13 @@ type DiscoveredDevicePickerProps = {
   devices: Device[];
 };
 
-function useAddDevices(siteId: string) {
-  const { t } = useTranslation();
+function useAddDevices(siteId: string, onAdded: (devices: Device[]) => void) {
   const queryClient = useQueryClient();
   return useMutation({
     ...addDevicesMutation(),
     onSuccess: (devices) => {
       storeDevices(queryClient, siteId, devices);
-      showToast({ title: t('devices.addedCount', { count: devices.length }) });
+      onAdded(devices);
     },
     // Also after an error: one entry that another user has added fails the whole batch.
     onSettled: () =>
@@ -56,11 +56,12 @@ export function DiscoveredDevicePicker({
   devices,
 }: DiscoveredDevicePickerProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const contentPadding = useContentPadding();
   const refreshProps = usePullToRefresh();
   const zoneOptions = useZoneOptions(siteId);
-  const addDevices = useAddDevices(siteId);
+  const addDevices = useAddDevices(siteId, handleAdded);
   const [zoneId, setZoneId] = useState(initialZoneId);
   const [selectedKeys, setSelectedKeys] = useState<string[]>([]);
   const selectedEntries = entries.filter((entry) => selectedKeys.includes(getAddressKey(entry)));
@@ -70,6 +71,15 @@ export function DiscoveredDevicePicker({
     label: t(isAllSelected ? 'devices.discovered.clear' : 'devices.discovered.selectAll'),
     onPress: () => setSelectedKeys(isAllSelected ? [] : entries.map(getAddressKey)),
   };
+
+  function handleAdded(addedDevices: Device[]) {
+    if (addedDevices.length === entries.length && navigation.isFocused()) {
+      // Nothing is left to choose, and the scanner lists the added devices.
+      navigation.goBack();
+    } else {
+      showToast({ title: t('devices.addedCount', { count: addedDevices.length }) });
+    }
+  }
 
   function submitSelection() {
     const body = { devices: buildDeviceInputs(selectedEntries, zoneId, devices, t) };

@@ -7,7 +7,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScopedTheme } from 'uniwind';
 
 import { OfflineBanner } from '@/components/offline-banner';
-import { IconButton, ScreenHeader, ScreenScrollView, Skeleton } from '@/components/ui';
+import {
+  IconButton,
+  ScreenHeader,
+  ScreenScrollView,
+  Skeleton,
+  SkeletonGroup,
+} from '@/components/ui';
 import type { Camera } from '@/features/devices/hooks/use-camera';
 
 type ScannerLayoutProps = PropsWithChildren<{ title: string; camera: Camera }>;
@@ -52,17 +58,11 @@ export function ScannerLayout({ title, camera, children }: ScannerLayoutProps) {
 }
 
 export function ScannerSkeleton() {
-  const { t } = useTranslation();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      className="items-center gap-5 pt-4"
-    >
+    <SkeletonGroup className="items-center gap-5 pt-4">
       <Skeleton className="aspect-square w-4/5 max-w-80 rounded-sheet" />
       <Skeleton className="h-6 w-56" />
       <Skeleton className="h-11 w-52 rounded-full" />
-    </View>
+    </SkeletonGroup>
   );
 }

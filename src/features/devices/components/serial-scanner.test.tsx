@@ -2,12 +2,12 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { renderScanner, scanQrCode } from '@/features/devices/test-utils';
 import { pressButton } from '@/lib/input-test-utils';
-import { buildGateway, SITE_ID } from '@dev/fake-api';
+import { buildGateway, buildZone, SITE_ID } from '@dev/fake-api';
 
 const SERIAL = '00124B0029F3A1C7';
 const options = {
   route: { name: 'AddDevice', params: { siteId: SITE_ID } },
-  data: { gateways: [buildGateway()] },
+  data: { gateways: [buildGateway()], zones: [buildZone()] },
 };
 
 test('the torch switches on', async () => {

@@ -4,7 +4,7 @@ import type { Device } from '@/api/generated';
 import { Badge, type Tone } from '@/components/ui';
 import type { GatewayStatus } from '@/features/devices/gateway-status';
 
-export type HardwareStatus = Device['state'] | GatewayStatus;
+type HardwareStatus = Device['state'] | GatewayStatus;
 
 const STATUS_TONES: Record<HardwareStatus, Tone> = {
   pending: 'info',

@@ -13,7 +13,7 @@ function describeDeviceState(device: Device, now: number, t: TFunction): string 
   if (device.state === 'pending') {
     return getPairingStatus(device, now) === 'active'
       ? t('devices.awaitingGateway')
-      : t('devices.pendingHelp.summary');
+      : t('devices.pairingTimedOut');
   }
   const { describeState } = DEVICE_TYPE_REGISTRY[device.type];
   return describeState(device.lastReading, t) ?? t('devices.states.online');

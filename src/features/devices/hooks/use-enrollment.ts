@@ -2,29 +2,30 @@ import { useState } from 'react';
 
 import { playSuccessHaptic } from '@/lib/haptics';
 
-type EnrollmentStep =
-  | { name: 'scanning' }
-  /** `scannedSerial` is null when the user types the serial. */
-  | { name: 'editing'; scannedSerial: string | null }
-  | { name: 'added'; id: string };
-
 type Enrollment = {
-  step: EnrollmentStep;
-  showScanner: () => void;
-  showForm: (scannedSerial: string | null) => void;
-  showResult: (added: { id: string }) => void;
+  /** null while the form is closed. `scannedSerial` is null when the user types the serial. */
+  draft: { scannedSerial: string | null } | null;
+  /** The id of the gateway or device that the form added last. */
+  lastAddedId: string | null;
+  openForm: (scannedSerial: string | null) => void;
+  closeForm: () => void;
+  handleAdded: (added: { id: string }) => void;
 };
 
-/** The steps that adding a gateway and adding a device share. */
+/** The state that adding a gateway and adding a device share. */
 export function useEnrollment(): Enrollment {
-  const [step, setStep] = useState<EnrollmentStep>({ name: 'scanning' });
+  const [draft, setDraft] = useState<Enrollment['draft']>(null);
+  const [lastAddedId, setLastAddedId] = useState<string | null>(null);
+
   return {
-    step,
-    showScanner: () => setStep({ name: 'scanning' }),
-    showForm: (scannedSerial) => setStep({ name: 'editing', scannedSerial }),
-    showResult: ({ id }) => {
+    draft,
+    lastAddedId,
+    openForm: (scannedSerial) => setDraft({ scannedSerial }),
+    closeForm: () => setDraft(null),
+    handleAdded: ({ id }) => {
       playSuccessHaptic();
-      setStep({ name: 'added', id });
+      setLastAddedId(id);
+      setDraft(null);
     },
   };
 }

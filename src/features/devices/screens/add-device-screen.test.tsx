@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { renderScanner, scanQrCode } from '@/features/devices/test-utils';
 import { fillField, pressButton, selectOption } from '@/lib/input-test-utils';
@@ -154,13 +154,22 @@ describe('form', () => {
     expect(await submitForm(api)).toMatchObject({ serial: SERIAL, type: 'pir' });
   });
 
-  it('strips the key from a pasted install code', async () => {
+  it('masks the key of a pasted install code', async () => {
     await renderScanner({ route, data: siteData });
     await pressButton('Type the serial instead');
 
     await fillField('Serial', `${SERIAL}|83FED3407A939723`);
 
-    expect(screen.getByLabelText('Serial')).toHaveDisplayValue(SERIAL);
+    expect(screen.getByLabelText('Serial')).toHaveDisplayValue(`${SERIAL}|${'•'.repeat(16)}`);
+  });
+
+  it('sends only the address of a typed install code', async () => {
+    const { api } = await renderScanner({ route, data: siteData });
+    await pressButton('Type the serial instead');
+
+    await userEvent.type(screen.getByLabelText('Serial'), `Z:${SERIAL}$I:83FE`);
+
+    expect(await submitForm(api)).toMatchObject({ serial: SERIAL });
   });
 
   it.each([
@@ -228,4 +237,32 @@ test('a site with no gateway adds one first and returns to the device scanner', 
   await pressButton('Done');
 
   expect(await screen.findByText('Scan the device')).toBeOnTheScreen();
+});
+
+test('a site with no zone adds one first, which the form then selects', async () => {
+  const { api, adapters } = await renderApp({
+    route: { ...route, params: { siteId: SITE_ID } },
+    data: { gateways: [gateway] },
+  });
+  await pressButton('Add zone');
+  await fillField('Zone name', 'Shop floor');
+  await pressButton('Create zone');
+  await screen.findByText('Scan the device');
+
+  await scanQrCode(adapters, SERIAL);
+
+  expect(await submitForm(api)).toMatchObject({ zoneId: api.data.zones[0].id });
+});
+
+test('adding everything that the gateway found returns to the scanner, which lists it', async () => {
+  const entry = { gatewayId: gateway.id, serial: SERIAL, type: 'pir', model: '', endpoint: '' };
+  const { api, navigation } = await renderScanner({ route, data: siteData });
+  api.respond('listDiscoveredDevices', () => [entry]);
+  await pressButton(/Found by the gateway/);
+  await pressButton('Select all');
+
+  await pressButton('Add 1 device');
+
+  expect(await screen.findByText('Motion sensor 1')).toBeOnTheScreen();
+  expect(navigation.getCurrentRoute().name).toBe('AddDevice');
 });

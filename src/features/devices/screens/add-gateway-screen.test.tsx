@@ -70,3 +70,12 @@ test("another site's serial is refused and stays in the field", async () => {
   expect(await screen.findByText(/belongs to another site/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Serial')).toHaveDisplayValue(SERIAL);
 });
+
+test('an added gateway leads to the device scanner', async () => {
+  const { navigation } = await renderScanner({ route });
+  await submitSerial(SERIAL);
+
+  await pressButton('Add devices');
+
+  expect(navigation.getCurrentRoute()).toMatchObject({ name: 'AddDevice', params: route.params });
+});

@@ -1,41 +1,35 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Gateway } from '@/api/generated';
 import { QueryView } from '@/components/query-view';
-import { DeviceImage } from '@/components/ui';
-import { EnrollmentResultSheet } from '@/features/devices/components/enrollment-result-sheet';
 import { GatewayFormSheet } from '@/features/devices/components/gateway-form-sheet';
+import { GatewayResultSheet } from '@/features/devices/components/gateway-result-sheet';
 import { ScannerLayout, ScannerSkeleton } from '@/features/devices/components/scanner-layout';
 import { SerialScanner } from '@/features/devices/components/serial-scanner';
-import { getGatewayStatus } from '@/features/devices/gateway-status';
 import { useCamera } from '@/features/devices/hooks/use-camera';
 import { useEnrollment } from '@/features/devices/hooks/use-enrollment';
 import { useGateways } from '@/features/devices/hooks/use-gateways';
 import { getDuplicateGatewayError } from '@/features/devices/schemas';
 import type { RootScreenProps } from '@/lib/navigation';
 
-function GatewayResultSheet({ gateway }: { gateway: Gateway }) {
-  const { t } = useTranslation();
-  const status = getGatewayStatus(gateway);
-  return (
-    <EnrollmentResultSheet
-      title={t('devices.gateway.added')}
-      name={gateway.name}
-      image={<DeviceImage type="gateway" size={96} />}
-      status={status}
-      message={t(status === 'online' ? 'devices.gateway.ready' : 'devices.gateway.connecting')}
-    />
-  );
-}
-
-export function AddGatewayScreen({ route }: RootScreenProps<'AddGateway'>) {
+export function AddGatewayScreen({ navigation, route }: RootScreenProps<'AddGateway'>) {
   const { t } = useTranslation();
   const { siteId } = route.params;
   const camera = useCamera();
   const gatewaysQuery = useGateways(siteId);
-  const { step, showScanner, showForm, showResult } = useEnrollment();
-  const addedGateway =
-    step.name === 'added' && gatewaysQuery.data?.find(({ id }) => id === step.id);
+  const { draft, lastAddedId, openForm, closeForm, handleAdded } = useEnrollment();
+  const addedGateway = gatewaysQuery.data?.find(({ id }) => id === lastAddedId);
+
+  // The sheet accepts taps while it animates out, and a second one would leave another screen.
+  function leaveScreen(navigate: () => void) {
+    if (navigation.isFocused()) {
+      navigate();
+    }
+  }
+
+  function openAddDevice() {
+    // Returns to the Add device screen that opened this one, or else replaces this one.
+    navigation.popTo('AddDevice', { siteId }, { merge: true });
+  }
 
   return (
     <ScannerLayout title={t('devices.gateway.add')} camera={camera}>
@@ -45,21 +39,27 @@ export function AddGatewayScreen({ route }: RootScreenProps<'AddGateway'>) {
             <SerialScanner
               kind="gateway"
               camera={camera}
-              isPaused={step.name !== 'scanning'}
+              isPaused={draft !== null || lastAddedId !== null}
               validateSerial={(serial) => getDuplicateGatewayError(serial, gateways, t)}
-              onSerial={showForm}
-              onTypeSerial={() => showForm(null)}
+              onSerial={openForm}
+              onTypeSerial={() => openForm(null)}
             />
-            {step.name === 'editing' && (
+            {draft && (
               <GatewayFormSheet
                 siteId={siteId}
                 gateways={gateways}
-                scannedSerial={step.scannedSerial}
-                onAdded={showResult}
-                onClose={showScanner}
+                scannedSerial={draft.scannedSerial}
+                onAdded={handleAdded}
+                onClose={closeForm}
               />
             )}
-            {addedGateway && <GatewayResultSheet gateway={addedGateway} />}
+            {addedGateway && (
+              <GatewayResultSheet
+                gateway={addedGateway}
+                onAddDevices={() => leaveScreen(openAddDevice)}
+                onClose={() => leaveScreen(navigation.goBack)}
+              />
+            )}
           </>
         )}
       </QueryView>

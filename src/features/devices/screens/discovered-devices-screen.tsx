@@ -1,11 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { listDiscoveredDevicesOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { OfflineBanner } from '@/components/offline-banner';
 import { QueryView } from '@/components/query-view';
-import { DeviceImage, EmptyState, Screen, ScreenHeader, Skeleton } from '@/components/ui';
+import {
+  DeviceImage,
+  EmptyState,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+  SkeletonGroup,
+} from '@/components/ui';
 import { DiscoveredDevicePicker } from '@/features/devices/components/discovered-device-picker';
 import { useDevices } from '@/features/devices/hooks/use-devices';
 import type { RootScreenProps } from '@/lib/navigation';
@@ -25,10 +31,10 @@ export function DiscoveredDevicesScreen({
     select: (entries) => entries.filter(({ type }) => type !== 'camera'),
   });
   const skeleton = (
-    <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-3 px-4">
+    <SkeletonGroup className="gap-3 px-4">
       <Skeleton className="h-16 rounded-field" />
       <Skeleton className="h-80 rounded-card" />
-    </View>
+    </SkeletonGroup>
   );
 
   return (

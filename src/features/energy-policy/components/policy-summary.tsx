@@ -2,10 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { EnergyPolicy, EnergyReport } from '@/api/generated';
 import { IconTile, ListGroup, ListRow, Text } from '@/components/ui';
-import { formatLimit, POLICY_LIMITS } from '@/features/energy-policy/policy-form';
+import {
+  formatLimit,
+  POLICY_LIMITS,
+  TARIFF_FRACTION_DIGITS,
+} from '@/features/energy-policy/policy-form';
 import { useNumberFormatters } from '@/lib/number-format';
-
-const TARIFF_FRACTION_DIGITS = 6;
 
 export function PolicySummary({ policy, report }: { policy: EnergyPolicy; report: EnergyReport }) {
   const { t } = useTranslation();

@@ -2,7 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '@/components/offline-banner';
 import { QueryView } from '@/components/query-view';
-import { Banner, Screen, ScreenHeader, ScreenScrollView, Skeleton } from '@/components/ui';
+import {
+  Banner,
+  Screen,
+  ScreenHeader,
+  ScreenScrollView,
+  Skeleton,
+  SkeletonGroup,
+} from '@/components/ui';
 import { MeasurementCard } from '@/features/energy-policy/components/measurement-card';
 import { PolicyEditor } from '@/features/energy-policy/components/policy-editor';
 import { PolicySummary } from '@/features/energy-policy/components/policy-summary';
@@ -13,9 +20,11 @@ import type { RootScreenProps } from '@/lib/navigation';
 function PolicySkeleton() {
   return (
     <ScreenScrollView>
-      <Skeleton className="h-44 rounded-card" />
-      <Skeleton className="h-56 rounded-card" />
-      <Skeleton className="h-44 rounded-card" />
+      <SkeletonGroup className="gap-3">
+        <Skeleton className="h-44 rounded-card" />
+        <Skeleton className="h-56 rounded-card" />
+        <Skeleton className="h-44 rounded-card" />
+      </SkeletonGroup>
     </ScreenScrollView>
   );
 }

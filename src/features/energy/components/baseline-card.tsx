@@ -6,12 +6,13 @@ import type { EnergyBaseline } from '@/api/generated';
 import { Button, Card, Text } from '@/components/ui';
 import { ShareBar } from '@/features/energy/components/share-bar';
 import { CardHeading } from '@/features/occupancy/components/card-heading';
+import { formatMeasurementDay } from '@/features/energy-policy/measurement';
 import { useSite } from '@/features/sites/hooks/use-site';
 
 function MeasuringProgress({ baseline }: { baseline: EnergyBaseline }) {
   const { t } = useTranslation();
   const { measuredDayCount, requiredDayCount } = baseline;
-  const label = t('energy.baseline.progress', { day: measuredDayCount + 1, requiredDayCount });
+  const label = formatMeasurementDay(baseline, t);
 
   return (
     <View

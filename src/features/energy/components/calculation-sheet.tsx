@@ -5,13 +5,13 @@ import { ListRow, Sheet, Text } from '@/components/ui';
 import { useFormatEnergy } from '@/features/energy/hooks/use-format-energy';
 import { formatPeriod } from '@/features/energy/periods';
 import { getScaledTodayBaseline, type ReportProps, type Savings } from '@/features/energy/report';
+import { TARIFF_FRACTION_DIGITS } from '@/features/energy-policy/policy-form';
 import { useSite } from '@/features/sites/hooks/use-site';
 import { useSiteClock } from '@/features/sites/hooks/use-site-clock';
 import { getTimezoneCity } from '@/features/sites/timezones';
 import { useNumberFormatters } from '@/lib/number-format';
 
 const FRACTION_DIGITS = 2;
-const TARIFF_FRACTION_DIGITS = 6;
 
 function CalculationRow({ value, ...props }: { title: string; subtitle: string; value: string }) {
   return (

@@ -22,7 +22,7 @@ export function EnergyChart({ siteId, report, query: { period, meterId } }: Repo
 
   function formatPoint({ kwh, isPartial, baselineKwh }: EnergyPoint, isOpen: boolean): string {
     if (kwh === null) {
-      return t(isOpen ? 'energy.chart.future' : 'energy.chart.missing');
+      return t(isOpen ? 'energy.chart.future' : 'common.chart.missing');
     }
     const energy = formatEnergy(kwh);
     if (isOpen || isPartial) {

@@ -30,7 +30,7 @@ function MeterRow({ meter, isSelected, onPress }: MeterRowProps) {
           </Text>
           {isSelected && <Icon name="check-circle" size={18} color="success" />}
           <Text variant="label" color={kwh === null ? 'muted' : 'foreground'} isTabular>
-            {kwh === null ? t('energy.chart.missing') : formatEnergy(kwh)}
+            {kwh === null ? t('common.chart.missing') : formatEnergy(kwh)}
           </Text>
         </View>
         <View className="flex-row flex-wrap items-center gap-x-2">

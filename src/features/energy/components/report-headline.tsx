@@ -21,8 +21,8 @@ export function ReportHeadline({ report }: { report: EnergyReport }) {
     <View accessible>
       <Text variant="heading" className="leading-11.5">
         <Text variant="display" color={VALUE_COLORS[kind]}>
-          {savings ? formatPercent(savings.percent) : formatKwh(report.actualKwh ?? 0)}
-        </Text>{' '}
+          {savings ? formatPercent(savings.percent) : formatKwh(report.actualKwh ?? 0)}{' '}
+        </Text>
         {t(`energy.${kind}.${report.isSoFar ? 'headlineSoFar' : 'headline'}`)}
       </Text>
       {savings && (

@@ -5,7 +5,14 @@ import { RefreshControl, type ScrollView } from 'react-native';
 import type { EnergyReport } from '@/api/generated';
 import { OfflineBanner } from '@/components/offline-banner';
 import { QueryView } from '@/components/query-view';
-import { Button, Screen, ScreenScrollView, SegmentedControl, Skeleton } from '@/components/ui';
+import {
+  Button,
+  Screen,
+  ScreenScrollView,
+  SegmentedControl,
+  Skeleton,
+  SkeletonGroup,
+} from '@/components/ui';
 import { BaselineCard } from '@/features/energy/components/baseline-card';
 import { ExportEnergyButton } from '@/features/energy/components/export-energy-button';
 import { MeterList } from '@/features/energy/components/meter-list';
@@ -84,10 +91,10 @@ export function EnergyScreen({ route }: Pick<SiteTabProps<'Energy'>, 'route'>) {
         <QueryView
           query={result}
           skeleton={
-            <>
+            <SkeletonGroup className="gap-3">
               <Skeleton className="h-104 rounded-card" />
               <Skeleton className="h-56 rounded-card" />
-            </>
+            </SkeletonGroup>
           }
         >
           {renderReport}

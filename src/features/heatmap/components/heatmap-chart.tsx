@@ -9,13 +9,7 @@ import { useNumberFormatters } from '@/lib/number-format';
 import { formatWeekday } from '@/lib/time';
 import { HOUR_AXIS_LABELS, WEEK_DAYS } from '@/lib/time-window';
 
-import {
-  describeCell,
-  describeWeekday,
-  findPeakCell,
-  getScaleMaximum,
-  type HeatmapCell,
-} from '../heatmap-cells';
+import { describeCell, describeWeekday, findPeakCell, type HeatmapCell } from '../heatmap-cells';
 import { HeatmapCanvas } from './heatmap-canvas';
 import { HeatmapLegend } from './heatmap-legend';
 import type { HeatmapPeriod } from '../hooks/use-occupancy-heatmap';
@@ -85,7 +79,7 @@ export function HeatmapChart({ cells, period }: { cells: HeatmapCell[]; period: 
           </View>
         </View>
       </View>
-      <HeatmapLegend scaleMaximum={getScaleMaximum(cells)} />
+      <HeatmapLegend cells={cells} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
-import { Banner, Skeleton } from '@/components/ui';
+import { Banner, Skeleton, SkeletonGroup } from '@/components/ui';
 import { useIsOnline } from '@/lib/connection';
 
 import { hasData, listCells } from '../heatmap-cells';
@@ -21,7 +21,11 @@ export function HeatmapContent({ siteId, query, hasNoSensor }: HeatmapContentPro
     return <Banner className="mt-3" message={t('errors.offline.nothingCached')} />;
   }
   if (isPending) {
-    return <Skeleton className="mt-3 h-48" />;
+    return (
+      <SkeletonGroup>
+        <Skeleton className="mt-3 h-48" />
+      </SkeletonGroup>
+    );
   }
   if (!data) {
     const action = { label: t('common.retry'), onPress: () => void refetch() };

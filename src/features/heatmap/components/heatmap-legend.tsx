@@ -4,13 +4,14 @@ import { View } from 'react-native';
 import { AxisLabel, LegendItem } from '@/components/charts';
 import { useNumberFormatters } from '@/lib/number-format';
 
-import { getShareOpacity } from '../heatmap-cells';
+import { getScaleMaximum, getShareOpacity, type HeatmapCell } from '../heatmap-cells';
 
 const SCALE_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
 
-export function HeatmapLegend({ scaleMaximum }: { scaleMaximum: number }) {
+export function HeatmapLegend({ cells }: { cells: HeatmapCell[] }) {
   const { t } = useTranslation();
   const { formatPercent } = useNumberFormatters();
+  const scaleMaximum = getScaleMaximum(cells);
   const shares = SCALE_FRACTIONS.map((fraction) => fraction * scaleMaximum);
 
   return (
@@ -30,9 +31,11 @@ export function HeatmapLegend({ scaleMaximum }: { scaleMaximum: number }) {
           ))}
         </View>
       </LegendItem>
-      <LegendItem label={t('common.chart.missing')}>
-        <View className="size-[3px] rounded-full bg-fill-strong" />
-      </LegendItem>
+      {cells.some(({ share }) => share === null) && (
+        <LegendItem label={t('common.chart.missing')}>
+          <View className="size-[3px] rounded-full bg-fill-strong" />
+        </LegendItem>
+      )}
     </View>
   );
 }

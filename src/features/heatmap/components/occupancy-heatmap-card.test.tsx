@@ -55,6 +55,15 @@ test('the legend ends at the peak share, rounded up', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the legend omits "No data" when every hour has data', async () => {
+  await renderCard({
+    prepareApi: (api) => api.respond('getOccupancyHeatmap', () => buildOccupancyHeatmap(() => 0.5)),
+  });
+  await screen.findByRole('adjustable');
+
+  expect(screen.queryByText('No data', { includeHiddenElements: true })).toBeNull();
+});
+
 test('a day requests its week', async () => {
   const { api } = await renderCard({ props: { period: 'day', date: '2027-01-05' } });
   await screen.findByText(/^Week's peak/);

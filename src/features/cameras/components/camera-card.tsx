@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Device, Zone } from '@/api/generated';
+import { Badge, Card, DeviceImage, Icon, ListRow, ZoneArtwork } from '@/components/ui';
+import { ALERT_KIND_STYLES } from '@/features/alerts/alert-kinds';
+import { useZoneAlert } from '@/features/alerts/hooks/use-alerts';
+import { useZone } from '@/features/zones/hooks/use-zones';
+import { MODE_APPEARANCES } from '@/features/zones/zone-modes';
+
+function ZoneBadges({ zone }: { zone: Zone }) {
+  const { t } = useTranslation();
+  const alert = useZoneAlert(zone.siteId, zone.id);
+
+  return (
+    <View className="absolute inset-x-2.5 top-2.5 items-start gap-1.5">
+      {alert && (
+        <Badge label={t(`alerts.kinds.${alert.kind}`)} {...ALERT_KIND_STYLES[alert.kind]} />
+      )}
+      {zone.mode === 'antitheft' && (
+        <Badge label={t('zones.modes.antitheft')} {...MODE_APPEARANCES.antitheft} />
+      )}
+      {zone.occupancy === 'occupied' && (
+        <Badge label={t('zones.occupancy.occupied')} icon="walk" tone="success" />
+      )}
+    </View>
+  );
+}
+
+/** Shows the camera's zone as artwork, so that a list opens no streams. */
+export function CameraCard({ camera, onPress }: { camera: Device; onPress: () => void }) {
+  const { t } = useTranslation();
+  const { data: zone } = useZone(camera.siteId, camera.zoneId);
+
+  return (
+    <Card
+      accessibilityHint={t('devices.tileHints.liveView')}
+      onPress={onPress}
+      className="p-1.5 pb-0"
+    >
+      <View className="h-40 items-center justify-center overflow-hidden rounded-[18px] bg-background">
+        {zone && <ZoneArtwork kind={zone.artwork} width={160} level={zone.lights.level} hasHalo />}
+        {zone && <ZoneBadges zone={zone} />}
+      </View>
+      <View className="px-2.5">
+        <ListRow
+          leading={<DeviceImage type="camera" size={40} />}
+          title={camera.name}
+          subtitle={zone?.name}
+          trailing={
+            <View className="size-11 items-center justify-center rounded-full bg-primary">
+              <Icon name="play" size={24} color="on-primary" />
+            </View>
+          }
+        />
+      </View>
+    </Card>
+  );
+}
