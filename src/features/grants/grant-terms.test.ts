@@ -36,12 +36,23 @@ it.each([
   ['2027-03-08', null, 'Always · from 8 Mar'],
   ['2027-02-01', '2027-03-31', 'Always · until 31 Mar'],
   ['2027-03-08', '2028-03-07', 'Always · 8 Mar to 7 Mar 2028'],
-  ['2027-03-01', '2027-03-01', 'Always · today only'],
-  ['2027-03-02', '2027-03-02', 'Always · 2 Mar only'],
+  ['2027-03-01', '2027-03-01', 'Today only · all day'],
+  ['2027-03-02', '2027-03-02', '2 Mar only · all day'],
 ])('formats validity from %s until %s as "%s"', (validFrom, validUntil, expected) => {
   const terms = { ...UNLIMITED_TERMS, validFrom, validUntil };
 
   expect(formatGrantTerms(terms, '2027-03-01', t)).toBe(expected);
+});
+
+it('formats a single day by its date and times, without weekdays', () => {
+  const terms = {
+    ...UNLIMITED_TERMS,
+    ...MONDAY_DAYTIME,
+    validFrom: '2027-03-08',
+    validUntil: '2027-03-08',
+  };
+
+  expect(formatGrantTerms(terms, '2027-03-01', t)).toBe('8 Mar only · 08:00 – 18:00');
 });
 
 it('states that a grant excludes closed days', () => {

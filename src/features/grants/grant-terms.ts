@@ -1,7 +1,14 @@
 import type { TFunction } from 'i18next';
 
 import { addDays, formatDate, getSiteDate, getSiteMinute, getWeekday } from '@/lib/time';
-import { formatTimeWindow, parseClockTime, type TimeWindow, WEEK_DAYS } from '@/lib/time-window';
+import {
+  formatTimeRange,
+  formatTimeWindow,
+  isAlways,
+  parseClockTime,
+  type TimeWindow,
+  WEEK_DAYS,
+} from '@/lib/time-window';
 
 export type GrantHolder = { membershipId: string } | { groupId: string };
 
@@ -15,6 +22,11 @@ export type GrantTerms = TimeWindow & {
 export function pickGrantTerms(source: GrantTerms): GrantTerms {
   const { days, from, to, endsNextDay, validFrom, validUntil, validOnClosedDays } = source;
   return { days, from, to, endsNextDay, validFrom, validUntil, validOnClosedDays };
+}
+
+/** Returns the date of a grant that is valid on one date only, or else null. */
+export function getSingleDate({ validFrom, validUntil }: GrantTerms): string | null {
+  return validFrom === validUntil ? validFrom : null;
 }
 
 /** Returns the date on which the last window ends, or null if the grant never expires. */
@@ -51,11 +63,6 @@ function formatValidity(
 ): string | null {
   const from = validFrom && formatDate(validFrom, today, t);
   const until = validUntil && formatDate(validUntil, today, t);
-  if (from && validFrom === validUntil) {
-    return validFrom === today
-      ? t('grants.validity.today')
-      : t('grants.validity.singleDay', { from });
-  }
   if (validFrom !== null && validFrom > today) {
     return until
       ? t('grants.validity.range', { from, until })
@@ -64,10 +71,22 @@ function formatValidity(
   return until && t('grants.validity.until', { until });
 }
 
-/** Returns, for example, "Sat 09:00 – 12:00 · until 31 Jan". */
+function formatSingleDay(terms: GrantTerms, date: string, today: string, t: TFunction): string[] {
+  const isAllDay = isAlways({ ...terms, days: WEEK_DAYS });
+  return [
+    date === today
+      ? t('grants.validity.today')
+      : t('grants.validity.singleDay', { date: formatDate(date, today, t) }),
+    isAllDay ? t('time.allDay') : formatTimeRange(terms, t),
+  ];
+}
+
+/** Returns, for example, "Sat 09:00 – 12:00 · until 31 Jan" or "Today only · 13:00 – 17:00". */
 export function formatGrantTerms(terms: GrantTerms, today: string, t: TFunction): string {
+  const singleDate = getSingleDate(terms);
+  const periodParts = singleDate
+    ? formatSingleDay(terms, singleDate, today, t)
+    : [formatTimeWindow(terms, t), formatValidity(terms, today, t)];
   const closedDaysText = terms.validOnClosedDays ? null : t('grants.validity.notOnClosedDays');
-  return [formatTimeWindow(terms, t), formatValidity(terms, today, t), closedDaysText]
-    .filter(Boolean)
-    .join(' · ');
+  return [...periodParts, closedDaysText].filter(Boolean).join(' · ');
 }

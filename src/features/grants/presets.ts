@@ -1,4 +1,4 @@
-import type { GrantTerms } from '@/features/grants/grant-terms';
+import { getSingleDate, type GrantTerms } from '@/features/grants/grant-terms';
 import { getSiteDate, getSiteMinute, getWeekday } from '@/lib/time';
 import {
   ALWAYS_WINDOW,
@@ -7,9 +7,10 @@ import {
   MIDNIGHT,
   MONDAY_TO_FRIDAY,
   OFFICE_HOURS,
+  WEEK_DAYS,
 } from '@/lib/time-window';
 
-export const PRESETS = ['always', 'weekdays', 'today', 'custom'] as const;
+export const PRESETS = ['always', 'weekdays', 'singleDay', 'custom'] as const;
 
 export type Preset = (typeof PRESETS)[number];
 
@@ -20,9 +21,9 @@ export const UNLIMITED_TERMS: GrantTerms = {
   validOnClosedDays: true,
 };
 
-export function findPreset(terms: GrantTerms, today: string): Preset {
-  if (terms.validFrom === today && terms.validUntil === today) {
-    return 'today';
+export function findPreset(terms: GrantTerms): Preset {
+  if (getSingleDate(terms) !== null) {
+    return 'singleDay';
   }
   if (isAlways(terms)) {
     return 'always';
@@ -33,6 +34,18 @@ export function findPreset(terms: GrantTerms, today: string): Preset {
 /** `days` must be sorted. */
 export function isMondayToFriday(days: readonly number[]): boolean {
   return days.join() === MONDAY_TO_FRIDAY.join();
+}
+
+export function limitToDate(terms: GrantTerms, date: string): GrantTerms {
+  return { ...terms, days: [getWeekday(date)], validFrom: date, validUntil: date };
+}
+
+/** Returns single-day `terms` without the limits that would keep `nextPreset` to that day. */
+export function removeSingleDayLimit(terms: GrantTerms, nextPreset: Preset): GrantTerms {
+  // Custom keeps the dates, and a later `validUntil` must then add every day up to it.
+  return nextPreset === 'custom'
+    ? { ...terms, days: WEEK_DAYS }
+    : { ...terms, validFrom: null, validUntil: null };
 }
 
 /** Returns `terms` with the values that `preset` sets. `now` is in epoch milliseconds. */
@@ -49,17 +62,12 @@ export function applyPreset(
       return { ...terms, ...OFFICE_HOURS, days: MONDAY_TO_FRIDAY };
     case 'custom':
       return isAlways(terms) ? { ...terms, ...OFFICE_HOURS } : terms;
-    case 'today': {
-      const today = getSiteDate(utcOffsetMinutes, now);
+    case 'singleDay':
       return {
-        ...terms,
-        days: [getWeekday(today)],
+        ...limitToDate(terms, getSiteDate(utcOffsetMinutes, now)),
         from: formatClockTime(getSiteMinute(utcOffsetMinutes, now)),
         to: MIDNIGHT,
         endsNextDay: true,
-        validFrom: today,
-        validUntil: today,
       };
-    }
   }
 }

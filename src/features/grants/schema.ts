@@ -19,12 +19,12 @@ export function createGrantSchema(utcOffsetMinutes: number, t: TFunction) {
         validOnClosedDays: z.boolean(),
         disarmZoneIds: z.array(z.string()),
       })
-      // The "today" preset has no date fields, so its expiry is reported on the end time.
-      .refine((values) => values.preset !== 'today' || !isExpired(values), {
+      // The `singleDay` preset has no `validUntil` field, so its expiry is reported on the end time.
+      .refine((values) => values.preset !== 'singleDay' || !isExpired(values), {
         path: ['to'],
         error: t('grants.form.endPassed'),
       })
-      .refine((values) => values.preset === 'today' || !isExpired(values), {
+      .refine((values) => values.preset === 'singleDay' || !isExpired(values), {
         path: ['validUntil'],
         error: t('grants.form.lastDayPassed'),
       })

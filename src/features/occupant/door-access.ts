@@ -42,6 +42,12 @@ export function describeDoorAccess(access: DoorAccess, today: string, t: TFuncti
     : t('occupant.access.ended');
 }
 
+/** Returns the door that can be opened now, if there is exactly one. */
+export function findOnlyAllowedDoor(doors: Door[]): Door | undefined {
+  const allowedDoors = doors.filter(({ access }) => access.isAllowed);
+  return allowedDoors.length === 1 ? allowedDoors[0] : undefined;
+}
+
 /** Returns when access to any of `doors` next starts or ends, in epoch milliseconds, or Infinity. */
 export function getNextAccessChangeTime(doors: Door[]): number {
   const timestamps = doors.flatMap(({ access }) => access.until ?? access.nextStart ?? []);

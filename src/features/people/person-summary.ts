@@ -6,6 +6,10 @@ export function filterPersonGroups(person: Membership, groups: AccessGroup[] = [
   return groups.filter((group) => person.groupIds.includes(group.id));
 }
 
+export function formatDoorCount({ role, doorCount }: Membership, t: TFunction): string {
+  return role === 'occupant' ? t('people.doorCount', { count: doorCount }) : t('people.allDoors');
+}
+
 /** Returns a row's second line, such as "Staff · 2 doors · Open office". */
 export function formatPersonSummary(
   person: Membership,
@@ -18,10 +22,10 @@ export function formatPersonSummary(
     person.role === 'occupant'
       ? [
           groupNames.join(', ') || roleName,
-          t('people.doorCount', { count: person.doorCount }),
+          formatDoorCount(person, t),
           person.zoneId && site.zoneNames?.[person.zoneId],
         ]
-      : [roleName, t('people.allDoors')];
+      : [roleName, formatDoorCount(person, t)];
 
   return parts.filter(Boolean).join(' · ');
 }

@@ -32,19 +32,22 @@ function DateRangeForm({ value, today, onChange }: DateRangeFormProps) {
           />
         ))}
       </View>
-      <DateField
-        label={t('access.filters.firstDate')}
-        value={firstDate}
-        onChange={setFirstDate}
-        {...fieldProps}
-      />
-      <DateField
-        label={t('access.filters.lastDate')}
-        value={lastDate}
-        onChange={setLastDate}
-        error={isReversed ? t('errors.codes.last_day_before_first') : undefined}
-        {...fieldProps}
-      />
+      <View>
+        <DateField
+          label={t('access.filters.firstDate')}
+          value={firstDate}
+          onChange={setFirstDate}
+          {...fieldProps}
+        />
+        <View className="h-px bg-divider" />
+        <DateField
+          label={t('access.filters.lastDate')}
+          value={lastDate}
+          onChange={setLastDate}
+          error={isReversed ? t('errors.codes.last_day_before_first') : undefined}
+          {...fieldProps}
+        />
+      </View>
       <Button
         label={t('access.filters.apply')}
         isDisabled={isReversed}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import type { Door } from '@/api/generated';
-import { Card, DeviceImage, Skeleton, Text } from '@/components/ui';
+import { Card, DeviceImage, Text } from '@/components/ui';
 import { tv } from '@/components/ui/variants';
 import { DoorStatusText } from '@/features/access/components/door-status-text';
 import { OpenDoorButton } from '@/features/access/components/open-door-button';
@@ -71,19 +71,6 @@ export function DoorCard({ door, idleText, distanceMeters, onPress }: DoorCardPr
         )}
         <OpenDoorButton door={door} control={control} />
       </View>
-    </Card>
-  );
-}
-
-export function DoorCardSkeleton() {
-  return (
-    <Card className="flex-row items-center gap-3">
-      <Skeleton className="h-13 w-10" />
-      <View className="flex-1 gap-2">
-        <Skeleton className="h-4 w-3/4" />
-        <Skeleton className="h-3 w-1/2" />
-      </View>
-      <Skeleton className="h-11 w-24 rounded-full" />
     </Card>
   );
 }

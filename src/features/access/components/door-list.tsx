@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, View } from 'react-native';
+import { RefreshControl } from 'react-native';
 
-import type { Door } from '@/api/generated';
 import { QueryView } from '@/components/query-view';
 import { DeviceImage, EmptyState, ScreenScrollView } from '@/components/ui';
-import { DoorCard, DoorCardSkeleton } from '@/features/access/components/door-card';
+import { DoorCard } from '@/features/access/components/door-card';
+import { DoorListSkeleton } from '@/features/access/components/door-list-skeleton';
 import { DoorSettingsSheet } from '@/features/access/components/door-settings-sheet';
 import { RecentAccessEvents } from '@/features/access/components/recent-access-events';
 import { useDoors } from '@/features/access/hooks/use-doors';
 import { usePosition } from '@/features/positioning/hooks/use-position';
 import { findNearestDoor } from '@/features/positioning/nearest-door';
+import { useEditorState } from '@/lib/use-editor-state';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 
 type DoorListProps = { siteId: string; onOpenLog: () => void };
@@ -24,28 +24,13 @@ export function DoorList({ siteId, onOpenLog }: DoorListProps) {
   const doorsQuery = useDoors(siteId);
   const { position } = usePosition();
   const nearest = findNearestDoor(doorsQuery.data ?? [], position);
-  // The id outlasts `isSheetOpen`, so that the sheet keeps its content while it closes.
-  const [selectedDoorId, setSelectedDoorId] = useState<string>();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { item: selectedDoorId, isOpen, openEditor, closeEditor } = useEditorState<string>();
   const selectedDoor = doorsQuery.data?.find(({ id }) => id === selectedDoorId);
-
-  function openSettings(door: Door) {
-    setSelectedDoorId(door.id);
-    setIsSheetOpen(true);
-  }
-
-  const skeleton = (
-    <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-3">
-      <DoorCardSkeleton />
-      <DoorCardSkeleton />
-      <DoorCardSkeleton />
-    </View>
-  );
 
   return (
     <>
       <ScreenScrollView refreshControl={<RefreshControl {...refreshProps} />}>
-        <QueryView query={doorsQuery} skeleton={skeleton}>
+        <QueryView query={doorsQuery} skeleton={<DoorListSkeleton doorCount={3} />}>
           {(doors) =>
             doors.length > 0 ? (
               <>
@@ -56,7 +41,7 @@ export function DoorList({ siteId, onOpenLog }: DoorListProps) {
                     distanceMeters={
                       nearest?.doorId === door.id ? nearest.distanceMeters : undefined
                     }
-                    onPress={() => openSettings(door)}
+                    onPress={() => openEditor(door.id)}
                   />
                 ))}
                 <RecentAccessEvents siteId={siteId} onSeeAll={onOpenLog} />
@@ -69,7 +54,7 @@ export function DoorList({ siteId, onOpenLog }: DoorListProps) {
                 action={{
                   label: t('access.noDoors.action'),
                   icon: 'plus',
-                  onPress: () => navigation.navigate('AddDevice', { siteId }),
+                  onPress: () => navigation.navigate('AddDevice', { siteId, type: 'door' }),
                 }}
               />
             )
@@ -80,8 +65,8 @@ export function DoorList({ siteId, onOpenLog }: DoorListProps) {
         <DoorSettingsSheet
           key={selectedDoor.id}
           door={selectedDoor}
-          isOpen={isSheetOpen}
-          onClose={() => setIsSheetOpen(false)}
+          isOpen={isOpen}
+          onClose={closeEditor}
         />
       )}
     </>

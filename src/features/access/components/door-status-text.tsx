@@ -18,15 +18,24 @@ export function DoorStatusText({ door, control, idleText, className }: DoorStatu
   const { t } = useTranslation();
   const { today } = useSiteClock(door.siteId);
   const { text, color } = describeDoorStatus(door, control, { today, idleText, t });
+  // A refusal says why the door stayed locked, and `idleText` says when to come back.
+  const hasNextAccessLine = Boolean(control.failure && idleText && door.access.nextStart);
 
   return (
-    <Text
-      variant="caption"
-      color={color}
-      isTabular={control.remainingSeconds > 0}
-      className={className}
-    >
-      {text}
-    </Text>
+    <>
+      <Text
+        variant="caption"
+        color={color}
+        isTabular={control.remainingSeconds > 0}
+        className={className}
+      >
+        {text}
+      </Text>
+      {hasNextAccessLine && (
+        <Text variant="caption" color="muted" className={className}>
+          {idleText}
+        </Text>
+      )}
+    </>
   );
 }

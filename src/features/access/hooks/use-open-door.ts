@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { type Command, type Door, openDoor } from '@/api/generated';
 import { describeUnlockFailure } from '@/features/access/unlock-failure';
 import { useTrackedCommand } from '@/features/commands/hooks/use-tracked-command';
+import { announceMessage } from '@/lib/announcements';
 import { useNowSelector } from '@/lib/time';
 
 const SECOND_MS = 1000;
@@ -42,9 +42,7 @@ export function useOpenDoor(door: Door): DoorControl {
     const startTime = Date.now();
     if (command?.status === 'done') {
       setOutcome({ startTime, durationSeconds: command.value.unlockSeconds ?? door.unlockSeconds });
-      AccessibilityInfo.announceForAccessibility(
-        t('access.buttonLabel.unlocked', { name: door.name }),
-      );
+      announceMessage(t('access.buttonLabel.unlocked', { name: door.name }));
     } else {
       const failure = describeUnlockFailure(command, error, t);
       setOutcome({ startTime, durationSeconds: FAILURE_DISPLAY_SECONDS, failure });

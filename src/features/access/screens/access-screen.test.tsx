@@ -19,7 +19,10 @@ it('leads from the empty state to Add device', async () => {
 
   await pressButton('Add device');
 
-  expect(navigation.getCurrentRoute().name).toBe('AddDevice');
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'AddDevice',
+    params: { type: 'door' },
+  });
 });
 
 it('lists members in the People segment', async () => {

@@ -26,14 +26,14 @@ function renderGrant() {
 it('counts only existing zones on the grant row', async () => {
   await renderGrant();
 
-  expect(await screen.findByText(/turns off Anti-theft in 1 zone$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Turns off Anti-theft in 1 zone$/)).toBeOnTheScreen();
 });
 
 it('saves the selected zones without the deleted one', async () => {
   const { api } = await renderGrant();
 
   await pressButton(/Main entrance/);
-  await pressButton(/^Turns off Anti-theft in/);
+  await pressButton(/So that coming in raises no alert/);
   await toggleCheckbox('Store room');
   await pressButton('Done');
   await pressButton('Save');

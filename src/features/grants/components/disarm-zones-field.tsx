@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { QueryView } from '@/components/query-view';
 import { Banner, Button, Icon, Sheet, Skeleton, Text } from '@/components/ui';
@@ -28,11 +28,14 @@ export function DisarmZonesField({ siteId, zoneIds, onChange, error }: DisarmZon
         role="button"
         aria-expanded={isOpen}
         onPress={() => setIsOpen(true)}
-        className="min-h-12 flex-row items-center gap-2 border-t border-divider active:opacity-70"
+        className="min-h-12 flex-row items-center gap-2 border-t border-divider py-2 active:opacity-70"
       >
-        <Text variant="label" className="flex-1">
-          {t('grants.disarm.label')}
-        </Text>
+        <View className="flex-1">
+          <Text variant="label">{t('grants.disarm.label')}</Text>
+          <Text variant="caption" color="muted">
+            {t('grants.disarm.description')}
+          </Text>
+        </View>
         <Text color="muted">{t('grants.disarm.zoneCount', { count })}</Text>
         <Icon name="chevron-right" color="muted" />
       </Pressable>

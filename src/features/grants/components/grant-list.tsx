@@ -26,16 +26,18 @@ function GrantRow({ siteId, grant, isInherited, onPress }: GrantRowProps) {
   const status = useNowSelector((now) => getGrantStatus(grant, utcOffsetMinutes, now));
   const tone = STATUS_TONES[status];
   const disarmZoneCount = omitDeletedZoneIds(grant.disarmZoneIds, useZones(siteId).data).length;
-  const subtitleParts = [
-    formatGrantTerms(grant, today, t),
+  const termsText = formatGrantTerms(grant, today, t);
+  const subtitleLines = [
+    isInherited
+      ? t('grants.list.throughGroup', { terms: termsText, name: grant.groupName })
+      : termsText,
     disarmZoneCount > 0 && t('grants.disarm.summary', { count: disarmZoneCount }),
-    isInherited && t('grants.list.throughGroup', { name: grant.groupName }),
   ];
 
   return (
     <ListRow
       title={grant.doorName}
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      subtitle={subtitleLines.filter(Boolean).join('\n')}
       leading={<IconTile icon="door" tone={tone} />}
       trailing={
         status === 'valid' ? undefined : <Badge label={t(`grants.list.${status}`)} tone={tone} />

@@ -94,10 +94,10 @@ it('disables submission while offline', async () => {
 });
 
 describe('presets', () => {
-  it("limits Today to the site's date, from the site's current time", async () => {
+  it("limits One day to the site's date, from the site's current time", async () => {
     const { submitForm } = await renderSheet();
 
-    await selectOption('Today');
+    await selectOption('One day');
     await pickDateTime('Until', '17:00');
 
     expect(await submitForm()).toMatchObject({
@@ -110,9 +110,9 @@ describe('presets', () => {
     });
   });
 
-  it('rejects a Today window that has already ended', async () => {
+  it('rejects a One day window that has already ended', async () => {
     await renderSheet();
-    await selectOption('Today');
+    await selectOption('One day');
     await pickDateTime('From', '01:00');
     await pickDateTime('Until', '05:00');
 
@@ -121,10 +121,10 @@ describe('presets', () => {
     expect(await screen.findByText(/This time has already passed/)).toBeOnTheScreen();
   });
 
-  it("clears Today's dates when Weekdays is selected", async () => {
+  it('clears the dates of One day when Weekdays is selected', async () => {
     const { submitForm } = await renderSheet();
 
-    await selectOption('Today');
+    await selectOption('One day');
     await selectOption('Weekdays');
 
     expect(await submitForm()).toMatchObject({
@@ -133,6 +133,33 @@ describe('presets', () => {
       to: '18:00',
       validFrom: null,
       validUntil: null,
+    });
+  });
+
+  it('moves One day to another date and its weekday', async () => {
+    const { submitForm } = await renderSheet();
+    await selectOption('One day');
+
+    await pickDateTime('Date', '2027-03-05');
+
+    expect(await submitForm()).toMatchObject({
+      days: [5],
+      validFrom: '2027-03-05',
+      validUntil: '2027-03-05',
+    });
+  });
+
+  it('includes the added days when One day is extended under Custom', async () => {
+    const { submitForm } = await renderSheet();
+    await selectOption('One day');
+
+    await selectOption('Custom');
+    await pickDateTime('Valid until', '2027-03-04');
+
+    expect(await submitForm()).toMatchObject({
+      days: ALWAYS_WINDOW.days,
+      validFrom: '2027-03-02',
+      validUntil: '2027-03-04',
     });
   });
 

@@ -6,10 +6,17 @@ import { DateField } from '@/components/date-field';
 import { TIME_WINDOW_FIELD_NAMES, TimeWindowFields } from '@/components/time-window-fields';
 import { Banner, getErrorText, SegmentedControl, SwitchRow } from '@/components/ui';
 import { DisarmZonesField } from '@/features/grants/components/disarm-zones-field';
+import type { GrantTerms } from '@/features/grants/grant-terms';
 import type { GrantForm } from '@/features/grants/hooks/use-grant-form';
-import { applyPreset, isMondayToFriday, type Preset, PRESETS } from '@/features/grants/presets';
+import {
+  applyPreset,
+  isMondayToFriday,
+  limitToDate,
+  type Preset,
+  PRESETS,
+  removeSingleDayLimit,
+} from '@/features/grants/presets';
 import { useSiteClock } from '@/features/sites/hooks/use-site-clock';
-import { formatDate, formatWeekday, getWeekday } from '@/lib/time';
 
 const DATE_FIELD_NAMES = ['validFrom', 'validUntil'] as const;
 const TERM_FIELD_NAMES = [...Object.values(TIME_WINDOW_FIELD_NAMES), ...DATE_FIELD_NAMES];
@@ -45,19 +52,19 @@ export function GrantTermsFields({ form, siteId }: { form: GrantForm; siteId: st
   const preset = useStore(form.store, ({ values }) =>
     values.preset === 'weekdays' && !isMondayToFriday(values.days) ? 'custom' : values.preset,
   );
+  const validFrom = useStore(form.store, ({ values }) => values.validFrom);
 
-  function selectPreset(nextPreset: Preset) {
-    const { values } = form.state;
-    // The dates of "today" would limit a weekly preset to one day.
-    const shouldClearDates = preset === 'today' && nextPreset !== 'custom';
-    const currentTerms = shouldClearDates
-      ? { ...values, validFrom: null, validUntil: null }
-      : values;
-    const terms = applyPreset(nextPreset, currentTerms, utcOffsetMinutes, Date.now());
+  function setTerms(terms: GrantTerms, nextPreset: Preset) {
     TERM_FIELD_NAMES.forEach((name) =>
       form.setFieldValue(name, terms[name], { dontValidate: true }),
     );
     form.setFieldValue('preset', nextPreset);
+  }
+
+  function selectPreset(nextPreset: Preset) {
+    const { values } = form.state;
+    const terms = preset === 'singleDay' ? removeSingleDayLimit(values, nextPreset) : values;
+    setTerms(applyPreset(nextPreset, terms, utcOffsetMinutes, Date.now()), nextPreset);
   }
 
   return (
@@ -72,14 +79,13 @@ export function GrantTermsFields({ form, siteId }: { form: GrantForm; siteId: st
           />
         )}
       </form.Field>
-      {preset === 'today' && (
-        <Banner
-          tone="success"
-          icon="calendar-today"
-          message={t('grants.form.todayHint', {
-            day: formatWeekday(getWeekday(today), 'long'),
-            date: formatDate(today, today, t),
-          })}
+      {preset === 'singleDay' && (
+        <DateField
+          label={t('grants.form.date')}
+          placeholder={t('time.today')}
+          today={today}
+          value={validFrom === today ? null : validFrom}
+          onChange={(date) => setTerms(limitToDate(form.state.values, date ?? today), preset)}
         />
       )}
       {preset === 'always' ? (
@@ -88,30 +94,34 @@ export function GrantTermsFields({ form, siteId }: { form: GrantForm; siteId: st
         <TimeWindowFields
           form={form}
           fields={TIME_WINDOW_FIELD_NAMES}
-          hasDaysField={preset !== 'today'}
+          hasDaysField={preset !== 'singleDay'}
         />
       )}
-      {preset !== 'today' && <ValidityFields form={form} today={today} />}
-      <form.Field name="validOnClosedDays">
-        {({ state, handleChange }) => (
-          <SwitchRow
-            label={t('grants.form.validOnClosedDays')}
-            description={t('grants.form.validOnClosedDaysHint')}
-            isOn={state.value}
-            onChange={handleChange}
-          />
-        )}
-      </form.Field>
-      <form.Field name="disarmZoneIds">
-        {({ state, handleChange }) => (
-          <DisarmZonesField
-            siteId={siteId}
-            zoneIds={state.value}
-            onChange={handleChange}
-            error={getErrorText(state.meta)}
-          />
-        )}
-      </form.Field>
+      <View>
+        {preset !== 'singleDay' && <ValidityFields form={form} today={today} />}
+        <form.Field name="disarmZoneIds">
+          {({ state, handleChange }) => (
+            <DisarmZonesField
+              siteId={siteId}
+              zoneIds={state.value}
+              onChange={handleChange}
+              error={getErrorText(state.meta)}
+            />
+          )}
+        </form.Field>
+        <form.Field name="validOnClosedDays">
+          {({ state, handleChange }) => (
+            <View className="border-t border-divider pt-2">
+              <SwitchRow
+                label={t('grants.form.validOnClosedDays')}
+                description={t('grants.form.validOnClosedDaysHint')}
+                isOn={state.value}
+                onChange={handleChange}
+              />
+            </View>
+          )}
+        </form.Field>
+      </View>
     </>
   );
 }

@@ -20,13 +20,13 @@ type GrantFormOptions = {
   onSaved: () => void;
 };
 
-function buildDefaultValues({ grant, doors }: GrantFormOptions, today: string): GrantFormValues {
+function buildDefaultValues({ grant, doors }: GrantFormOptions): GrantFormValues {
   if (grant) {
     return {
       ...pickGrantTerms(grant),
       deviceIds: [grant.deviceId],
       disarmZoneIds: grant.disarmZoneIds,
-      preset: findPreset(grant, today),
+      preset: findPreset(grant),
     };
   }
   const deviceIds = doors.length === 1 ? doors.map((door) => door.id) : [];
@@ -36,7 +36,7 @@ function buildDefaultValues({ grant, doors }: GrantFormOptions, today: string): 
 export function useGrantForm(options: GrantFormOptions) {
   const { siteId, holder, grant, onSaved } = options;
   const { t } = useTranslation();
-  const { today, utcOffsetMinutes } = useSiteClock(siteId);
+  const { utcOffsetMinutes } = useSiteClock(siteId);
   const { createGrants, updateGrant } = useGrantMutations(siteId);
   const { data: zones } = useZones(siteId);
 
@@ -56,7 +56,7 @@ export function useGrantForm(options: GrantFormOptions) {
   }
 
   return useAppForm({
-    defaultValues: buildDefaultValues(options, today),
+    defaultValues: buildDefaultValues(options),
     validationLogic: revalidateLogic(),
     validators: { onDynamic: createGrantSchema(utcOffsetMinutes, t) },
     onSubmit: async ({ value, formApi }) => {

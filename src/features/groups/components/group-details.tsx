@@ -1,24 +1,18 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AccessGroup, Membership } from '@/api/generated';
+import { ListSkeleton } from '@/components/list-skeleton';
 import { getPaginationProps } from '@/components/pagination';
 import { QueryView } from '@/components/query-view';
-import {
-  IconTile,
-  ListGroup,
-  ListItemFrame,
-  ListRow,
-  Skeleton,
-  useContentPadding,
-} from '@/components/ui';
+import { IconTile, ListGroup, ListItemFrame, ListRow, useContentPadding } from '@/components/ui';
 import { GroupGrants } from '@/features/groups/components/group-grants';
 import { GroupMemberRow } from '@/features/groups/components/group-member-row';
 import { GroupMembersHeader } from '@/features/groups/components/group-members-header';
 import { RemoveMemberSheet } from '@/features/groups/components/remove-member-sheet';
 import { usePeople } from '@/features/people/hooks/use-people';
+import { useEditorState } from '@/lib/use-editor-state';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 
 function NoMembersCard() {
@@ -41,13 +35,7 @@ export function GroupDetails({ siteId, group }: { siteId: string; group: AccessG
   const refreshProps = usePullToRefresh();
   const membersQuery = usePeople(siteId, { groupId: group.id });
   const members = membersQuery.data?.people ?? [];
-  const [selectedMember, setSelectedMember] = useState<Membership>();
-  const [isRemoveSheetOpen, setIsRemoveSheetOpen] = useState(false);
-
-  function confirmRemoval(member: Membership) {
-    setSelectedMember(member);
-    setIsRemoveSheetOpen(true);
-  }
+  const removal = useEditorState<Membership>();
 
   return (
     <>
@@ -56,17 +44,17 @@ export function GroupDetails({ siteId, group }: { siteId: string; group: AccessG
         keyExtractor={(member) => member.id}
         renderItem={({ item, index }) => (
           <ListItemFrame isFirst={index === 0} isLast={index === members.length - 1}>
-            <GroupMemberRow member={item} onRemove={() => confirmRemoval(item)} />
+            <GroupMemberRow member={item} onRemove={() => removal.openEditor(item)} />
           </ListItemFrame>
         )}
         ListHeaderComponent={
-          <View className="gap-3 pb-3">
+          <View className="gap-3 pt-2 pb-3">
             <GroupGrants siteId={siteId} group={group} />
             <GroupMembersHeader siteId={siteId} group={group} />
           </View>
         }
         ListEmptyComponent={
-          <QueryView query={membersQuery} skeleton={<Skeleton className="h-48 rounded-card" />}>
+          <QueryView query={membersQuery} skeleton={<ListSkeleton rowCount={3} />}>
             {() => <NoMembersCard />}
           </QueryView>
         }
@@ -75,12 +63,12 @@ export function GroupDetails({ siteId, group }: { siteId: string; group: AccessG
         {...refreshProps}
         {...getPaginationProps(membersQuery)}
       />
-      {selectedMember && (
+      {removal.item && (
         <RemoveMemberSheet
           group={group}
-          member={selectedMember}
-          isOpen={isRemoveSheetOpen}
-          onClose={() => setIsRemoveSheetOpen(false)}
+          member={removal.item}
+          isOpen={removal.isOpen}
+          onClose={removal.closeEditor}
         />
       )}
     </>

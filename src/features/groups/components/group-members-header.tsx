@@ -3,21 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AccessGroup } from '@/api/generated';
-import { SectionHeader, showToast } from '@/components/ui';
-import { useGroupMutations } from '@/features/groups/hooks/use-group-mutations';
-import { PeoplePickerSheet } from '@/features/people/components/people-picker-sheet';
+import { SectionHeader } from '@/components/ui';
+import { AddMembersSheet } from '@/features/groups/components/add-members-sheet';
 import { useIsOnline } from '@/lib/connection';
 
 export function GroupMembersHeader({ siteId, group }: { siteId: string; group: AccessGroup }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { updateGroup } = useGroupMutations(siteId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-
-  async function addMembers(addMembershipIds: string[]) {
-    await updateGroup.mutateAsync({ path: { groupId: group.id }, body: { addMembershipIds } });
-    showToast({ title: t('groups.members.added', { count: addMembershipIds.length }) });
-  }
 
   return (
     <View className="pt-2">
@@ -30,13 +23,11 @@ export function GroupMembersHeader({ siteId, group }: { siteId: string; group: A
           isDisabled: !isOnline,
         }}
       />
-      <PeoplePickerSheet
+      <AddMembersSheet
         siteId={siteId}
-        groupId={group.id}
-        title={t('groups.members.addTitle', { name: group.name })}
+        group={group}
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
-        onSubmit={addMembers}
       />
     </View>
   );

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ListSkeleton } from '@/components/list-skeleton';
 import { OfflineBanner } from '@/components/offline-banner';
 import { QueryView } from '@/components/query-view';
-import { EmptyState, Screen, ScreenHeader, Skeleton } from '@/components/ui';
+import { EmptyState, Screen, ScreenHeader, Skeleton, ZoneArtwork } from '@/components/ui';
 import { GroupDetails } from '@/features/groups/components/group-details';
 import { GroupMenu } from '@/features/groups/components/group-menu';
 import { useGroup } from '@/features/groups/hooks/use-groups';
@@ -12,9 +13,9 @@ import type { RootScreenProps } from '@/lib/navigation';
 function GroupSkeleton() {
   return (
     <View className="gap-3 px-4">
-      <Skeleton className="h-40 rounded-card" />
+      <ListSkeleton rowCount={2} />
       <Skeleton className="h-13 rounded-full" />
-      <Skeleton className="h-64 rounded-card" />
+      <ListSkeleton rowCount={3} />
     </View>
   );
 }
@@ -40,6 +41,7 @@ export function GroupScreen({ navigation, route }: RootScreenProps<'Group'>) {
             <GroupDetails siteId={siteId} group={loadedGroup} />
           ) : (
             <EmptyState
+              artwork={<ZoneArtwork kind="lobby" width={220} level={0} />}
               title={t('groups.missing.title')}
               message={t('groups.missing.message')}
               action={{ label: t('common.back'), onPress: () => navigation.goBack() }}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, FormScrollView, Screen, ScreenHeader, showToast } from '@/components/ui';
 import { useIsSignedIn } from '@/features/auth/session-store';
 import { AcceptInvitation } from '@/features/invitations/components/accept-invitation';
-import { InvitationCard } from '@/features/invitations/components/invitation-card';
+import { InvitationPreviewCard } from '@/features/invitations/components/invitation-preview-card';
 import { InviteCodeForm } from '@/features/invitations/components/invite-code-form';
 import type { Invitation } from '@/features/invitations/invite-code';
 import { playSuccessHaptic } from '@/lib/haptics';
@@ -56,7 +56,7 @@ export function JoinSiteScreen({ navigation, route }: RootScreenProps<'JoinSite'
       <FormScrollView keyboardOffset={KEYBOARD_OFFSET}>
         {invitation ? (
           <>
-            <InvitationCard invitation={invitation} />
+            <InvitationPreviewCard invitation={invitation} />
             <AcceptInvitation
               invitation={invitation}
               onAccepted={() => setAcceptedInvitation(invitation)}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Banner, Card, Skeleton, Text, ZoneArtwork } from '@/components/ui';
+import { Banner, Skeleton } from '@/components/ui';
 import { ZoneCard } from '@/features/zones/components/zone-card';
 import { useZones } from '@/features/zones/hooks/use-zones';
 
@@ -23,17 +22,5 @@ export function AssignedZone({ siteId }: { siteId: string }) {
     );
   }
   const [zone] = zones;
-  return zone ? (
-    <ZoneCard zone={zone} caption={t('occupant.zone.caption')} />
-  ) : (
-    <Card className="flex-row items-center gap-2 py-2.5 pr-2">
-      <View className="flex-1">
-        <Text variant="heading">{t('occupant.zone.emptyTitle')}</Text>
-        <Text variant="caption" color="muted">
-          {t('occupant.zone.emptyMessage')}
-        </Text>
-      </View>
-      <ZoneArtwork kind="empty" width={96} level={0} />
-    </Card>
-  );
+  return zone ? <ZoneCard zone={zone} caption={t('occupant.zone.caption')} /> : null;
 }

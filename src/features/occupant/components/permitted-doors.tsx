@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import type { Door, Site } from '@/api/generated';
 import { DoorCard } from '@/features/access/components/door-card';
 import { FeaturedDoorCard } from '@/features/occupant/components/featured-door-card';
-import { describeDoorAccess } from '@/features/occupant/door-access';
-import { useFeaturedDoorId } from '@/features/occupant/hooks/use-featured-door-id';
+import { describeDoorAccess, findOnlyAllowedDoor } from '@/features/occupant/door-access';
+import { useStableDoorId } from '@/features/occupant/hooks/use-stable-door-id';
 import { PositioningNotice } from '@/features/positioning/components/positioning-notice';
 import { usePosition } from '@/features/positioning/hooks/use-position';
 import { findNearestDoor } from '@/features/positioning/nearest-door';
@@ -20,7 +20,10 @@ export function PermittedDoors({ site, doors }: { site: Site; doors: Door[] }) {
   const nearest = findNearestDoor(doors, positionWatch.position);
   const [isTouched, setIsTouched] = useState(false);
   const isRequestPending = useIsMutating() > 0;
-  const featuredDoorId = useFeaturedDoorId(nearest?.doorId, isTouched || isRequestPending);
+  const isInteracting = isTouched || isRequestPending;
+  const nearestDoorId = useStableDoorId(nearest?.doorId, isInteracting);
+  const onlyAllowedDoorId = useStableDoorId(findOnlyAllowedDoor(doors)?.id, isInteracting);
+  const featuredDoorId = nearestDoorId ?? onlyAllowedDoorId;
   const featuredDoor = doors.find(({ id }) => id === featuredDoorId || doors.length === 1);
 
   return (

@@ -63,11 +63,26 @@ it('shows the zone read-only, without tabs or manager-only requests', async () =
   expect([...api.getRequests('listDevices'), ...api.getRequests('listGateways')]).toEqual([]);
 });
 
-it('explains a missing zone and missing doors', async () => {
+it('explains missing doors', async () => {
   await renderHome({ doors: [] });
 
-  expect(await screen.findByText('No zone yet')).toBeOnTheScreen();
   expect(await screen.findByText('No doors yet')).toBeOnTheScreen();
+});
+
+it('explains a missing zone below the doors', async () => {
+  await renderHome();
+  await screen.findByText('No zone yet');
+
+  const titles = screen.getAllByText(/^(Your doors|No zone yet)$/);
+
+  expect(titles.map(({ props }) => props.children)).toEqual(['Your doors', 'No zone yet']);
+});
+
+it('lists first the only door that can be opened now', async () => {
+  await renderHome({ doors: [storeRoom, entrance] });
+  await screen.findByText('Entrance');
+
+  expect(getFirstDoorName()).toBe('Entrance');
 });
 
 it('keeps the doors and disables Open while offline', async () => {
@@ -97,6 +112,16 @@ it('sends Open outside the time window and shows the denial reason', async () =>
   await pressButton('Open Store room');
 
   expect(await screen.findAllByText(i18n.t('errors.codes.outside_window'))).not.toHaveLength(0);
+});
+
+it('keeps the next time window on the card of a refused door', async () => {
+  const { api } = await renderHome();
+  api.fail('openDoor', buildApiError(403, 'outside_window'));
+
+  await pressButton('Open Store room');
+
+  await screen.findByText('Outside the permitted hours');
+  expect(screen.getByText('Next: 15:00 – 17:00')).toBeOnTheScreen();
 });
 
 it("opens the user's own history", async () => {
@@ -179,7 +204,7 @@ describe('indoor positioning', () => {
   it('resumes after the permission is granted in the system settings', async () => {
     const { phone, emitPosition } = await renderWithPositioning();
     await emitPosition({ status: 'refused' });
-    await pressButton('Settings');
+    await pressButton('Open settings');
 
     await phone.setAppState('active');
 

@@ -16,10 +16,11 @@ import {
   ScreenScrollView,
   SectionHeader,
 } from '@/components/ui';
-import { DoorCardSkeleton } from '@/features/access/components/door-card';
+import { DoorListSkeleton } from '@/features/access/components/door-list-skeleton';
 import { AccountButton } from '@/features/auth/components/account-button';
 import { useCurrentUser } from '@/features/auth/hooks/use-current-user';
 import { AssignedZone } from '@/features/occupant/components/assigned-zone';
+import { NoZoneCard } from '@/features/occupant/components/no-zone-card';
 import { PermittedDoors } from '@/features/occupant/components/permitted-doors';
 import { usePermittedDoors } from '@/features/occupant/hooks/use-permitted-doors';
 import { SiteTabHeader } from '@/features/sites/components/site-tab-header';
@@ -45,7 +46,7 @@ export function OccupantHomeScreen({ site }: { site: Site }) {
         <OfflineBanner />
         <AssignedZone siteId={siteId} />
         <SectionHeader title={t('occupant.doors.title')} />
-        <QueryView query={doorsQuery} skeleton={<DoorCardSkeleton />}>
+        <QueryView query={doorsQuery} skeleton={<DoorListSkeleton doorCount={2} />}>
           {(doors) =>
             doors.length > 0 ? (
               <PermittedDoors site={site} doors={doors} />
@@ -67,6 +68,7 @@ export function OccupantHomeScreen({ site }: { site: Site }) {
             onPress={() => navigation.navigate('AccessHistory', { siteId, userId: user?.id })}
           />
         </ListGroup>
+        <NoZoneCard siteId={siteId} />
       </ScreenScrollView>
     </Screen>
   );

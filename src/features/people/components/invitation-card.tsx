@@ -23,7 +23,7 @@ export function InvitationCard({ invitation }: { invitation: Membership }) {
         <Text variant="caption" color="muted" className="flex-1">
           {expiryText}
         </Text>
-        <ResendButton membershipId={invitation.id} />
+        <ResendButton invitation={invitation} />
       </View>
     </Card>
   );

@@ -7,6 +7,7 @@ import { fillField, pressButton } from '@/lib/input-test-utils';
 import { type RenderOptions, renderScreen } from '@/lib/test-utils';
 import {
   buildApiError,
+  buildDoor,
   buildGroup,
   buildInvitedMembership,
   buildMembership,
@@ -64,6 +65,17 @@ it('shows the code of a single invitation', async () => {
   await pressButton('Send invitation');
 
   expect(await screen.findByText('7KQ4-M2XP-9RTD')).toBeOnTheScreen();
+});
+
+it('gives door access to the person who was just invited', async () => {
+  const { api } = await renderFilledSheet('kim@example.com', { data: { doors: [buildDoor()] } });
+  await pressButton('Send invitation');
+
+  await pressButton('Give door access');
+  await pressButton('Give access to 1 door');
+
+  await screen.findByText('Access given to 1 door');
+  expect(api.data.grants).toMatchObject([{ membershipId: api.data.memberships[0]?.id }]);
 });
 
 it('names the skipped addresses with their reasons', async () => {

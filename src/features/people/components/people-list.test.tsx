@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { PeopleList } from '@/features/people/components/people-list';
 import { pressText } from '@/features/people/test-utils';
+import { pressButton } from '@/lib/input-test-utils';
 import { accountStorage } from '@/lib/storage';
 import { renderApp, type RenderOptions, renderScreen } from '@/lib/test-utils';
 import {
@@ -38,7 +39,7 @@ it('lists invitations and members in sections', async () => {
 
   for (const text of [
     'Invited',
-    'Expires in 2 days',
+    'No doors yet · Expires in 2 days',
     'Active',
     'Alex Tran (you)',
     'Owner · All doors',
@@ -172,9 +173,9 @@ it('retries a failed load', async () => {
 it('resends an invitation from its row', async () => {
   await renderList();
 
-  await pressText('Resend');
+  await pressButton('Resend the invitation to kim@example.com');
 
-  expect(await screen.findByText('Expires in 7 days')).toBeOnTheScreen();
+  expect(await screen.findByText(/Expires in 7 days/)).toBeOnTheScreen();
 });
 
 it('prompts the only member to invite someone', async () => {

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AccessGroup } from '@/api/generated';
+import { ListSkeleton } from '@/components/list-skeleton';
 import { getPaginationProps } from '@/components/pagination';
 import { QueryView } from '@/components/query-view';
 import {
-  Card,
   ListItemFrame,
   SearchField,
   SectionHeader,
@@ -20,7 +20,6 @@ import { useGroups } from '@/features/groups/hooks/use-groups';
 import { GroupFilterChips } from '@/features/people/components/group-filter-chips';
 import { InvitePrompt, NoResults } from '@/features/people/components/people-empty-states';
 import { InvitedRow, MemberRow } from '@/features/people/components/people-rows';
-import { PeopleRowsSkeleton } from '@/features/people/components/people-skeletons';
 import { useDebouncedSearch } from '@/features/people/hooks/use-debounced-search';
 import { usePeople } from '@/features/people/hooks/use-people';
 import { useZoneNames } from '@/features/people/hooks/use-zone-names';
@@ -29,9 +28,9 @@ import { formatPersonSummary } from '@/features/people/person-summary';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 
 const SKELETON = (
-  <Card className="mt-3 py-0">
-    <PeopleRowsSkeleton />
-  </Card>
+  <View className="mt-3">
+    <ListSkeleton rowCount={5} />
+  </View>
 );
 
 export function PeopleList({ siteId }: { siteId: string }) {

@@ -7,11 +7,13 @@ import { ListRow } from '@/components/ui';
 import { PersonAvatar } from '@/features/people/components/person-avatar';
 import { ResendButton } from '@/features/people/components/resend-button';
 import { useInvitationExpiry } from '@/features/people/hooks/use-invitation-expiry';
+import { formatDoorCount } from '@/features/people/person-summary';
 import { useIsCompactLayout } from '@/features/zones/hooks/use-is-compact-layout';
 
 type RowProps = { person: Membership; onOpen: (membershipId: string) => void };
 
 export const InvitedRow = memo(function InvitedRow({ person, onOpen }: RowProps) {
+  const { t } = useTranslation();
   const { expiryText } = useInvitationExpiry(person);
   const isCompact = useIsCompactLayout();
 
@@ -21,13 +23,13 @@ export const InvitedRow = memo(function InvitedRow({ person, onOpen }: RowProps)
       <View className="flex-1">
         <ListRow
           title={person.email}
-          subtitle={expiryText}
+          subtitle={`${formatDoorCount(person, t)} · ${expiryText}`}
           leading={!isCompact && <PersonAvatar person={person} />}
           trailing={null}
           onPress={() => onOpen(person.id)}
         />
       </View>
-      <ResendButton membershipId={person.id} />
+      <ResendButton invitation={person} />
     </View>
   );
 });

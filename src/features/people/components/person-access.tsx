@@ -1,18 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MembershipDetail, Site } from '@/api/generated';
-import { Button, Card, IconTile, ListGroup, ListRow, Text } from '@/components/ui';
+import { Card, IconTile, ListGroup, ListRow, Text } from '@/components/ui';
 import { WeekStrip } from '@/components/week-strip';
+import { GiveAccessButton } from '@/features/grants/components/give-access-button';
 import { GrantList } from '@/features/grants/components/grant-list';
-import { GrantSheet } from '@/features/grants/components/grant-sheet';
-import { useIsOnline } from '@/lib/connection';
 
 /** When a person can get in, and the grants that allow it. */
 export function PersonAccess({ person, site }: { person: MembershipDetail; site: Site }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const [isGranting, setIsGranting] = useState(false);
 
   if (person.role !== 'occupant') {
     return (
@@ -46,13 +42,7 @@ export function PersonAccess({ person, site }: { person: MembershipDetail; site:
         </Card>
       )}
       <GrantList grants={person.grants} {...holderProps} />
-      <Button
-        icon="plus"
-        label={t('grants.give')}
-        onPress={() => setIsGranting(true)}
-        isDisabled={!isOnline}
-      />
-      <GrantSheet isOpen={isGranting} onClose={() => setIsGranting(false)} {...holderProps} />
+      <GiveAccessButton {...holderProps} />
     </>
   );
 }

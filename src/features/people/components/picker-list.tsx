@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Membership, MembershipStatus } from '@/api/generated';
+import { ListSkeleton } from '@/components/list-skeleton';
 import { getPaginationProps } from '@/components/pagination';
 import { QueryView } from '@/components/query-view';
 import { SearchField, Text, useBottomInset } from '@/components/ui';
-import { PeopleRowsSkeleton } from '@/features/people/components/people-skeletons';
 import { useDebouncedSearch } from '@/features/people/hooks/use-debounced-search';
 import { usePeople } from '@/features/people/hooks/use-people';
 
@@ -40,7 +40,7 @@ export function PickerList({ siteId, status, firstRow, renderPerson }: PickerLis
         ListHeaderComponent={search ? null : firstRow}
         {...getPaginationProps(query)}
         ListEmptyComponent={
-          <QueryView query={query} skeleton={<PeopleRowsSkeleton />}>
+          <QueryView query={query} skeleton={<ListSkeleton rowCount={5} />}>
             {() => (
               <Text color="muted" className="p-6 text-center">
                 {search ? t('common.noMatches', { query: search }) : t('people.picker.empty')}

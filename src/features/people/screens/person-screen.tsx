@@ -11,11 +11,11 @@ import { Screen, ScreenHeader, ScreenScrollView, showToast } from '@/components/
 import { RecentAccessEvents } from '@/features/access/components/recent-access-events';
 import { useCurrentUser } from '@/features/auth/hooks/use-current-user';
 import { InvitationCard } from '@/features/people/components/invitation-card';
-import { PersonSkeleton } from '@/features/people/components/people-skeletons';
 import { PersonAccess } from '@/features/people/components/person-access';
 import { PersonDetails } from '@/features/people/components/person-details';
 import { PersonHeading } from '@/features/people/components/person-heading';
 import { PersonMenu } from '@/features/people/components/person-menu';
+import { PersonSkeleton } from '@/features/people/components/person-skeleton';
 import { RevokeButton } from '@/features/people/components/revoke-button';
 import { usePerson } from '@/features/people/hooks/use-people';
 import { useRevokePerson } from '@/features/people/hooks/use-person-mutations';
@@ -73,6 +73,9 @@ export function PersonScreen({ navigation, route }: RootScreenProps<'Person'>) {
               <PersonHeading person={loadedPerson} />
               {loadedPerson.status === 'invited' && <InvitationCard invitation={loadedPerson} />}
               {site && <PersonAccess person={loadedPerson} site={site} />}
+              {permissions?.canRevoke && (
+                <RevokeButton person={loadedPerson} mutation={revokePerson} />
+              )}
               {permissions && <PersonDetails person={loadedPerson} permissions={permissions} />}
               {loadedPerson.userId !== null && (
                 <RecentAccessEvents
@@ -80,9 +83,6 @@ export function PersonScreen({ navigation, route }: RootScreenProps<'Person'>) {
                   userId={loadedPerson.userId}
                   title={t('people.person.recentEntries')}
                 />
-              )}
-              {permissions?.canRevoke && (
-                <RevokeButton person={loadedPerson} mutation={revokePerson} />
               )}
             </>
           )}

@@ -20,7 +20,7 @@ it('links to the system settings when the permission is refused', async () => {
   });
   await userEvent.press(await screen.findByRole('switch'));
 
-  await pressButton('Settings');
+  await pressButton('Open settings');
 
   expect(adapters.openSystemSettings).toHaveBeenCalled();
 });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { InvitationPreview } from '@/api/generated';
 import { Badge, Card, Text, ZoneArtwork } from '@/components/ui';
 
-export function InvitationCard({ invitation }: { invitation: InvitationPreview }) {
+export function InvitationPreviewCard({ invitation }: { invitation: InvitationPreview }) {
   const { t } = useTranslation();
   const { inviterName, siteName, role } = invitation;
 

@@ -1,58 +1,60 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Membership } from '@/api/generated';
+import type { AccessGroup, Membership } from '@/api/generated';
 import {
   DiscardSheet,
+  PickerRow,
   SheetHeader,
   SheetModal,
+  showToast,
   toggleValue,
   useBottomInset,
-  PickerRow,
 } from '@/components/ui';
+import { useGroupMutations } from '@/features/groups/hooks/use-group-mutations';
 import { MutationFooter } from '@/features/people/components/mutation-footer';
 import { PersonAvatar } from '@/features/people/components/person-avatar';
 import { PickerList } from '@/features/people/components/picker-list';
 
-type PeoplePickerSheetProps = {
+type AddMembersSheetProps = {
   siteId: string;
+  group: AccessGroup;
   isOpen: boolean;
   onClose: () => void;
-  title: string;
-  /** The members of this group cannot be selected. */
-  groupId: string;
-  /** The sheet closes when the promise resolves, and shows the error when it rejects. */
-  onSubmit: (membershipIds: string[]) => Promise<unknown>;
 };
 
-/** Picks people to add to a group. The selection is kept across searches. */
-export function PeoplePickerSheet({
-  siteId,
-  isOpen,
-  onClose,
-  title,
-  groupId,
-  onSubmit,
-}: PeoplePickerSheetProps) {
+/** Adds the selected people to `group`. The selection is kept across searches. */
+export function AddMembersSheet({ siteId, group, isOpen, onClose }: AddMembersSheetProps) {
   const { t } = useTranslation();
   const paddingBottom = useBottomInset();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [isConfirming, setIsConfirming] = useState(false);
-  const submission = useMutation({ mutationFn: () => onSubmit(selectedIds) });
+  const { updateGroup } = useGroupMutations(siteId);
   const isDirty = selectedIds.length > 0;
   const requestClose = isDirty ? () => setIsConfirming(true) : closeSheet;
 
   function closeSheet() {
     setIsConfirming(false);
     setSelectedIds([]);
-    submission.reset();
+    updateGroup.reset();
     onClose();
   }
 
+  function handleSuccess() {
+    showToast({ title: t('groups.members.added', { count: selectedIds.length }) });
+    closeSheet();
+  }
+
+  function addMembers() {
+    updateGroup.mutate(
+      { path: { groupId: group.id }, body: { addMembershipIds: selectedIds } },
+      { onSuccess: handleSuccess },
+    );
+  }
+
   function renderPerson(person: Membership) {
-    const isGroupMember = person.groupIds.includes(groupId);
+    const isGroupMember = person.groupIds.includes(group.id);
     const subtitle = person.status === 'invited' ? t('people.invitation.notJoined') : person.email;
 
     return (
@@ -71,14 +73,14 @@ export function PeoplePickerSheet({
   return (
     <>
       <SheetModal isOpen={isOpen} onClose={requestClose} canSwipeToClose={!isDirty} isFullHeight>
-        <SheetHeader title={title} onClose={requestClose} />
+        <SheetHeader title={t('groups.members.add')} subtitle={group.name} onClose={requestClose} />
         <PickerList siteId={siteId} renderPerson={renderPerson} />
         <View className="gap-2 px-5 pt-3" style={{ paddingBottom }}>
           <MutationFooter
-            mutation={submission}
+            mutation={updateGroup}
             label={t('people.picker.add', { count: selectedIds.length })}
             isDisabled={!isDirty}
-            onPress={() => submission.mutate(undefined, { onSuccess: closeSheet })}
+            onPress={addMembers}
           />
         </View>
       </SheetModal>

@@ -4,14 +4,14 @@ import { useEffect, useState } from 'react';
 const FREEZE_DURATION_MS = 8000;
 
 /**
- * Returns the last defined `nearestDoorId`, so that a loss of accuracy moves no card. The result
+ * Returns the last defined `doorId`, so that no card moves when it becomes undefined. The result
  * does not change while `isInteracting`, nor for `FREEZE_DURATION_MS` afterwards.
  */
-export function useFeaturedDoorId(
-  nearestDoorId: string | undefined,
+export function useStableDoorId(
+  doorId: string | undefined,
   isInteracting: boolean,
 ): string | undefined {
-  const [featuredDoorId, setFeaturedDoorId] = useState(nearestDoorId);
+  const [stableDoorId, setStableDoorId] = useState(doorId);
   const [isFrozen, setIsFrozen] = useState(false);
 
   useEffect(() => {
@@ -25,9 +25,9 @@ export function useFeaturedDoorId(
   if (!isFrozen) {
     if (isInteracting) {
       setIsFrozen(true);
-    } else if (nearestDoorId && nearestDoorId !== featuredDoorId) {
-      setFeaturedDoorId(nearestDoorId);
+    } else if (doorId && doorId !== stableDoorId) {
+      setStableDoorId(doorId);
     }
   }
-  return featuredDoorId;
+  return stableDoorId;
 }
