@@ -1,4 +1,4 @@
-import type { Gateway } from '@/api/generated';
+import type { Device, Gateway, Site } from '@/api/generated';
 
 import {
   captureScreen,
@@ -27,8 +27,11 @@ const OPEN_SETTINGS_STEPS = [openOffice, selectTab('settings.title')];
 const scrollToEnd = scrollVertically(3000);
 
 function openSiteDetails(siteName: string): Step {
-  return ({ app }) => app.getCard(siteName).last().click();
+  return ({ app }) => app.getCard(siteName).filter({ hasText: '·' }).click();
 }
+
+/** Keeps the IANA names, which the Vietnamese variant would lengthen like every other name. */
+const bypassTimezones = stubApi('GET', '/timezones', (route) => route.continue());
 
 /** Lists the site's gateway as offline, and a second one that has never connected. */
 const stubDisconnectedGateways: Step = (context) =>
@@ -48,6 +51,30 @@ const stubDisconnectedGateways: Step = (context) =>
       lastSeenAt: null,
     };
     await route.fulfill({ json: [offlineGateway, waitingGateway] });
+  })(context);
+
+const stubOfflineDevices: Step = (context) =>
+  stubApi('GET', '/sites/*/devices', async (route) => {
+    const devices: Device[] = await (await route.fetch()).json();
+    await route.fulfill({
+      json: devices.map((device) => ({
+        ...device,
+        name: context.formatName(device.name),
+        state: 'offline',
+      })),
+    });
+  })(context);
+
+const stubSitesWithoutAlerts: Step = (context) =>
+  stubApi('GET', '/sites', async (route) => {
+    const sites: Site[] = await (await route.fetch()).json();
+    await route.fulfill({
+      json: sites.map((site) => ({
+        ...site,
+        name: context.formatName(site.name),
+        summary: { ...site.summary, openAlertCount: 0 },
+      })),
+    });
   })(context);
 
 export const SITE_FLOWS: Flow[] = [
@@ -92,20 +119,21 @@ export const SITE_FLOWS: Flow[] = [
   {
     name: 'site list and creation',
     role: 'owner',
-    setup: [({ page }) => page.context().grantPermissions([])],
+    setup: [bypassTimezones, ({ page }) => page.context().grantPermissions([])],
     steps: [
       waitForText('sites.title'),
       captureScreen('site-list'),
       pressControl('sites.create'),
       captureScreen('create-site'),
       pressControl('sites.form.timezone'),
-      ({ page, translateKey }) =>
-        page.getByPlaceholder(translateKey('sites.form.timezoneSearch')).fill('Australia'),
       captureScreen('timezone-sheet'),
       closeSheet,
       pressControl('sites.location.use'),
+      waitForText('sites.location.refused'),
+      scrollToEnd,
+      captureScreen('state-site-location-denied'),
       pressControl('sites.create'),
-      captureScreen('state-site-location-denied', waitForText('sites.location.refused')),
+      captureScreen('state-invalid-site', waitForText('sites.form.invalid')),
     ],
   },
   {
@@ -137,6 +165,7 @@ export const SITE_FLOWS: Flow[] = [
     setup: [
       stubApi('GET', '/sites/*/{zones,devices,doors}', (route) => route.fulfill({ json: [] })),
       stubApi('GET', '/alerts*', (route) => route.fulfill({ json: EMPTY_PAGE })),
+      stubSitesWithoutAlerts,
     ],
     steps: [
       openOffice,
@@ -164,6 +193,7 @@ export const SITE_FLOWS: Flow[] = [
   {
     name: 'settings',
     role: 'owner',
+    setup: [bypassTimezones],
     steps: [
       ...OPEN_SETTINGS_STEPS,
       captureScreen('settings'),
@@ -204,7 +234,7 @@ export const SITE_FLOWS: Flow[] = [
   {
     name: 'disconnected gateways',
     role: 'owner',
-    setup: [stubDisconnectedGateways],
+    setup: [stubDisconnectedGateways, stubOfflineDevices],
     steps: [
       ...OPEN_SETTINGS_STEPS,
       captureScreen('state-disconnected-gateways'),

@@ -5,6 +5,18 @@ import type { Option } from '@/components/ui';
 
 const MINUTES_PER_HOUR = 60;
 
+/** Search keywords for large cities that no IANA name or alias mentions. */
+const OTHER_CITIES: Record<string, string[]> = {
+  'America/Chicago': ['Dallas', 'Houston'],
+  'America/Los_Angeles': ['San Francisco', 'Seattle'],
+  'America/New_York': ['Boston', 'Miami', 'Washington'],
+  'Asia/Dubai': ['Abu Dhabi'],
+  'Asia/Ho_Chi_Minh': ['Hanoi', 'Danang', 'Haiphong', 'Can Tho'],
+  'Asia/Kolkata': ['Bengaluru', 'Mumbai', 'New Delhi'],
+  'Asia/Shanghai': ['Beijing', 'Guangzhou', 'Shenzhen'],
+  'Asia/Tokyo': ['Osaka'],
+};
+
 /** Returns the entry whose IANA name or legacy alias is `name`. */
 export function findTimezone(timezones: Timezone[], name: string): Timezone | undefined {
   return timezones.find((timezone) => timezone.name === name || timezone.aliases.includes(name));
@@ -26,12 +38,24 @@ function formatUtcOffset(offsetMinutes: number): string {
   return minutes === 0 ? `${sign}${hours}` : `${sign}${hours}:${minutes}`;
 }
 
-export function buildTimezoneOption(timezone: Timezone, t: TFunction): Option {
+function buildTimezoneOption(timezone: Timezone, t: TFunction): Option {
   const { name, city, country, utcOffsetMinutes, aliases } = timezone;
   return {
     value: name,
     label: t('sites.form.timezoneOption', { city, offset: formatUtcOffset(utcOffsetMinutes) }),
     description: country,
-    keywords: [name, ...aliases],
+    keywords: [name, ...aliases, ...(OTHER_CITIES[name] ?? [])],
   };
+}
+
+/** Returns an option for each timezone, starting with `selectedName`. */
+export function buildTimezoneOptions(
+  timezones: Timezone[],
+  selectedName: string,
+  t: TFunction,
+): Option[] {
+  return [
+    ...timezones.filter(({ name }) => name === selectedName),
+    ...timezones.filter(({ name }) => name !== selectedName),
+  ].map((timezone) => buildTimezoneOption(timezone, t));
 }

@@ -39,9 +39,9 @@ export function AccountScreen({ navigation, route }: RootScreenProps<'Account'>)
         </QueryView>
         <SectionHeader title={t('account.sections.preferences')} />
         <ListGroup>
+          <PositioningRow />
           <LanguageRow />
           <AppearanceRow />
-          <PositioningRow />
         </ListGroup>
         <SectionHeader title={t('account.sections.security')} />
         <ListGroup>

@@ -12,7 +12,7 @@ export function AuthHeading({ artwork, title, subtitle }: AuthHeadingProps) {
       <Text role="heading" variant="largeTitle" className="mt-1 text-center">
         {title}
       </Text>
-      <Text color="muted" className="mt-0.5 text-center">
+      <Text color="muted" className="mt-0.5 max-w-80 text-center">
         {subtitle}
       </Text>
     </View>

@@ -10,10 +10,15 @@ import { AuthHeading } from '@/features/auth/components/auth-heading';
 import { AuthLayout } from '@/features/auth/components/auth-layout';
 import { ResetPasswordForm } from '@/features/auth/components/reset-password-form';
 import { ResetRequestForm } from '@/features/auth/components/reset-request-form';
+import { useArtworkWidth } from '@/features/auth/hooks/use-artwork-width';
 import type { RootScreenProps } from '@/lib/navigation';
+
+const MAX_ARTWORK_WIDTH = 200;
+const CODE_STEP_CONTENT_HEIGHT = 580;
 
 function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail: () => void }) {
   const { t } = useTranslation();
+  const artworkWidth = useArtworkWidth(CODE_STEP_CONTENT_HEIGHT, MAX_ARTWORK_WIDTH);
   const resendCode = useMutation({
     ...requestPasswordResetMutation(),
     onSuccess: () =>
@@ -24,7 +29,7 @@ function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail: () =
   return (
     <>
       <AuthHeading
-        artwork={<ZoneArtwork kind="lobby" width={160} hasHalo />}
+        artwork={<ZoneArtwork kind="lobby" width={artworkWidth} hasHalo />}
         title={t('auth.reset.codeTitle')}
         subtitle={t('auth.reset.codeSubtitle', { email })}
       />
@@ -67,7 +72,7 @@ export function ForgotPasswordScreen({ route }: RootScreenProps<'ForgotPassword'
       ) : (
         <>
           <AuthHeading
-            artwork={<ZoneArtwork kind="lobby" width={200} level={0} />}
+            artwork={<ZoneArtwork kind="lobby" width={MAX_ARTWORK_WIDTH} level={0} />}
             title={t('auth.reset.title')}
             subtitle={t('auth.reset.subtitle')}
           />

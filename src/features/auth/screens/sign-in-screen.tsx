@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { clamp } from 'react-native-reanimated';
+import { View } from 'react-native';
 
 import { Banner, Button, FormScrollView, Logo, Screen, ZoneArtwork } from '@/components/ui';
 import { AuthHeading } from '@/features/auth/components/auth-heading';
 import { SignInForm } from '@/features/auth/components/sign-in-form';
+import { useArtworkWidth } from '@/features/auth/hooks/use-artwork-width';
 import { useSessionStore } from '@/features/auth/session-store';
 import type { RootScreenProps } from '@/lib/navigation';
 
-const MIN_ARTWORK_WIDTH = 120;
 const MAX_ARTWORK_WIDTH = 264;
-/** The height of everything but the artwork, which shrinks so that the screen fits. */
 const CONTENT_HEIGHT = 530;
 /** The height of the password field and the button, which stay above the keyboard. */
 const KEYBOARD_OFFSET = 120;
@@ -18,8 +16,7 @@ const KEYBOARD_OFFSET = 120;
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const isSessionExpired = useSessionStore((state) => state.isExpired);
-  const { height } = useWindowDimensions();
-  const artworkWidth = clamp(height - CONTENT_HEIGHT, MIN_ARTWORK_WIDTH, MAX_ARTWORK_WIDTH);
+  const artworkWidth = useArtworkWidth(CONTENT_HEIGHT, MAX_ARTWORK_WIDTH);
 
   return (
     <Screen>

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,11 +21,13 @@ import { useZoneNames } from '@/features/people/hooks/use-zone-names';
 import { GatewayActions } from '@/features/settings/components/gateway-actions';
 import { GatewayHelpCard } from '@/features/settings/components/gateway-help-card';
 import { GatewayStatusCard } from '@/features/settings/components/gateway-status-card';
+import { useIsOnline } from '@/lib/connection';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 
 export function GatewayDetails({ gateway, devices }: { gateway: Gateway; devices: Device[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const { siteId } = gateway;
   const zoneNames = useZoneNames(siteId);
   const contentPadding = useContentPadding();
@@ -58,10 +60,10 @@ export function GatewayDetails({ gateway, devices }: { gateway: Gateway; devices
           </Text>
           <Button
             size="small"
-            label={t('settings.gateway.openZones')}
-            onPress={() =>
-              navigation.dispatch(StackActions.popTo('SiteHome', { siteId, screen: 'Zones' }))
-            }
+            icon="plus"
+            label={t('devices.device.add')}
+            isDisabled={!isOnline}
+            onPress={() => navigation.navigate('AddDevice', { siteId })}
           />
         </Card>
       }

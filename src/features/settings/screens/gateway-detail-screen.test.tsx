@@ -34,12 +34,12 @@ test('a device row opens the device', async () => {
   expect(navigation.getCurrentRoute().name).toBe('DeviceDetail');
 });
 
-test('a gateway without devices leads to Zones', async () => {
+test('a gateway without devices leads to Add device', async () => {
   const { navigation } = await renderGateway();
 
-  await pressButton('Go to Zones');
+  await pressButton('Add device');
 
-  expect(navigation.getCurrentRoute().name).toBe('Zones');
+  expect(navigation.getCurrentRoute().name).toBe('AddDevice');
 });
 
 test.each([

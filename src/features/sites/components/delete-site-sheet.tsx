@@ -8,13 +8,13 @@ import { setServerErrors } from '@/api/errors';
 import type { Site } from '@/api/generated';
 import { deleteSiteMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { FormSheet } from '@/components/form-sheet';
-import { Banner, showToast, Text, useAppForm } from '@/components/ui';
+import { Banner, Text, useAppForm } from '@/components/ui';
 
 type DeleteSiteSheetProps = { site: Site; isOpen: boolean; onClose: () => void };
 
 /**
- * Deletes `site` once its name is typed. The server compares the names, and the site's screens
- * close when it leaves the cache.
+ * Deletes `site` once its name is typed. The server compares the names. When the site leaves the
+ * cache, its open screens close and `useMembershipNotice` confirms the deletion.
  */
 export function DeleteSiteSheet({ site, isOpen, onClose }: DeleteSiteSheetProps) {
   const { t } = useTranslation();
@@ -26,7 +26,6 @@ export function DeleteSiteSheet({ site, isOpen, onClose }: DeleteSiteSheetProps)
     onSuccess: () => {
       onClose();
       removeSite(queryClient, site.id);
-      showToast({ title: t('sites.delete.done', { siteName }) });
     },
   });
   const form = useAppForm({

@@ -6,20 +6,15 @@ import { invalidateSite, storeSite } from '@/api/cache';
 import { setServerErrors } from '@/api/errors';
 import type { Site, Timezone } from '@/api/generated';
 import { updateSiteMutation } from '@/api/generated/@tanstack/react-query.gen';
-import { DiscardGuard } from '@/components/discard-guard';
-import { FormErrorBanner } from '@/components/form-error-banner';
-import { OfflineBanner } from '@/components/offline-banner';
-import { Banner, FormScrollView, useAppForm } from '@/components/ui';
-import { SiteFields } from '@/features/sites/components/site-fields';
+import { Banner, useAppForm } from '@/components/ui';
+import { SiteFormView } from '@/features/sites/components/site-form-view';
 import { createSiteSchema, getSiteValues } from '@/features/sites/site-form';
 import { getTimezoneCity } from '@/features/sites/timezones';
-import { useIsOnline } from '@/lib/connection';
 
 type EditSiteFormProps = { site: Site; timezones: Timezone[]; onSaved: () => void };
 
 export function EditSiteForm({ site, timezones, onSaved }: EditSiteFormProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const queryClient = useQueryClient();
   const updateSite = useMutation({
     ...updateSiteMutation(),
@@ -49,23 +44,13 @@ export function EditSiteForm({ site, timezones, onSaved }: EditSiteFormProps) {
   const timezone = useStore(form.store, (state) => state.values.timezone);
 
   return (
-    <FormScrollView
-      footer={
-        <form.AppForm>
-          {timezone !== site.timezone && (
-            <Banner
-              icon="clock-outline"
-              message={t('sites.details.timezoneWarning', { city: getTimezoneCity(timezone) })}
-            />
-          )}
-          <FormErrorBanner form={form} />
-          <form.SubmitButton label={t('common.save')} isDisabled={!isOnline} />
-        </form.AppForm>
-      }
-    >
-      <OfflineBanner />
-      <SiteFields form={form} timezones={timezones} />
-      <DiscardGuard form={form} />
-    </FormScrollView>
+    <SiteFormView form={form} timezones={timezones} submitLabel={t('common.save')}>
+      {timezone !== site.timezone && (
+        <Banner
+          icon="clock-outline"
+          message={t('sites.details.timezoneWarning', { city: getTimezoneCity(timezone) })}
+        />
+      )}
+    </SiteFormView>
   );
 }

@@ -2,12 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Site } from '@/api/generated';
-import { IconTile, ListGroup, ListRow } from '@/components/ui';
+import { IconTile, ListGroup, ListRow, SectionHeader } from '@/components/ui';
 import { DeleteSiteSheet } from '@/features/sites/components/delete-site-sheet';
 import { useOpenPeople } from '@/features/sites/hooks/use-open-people';
 import { useIsOnline } from '@/lib/connection';
 
-/** The two ways in which an owner gives `site` up. */
 export function OwnershipSection({ site }: { site: Site }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -16,6 +15,7 @@ export function OwnershipSection({ site }: { site: Site }) {
 
   return (
     <>
+      <SectionHeader title={t('sites.ownership')} />
       <ListGroup>
         <ListRow
           leading={<IconTile icon="account-switch-outline" />}

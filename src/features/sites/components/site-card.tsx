@@ -7,17 +7,20 @@ import { SiteStatusBadges } from '@/features/sites/components/site-status-badges
 import { useIsOnline } from '@/lib/connection';
 import { useNumberFormatters } from '@/lib/number-format';
 
-const ARTWORK_WIDTH_RATIO = 0.38;
-const MAX_ARTWORK_WIDTH = 160;
+/** The width of the gutters and the text, which the artwork leaves free on a narrow phone. */
+const RESERVED_WIDTH = 220;
+const MAX_ARTWORK_WIDTH = 148;
 
 function Figure({ value, caption }: { value: string; caption: string }) {
   return (
-    <Text variant="largeTitle" isTabular>
-      {value}
-      <Text variant="caption" color="muted" className="leading-[34px] tracking-normal">
-        {` ${caption}`}
+    <View className="flex-row flex-wrap items-baseline gap-x-1 self-stretch">
+      <Text variant="largeTitle" isTabular>
+        {value}
       </Text>
-    </Text>
+      <Text variant="caption" color="muted">
+        {caption}
+      </Text>
+    </View>
   );
 }
 
@@ -71,7 +74,7 @@ export function SiteCard({ site, onPress }: { site: Site; onPress: () => void })
       </View>
       <ZoneArtwork
         kind={site.artwork}
-        width={Math.min(width * ARTWORK_WIDTH_RATIO, MAX_ARTWORK_WIDTH)}
+        width={Math.min(width - RESERVED_WIDTH, MAX_ARTWORK_WIDTH)}
         level={isUnlit ? 0 : 100}
         isStale={!isOnline}
       />

@@ -1,3 +1,4 @@
+import { useStore } from '@tanstack/react-form';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,16 +6,17 @@ import type { Timezone } from '@/api/generated';
 import { Card, withForm, ZoneArtwork } from '@/components/ui';
 import { PositionFields } from '@/features/sites/components/position-fields';
 import { DEFAULT_SITE_VALUES, SITE_TYPE_ARTWORK, SITE_TYPES } from '@/features/sites/site-form';
-import { buildTimezoneOption } from '@/features/sites/timezones';
+import { buildTimezoneOptions } from '@/features/sites/timezones';
 
 export const SiteFields = withForm({
   defaultValues: DEFAULT_SITE_VALUES,
   props: { timezones: [] as Timezone[] },
   render: function SiteFields({ form, timezones }) {
     const { t } = useTranslation();
+    const selectedTimezone = useStore(form.store, (state) => state.values.timezone);
     const timezoneOptions = useMemo(
-      () => timezones.map((timezone) => buildTimezoneOption(timezone, t)),
-      [timezones, t],
+      () => buildTimezoneOptions(timezones, selectedTimezone, t),
+      [timezones, selectedTimezone, t],
     );
     const typeOptions = SITE_TYPES.map((type) => ({
       value: type,

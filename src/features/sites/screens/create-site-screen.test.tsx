@@ -79,6 +79,17 @@ describe('submitting', () => {
     expect(api.getRequests('createSite')).toEqual([]);
   });
 
+  it('points to an invalid field from beside the button until it is corrected', async () => {
+    await renderForm();
+    await fillField('Name', '');
+    await pressButton('Create site');
+    await screen.findByText('Check the marked fields.');
+
+    await fillField('Name', 'Shop A');
+
+    expect(screen.queryByText('Check the marked fields.')).toBeNull();
+  });
+
   it('keeps the input for another attempt after a server error', async () => {
     const { api } = await renderForm();
     api.fail('createSite', buildApiError(500, 'error'));
@@ -117,8 +128,18 @@ describe('timezone', () => {
     expect(await screen.findByText('Choose a timezone from the list.')).toBeOnTheScreen();
   });
 
+  it('is listed first once selected', async () => {
+    useCalendars.mockReturnValue([{ timeZone: 'Asia/Kolkata' }]);
+    await renderForm();
+
+    await pressButton('Timezone');
+
+    expect(screen.getAllByRole('radio', { name: /GMT/ })[0]).toHaveTextContent(/Kolkata/);
+  });
+
   it.each([
     ['são paulo', 'Sao Paulo (GMT-3)'],
+    ['Hà Nội', 'Ho Chi Minh (GMT+7)'],
     ['INDIA', 'Kolkata (GMT+5:30)'],
   ])('is found by searching %j', async (query, expectedLabel) => {
     await renderForm();
