@@ -5580,7 +5580,8 @@ components:
           type:
           - string
           - 'null'
-          description: The user or scene that holds the override.
+          description: The user or scene that holds the override. An occupant gets
+            no user's name.
       required:
       - actorName
       - cause

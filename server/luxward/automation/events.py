@@ -1,7 +1,9 @@
+from functools import partial
+
 from rest_framework import serializers
 
 from luxward.automation.live_zone import LiveZone
-from luxward.automation.serializers import ZoneSerializer
+from luxward.automation.serializers import OccupantZoneSerializer, ZoneSerializer
 from luxward.core.rooms import get_site_room, get_zone_room
 from luxward.sites.events import SiteEventSerializer, publish_site_event
 from luxward.zones.models import Zone
@@ -14,6 +16,10 @@ class ZoneUpdateEventSerializer(SiteEventSerializer):
     zones = ZoneSerializer(many=True)
 
 
+class OccupantZoneUpdateEventSerializer(SiteEventSerializer):
+    zones = OccupantZoneSerializer(many=True)
+
+
 class ZoneDeleteEventSerializer(SiteEventSerializer):
     zone_id = serializers.UUIDField()
 
@@ -21,9 +27,12 @@ class ZoneDeleteEventSerializer(SiteEventSerializer):
 def publish_zone(live_zone: LiveZone) -> None:
     zone = live_zone.zone
     event = {"site_id": zone.site_id, "zones": [live_zone]}
-    publish_site_event(
-        ZONE_UPDATE, ZoneUpdateEventSerializer, event, site=zone.site, rooms=_list_rooms(zone)
-    )
+    publish_update = partial(publish_site_event, ZONE_UPDATE, instance=event, site=zone.site)
+    if live_zone.is_held_by_user:
+        publish_update(ZoneUpdateEventSerializer, rooms=[get_site_room(zone.site_id)])
+        publish_update(OccupantZoneUpdateEventSerializer, rooms=[get_zone_room(zone.id)])
+    else:
+        publish_update(ZoneUpdateEventSerializer, rooms=_list_rooms(zone))
 
 
 def publish_zone_deletion(zone: Zone) -> None:

@@ -10,7 +10,7 @@ from luxward.core.collections import group_by
 from luxward.devices.models import Device, DeviceState
 from luxward.devices.selectors import list_installed_devices
 from luxward.readings.averages import average_last_readings
-from luxward.zones.models import Zone
+from luxward.zones.models import Cause, Zone
 from luxward_control.device_targets import average_light_levels, get_light_level
 from luxward_control.devices import DeviceType, ReadingKind
 from luxward_control.occupancy import OccupancyStatus
@@ -76,6 +76,10 @@ class LiveZone:
     @property
     def rearm_at(self) -> datetime | None:
         return find_rearm_time(self.zone.memory)
+
+    @property
+    def is_held_by_user(self) -> bool:
+        return self.zone.override_cause == Cause.USER
 
     @property
     def device_count(self) -> int:

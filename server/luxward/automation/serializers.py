@@ -2,6 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from luxward.automation.live_zone import LiveZone
 from luxward.core.fields import EnumField, OptionalTextField
 from luxward.zones.artwork import ZoneArtwork
 from luxward.zones.models import Cause
@@ -24,7 +25,8 @@ class ZoneStatusSerializer(serializers.Serializer[Any]):
     until = serializers.DateTimeField(source="status_until", allow_null=True)
     cause = EnumField(Cause, source="override_cause", allow_null=True, help_text="Of an override.")
     actor_name = OptionalTextField(
-        source="override_actor_name", help_text="The user or scene that holds the override."
+        source="override_actor_name",
+        help_text="The user or scene that holds the override. An occupant gets no user's name.",
     )
 
 
@@ -72,3 +74,13 @@ class ZoneSerializer(serializers.Serializer[Any]):
     offline_device_count = serializers.IntegerField()
     status = ZoneStatusSerializer(source="zone")
     updated_at = serializers.DateTimeField(source="zone.updated_at")
+
+
+class OccupantZoneSerializer(ZoneSerializer):
+    """Omits the name of the user who holds an override."""
+
+    def to_representation(self, instance: LiveZone) -> dict[str, Any]:
+        data = super().to_representation(instance)
+        if instance.is_held_by_user:
+            data["status"]["actor_name"] = None
+        return data

@@ -1,5 +1,6 @@
 import pytest
 
+from luxward.core.rooms import get_site_room, get_zone_room
 from tests.helpers import FULL_ON, OFF
 
 
@@ -24,6 +25,26 @@ def test_status_names_the_user_and_the_end(owner_api, overridden_zone):
         "cause": "user",
         "actorName": "Alex",
     }
+
+
+def test_zone_omits_the_users_name_for_an_occupant(occupant_api, overridden_zone):
+    status = occupant_api.get_zone(overridden_zone)["status"]
+
+    assert (status["cause"], status["actorName"]) == ("user", None)
+
+
+def test_zone_list_omits_the_users_name_for_an_occupant(occupant_api, site, overridden_zone):
+    [zone] = occupant_api.get(f"/sites/{site.id}/zones").json()
+
+    assert zone["status"]["actorName"] is None
+
+
+def test_event_has_the_users_name_only_for_managers(site, events, overridden_zone):
+    rooms = [get_site_room(site.id), get_zone_room(overridden_zone.id)]
+
+    payloads = [events.list_payloads("zone:update", room)[-1] for room in rooms]
+
+    assert [payload["zones"][0]["status"]["actorName"] for payload in payloads] == ["Alex", None]
 
 
 def test_override_holds_through_further_motion(clock, gateway, pir, overridden_zone):

@@ -8,9 +8,10 @@ from rest_framework.response import Response
 
 from luxward.accounts.base_view import AuthenticatedView
 from luxward.automation.live_zone import load_zone_summaries
-from luxward.automation.serializers import ZoneSerializer
+from luxward.automation.serializers import OccupantZoneSerializer, ZoneSerializer
 from luxward.core.pagination import PageQuerySerializer, paginate_rows
 from luxward.core.validation import validate_input
+from luxward.sites.models import Membership
 from luxward.sites.permissions import (
     ManagerRequiredError,
     get_managed_object,
@@ -35,7 +36,8 @@ class ZoneListView(AuthenticatedView):
         zones = membership.site.zones.order_by("created_at", "id")
         if not membership.can_manage:
             zones = zones.filter(memberships=membership)
-        return SiteResponse(ZoneSerializer(load_zone_summaries(zones), many=True), membership.site)
+        serializer = _get_serializer_class(membership)(load_zone_summaries(zones), many=True)
+        return SiteResponse(serializer, membership.site)
 
     @extend_schema("createZone", request=ZoneInputSerializer, responses={201: ZoneSerializer})
     def post(self, request: Request, site_id: UUID) -> Response:
@@ -52,7 +54,7 @@ class ZoneDetailView(AuthenticatedView):
         if not membership.can_manage and membership.zone_id != zone.id:
             raise ManagerRequiredError
         [live_zone] = load_zone_summaries([zone])
-        return SiteResponse(ZoneSerializer(live_zone), membership.site)
+        return SiteResponse(_get_serializer_class(membership)(live_zone), membership.site)
 
     @extend_schema("updateZone", request=ZoneInputSerializer, responses=ZoneSerializer)
     def patch(self, request: Request, zone_id: UUID) -> Response:
@@ -74,3 +76,7 @@ class ZoneActivityView(AuthenticatedView):
         zone = get_managed_object(self.user, Zone.objects.all(), zone_id)
         page = paginate_rows(zone.activity.all(), request, "-at", "-created_at", "id")
         return SiteResponse(ZoneActivityPageSerializer(page), zone.site)
+
+
+def _get_serializer_class(membership: Membership) -> type[ZoneSerializer]:
+    return ZoneSerializer if membership.can_manage else OccupantZoneSerializer
