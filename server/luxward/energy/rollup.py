@@ -1,5 +1,6 @@
 """Keeps a site's buckets current. It runs off the ingestion path and takes no zone lock."""
 
+import logging
 from collections.abc import Iterable
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -15,6 +16,8 @@ from luxward.energy.models import RollupRequest
 from luxward.energy.occupancy_rollup import rebuild_occupancy_buckets
 from luxward.sites.locks import lock_site
 from luxward.sites.models import Site
+
+logger = logging.getLogger(__name__)
 
 # Each rollup overlaps the previous one by twice this, so only later data needs a request.
 MAX_REPORT_DELAY = timedelta(minutes=2)
@@ -46,7 +49,10 @@ def roll_up_site(site_id: UUID) -> None:
 
 
 def roll_up_all_sites() -> None:
-    for site_id in (
-        Site.objects.filter(deleted_at=None).order_by("rolled_up_at").values_list("id", flat=True)
-    ):
-        roll_up_site(site_id)
+    """Start with the least recently rolled up. A site that raises does not stop the others."""
+    sites = Site.objects.filter(deleted_at=None).order_by("rolled_up_at")
+    for site_id in sites.values_list("id", flat=True):
+        try:
+            roll_up_site(site_id)
+        except Exception:
+            logger.exception("Rollup of site %s failed", site_id)
