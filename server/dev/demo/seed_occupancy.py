@@ -5,7 +5,6 @@ import random
 from collections.abc import Iterable, Iterator
 from datetime import date, time, timedelta
 
-from django.db import connection
 from django.utils import timezone
 
 from dev.demo.sites import DEMO_SITES
@@ -92,11 +91,10 @@ def _list_scheduled_intervals(zone: Zone, mode: ZoneMode, days: list[date]) -> l
 def _insert_transitions(
     zone: Zone, signal: Signal, intervals: Iterable[Interval], span: Interval
 ) -> None:
-    """Use COPY, since `bulk_create` takes seconds for this many rows."""
-    statement = f"COPY {ZoneTransition._meta.db_table} (zone_id, signal, value, at) FROM STDIN"
-    with connection.cursor() as cursor, cursor.copy(statement) as copy:
-        copy.write_row((zone.id, signal.value, False, span.start - ONE_DAY))
-        for interval in merge_intervals(intervals):
-            if interval.start < span.end:
-                copy.write_row((zone.id, signal.value, True, interval.start))
-                copy.write_row((zone.id, signal.value, False, min(interval.end, span.end)))
+    changes = [(span.start - ONE_DAY, False)]
+    for interval in merge_intervals(intervals):
+        if interval.start < span.end:
+            changes += [(interval.start, True), (min(interval.end, span.end), False)]
+    ZoneTransition.objects.bulk_create(
+        ZoneTransition(zone_id=zone.id, signal=signal, value=value, at=at) for at, value in changes
+    )
