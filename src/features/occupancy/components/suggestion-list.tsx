@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Zone, ZoneSuggestions } from '@/api/generated';
+import { ListSkeleton } from '@/components/list-skeleton';
 import { QueryView } from '@/components/query-view';
-import { Card, SectionHeader, Skeleton } from '@/components/ui';
+import { Card, SectionHeader } from '@/components/ui';
 import { CardHeading } from '@/features/occupancy/components/card-heading';
 import { HistoryProgressCard } from '@/features/occupancy/components/history-progress-card';
 import { ScheduleSuggestionCard } from '@/features/occupancy/components/schedule-suggestion-card';
@@ -50,7 +51,7 @@ export function SuggestionList({ zone }: { zone: Zone }) {
   return (
     <>
       <SectionHeader size="large" title={t('occupancy.suggestions.title')} />
-      <QueryView query={suggestionsQuery} skeleton={<Skeleton className="h-64" />}>
+      <QueryView query={suggestionsQuery} skeleton={<ListSkeleton rowCount={3} />}>
         {renderSuggestions}
       </QueryView>
     </>

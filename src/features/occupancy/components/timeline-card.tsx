@@ -4,9 +4,10 @@ import { View } from 'react-native';
 
 import type { Zone, ZoneTimeline } from '@/api/generated';
 import { QueryView } from '@/components/query-view';
-import { Card, IconButton, Skeleton, StatRow, Text } from '@/components/ui';
+import { Card, IconButton, StatRow, Text } from '@/components/ui';
 import { TimelineChart } from '@/features/occupancy/components/timeline-chart';
 import { TimelinePeriods } from '@/features/occupancy/components/timeline-periods';
+import { TimelineSkeleton } from '@/features/occupancy/components/timeline-skeleton';
 import { useZoneTimeline } from '@/features/occupancy/hooks/use-occupancy';
 import { buildLitWhileEmptyTrack } from '@/features/occupancy/timeline';
 import { useSiteClock } from '@/features/sites/hooks/use-site-clock';
@@ -80,7 +81,7 @@ export function TimelineCard({ zone }: { zone: Zone }) {
           onPress={() => setDaysAgo(daysAgo - 1)}
         />
       </View>
-      <QueryView query={timelineQuery} skeleton={<Skeleton className="h-88" />}>
+      <QueryView query={timelineQuery} skeleton={<TimelineSkeleton />}>
         {(timeline) => (
           <>
             <TimelineTotals timeline={timeline} />

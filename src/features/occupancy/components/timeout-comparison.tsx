@@ -52,7 +52,7 @@ export function TimeoutComparison({ suggestions, currentTimeoutMin }: TimeoutCom
           isSuggested && 'bg-success-surface',
         )}
       >
-        <View className="w-1/5">
+        <View className="w-1/4">
           <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
             {minutes}
           </Text>
@@ -75,7 +75,7 @@ export function TimeoutComparison({ suggestions, currentTimeoutMin }: TimeoutCom
   return (
     <View className="-mx-2.5">
       <View aria-hidden className="flex-row items-end gap-3 px-2.5 pb-1">
-        <View className="w-1/5" />
+        <View className="w-1/4" />
         <Text variant="micro" color="muted" className="flex-1">
           {t('occupancy.timeout.litHeading')}
         </Text>

@@ -74,18 +74,28 @@ it('shows the occupied, lit and lit-while-empty totals', async () => {
   expect(screen.getByText('15 min')).toBeOnTheScreen();
 });
 
-it('provides the timeline as an accessibility label and as text', async () => {
+it('describes the timeline in an accessibility label', async () => {
+  await renderOccupancy();
+
+  expect(screen.getByLabelText('Occupied: 01:00 – 03:00. Lit: 01:00 – 03:10')).toBeOnTheScreen();
+});
+
+it('lists the periods as text', async () => {
   await renderOccupancy();
 
   await pressButton('Show the times');
 
-  expect(screen.getByLabelText('Occupied: 01:00 – 03:00. Lit: 01:00 – 03:10')).toBeOnTheScreen();
   expect(screen.getByText('01:00 – 03:00')).toBeOnTheScreen();
+});
+
+it('disables Next day on the current day', async () => {
+  await renderOccupancy();
+
+  expect(screen.getByLabelText('Next day')).toBeDisabled();
 });
 
 it('requests the previous day in site time', async () => {
   const { api } = await renderOccupancy();
-  expect(screen.getByLabelText('Next day')).toBeDisabled();
 
   await pressButton('Previous day');
 
@@ -110,7 +120,7 @@ it('marks the current and the suggested timeout in the comparison', async () => 
   await renderOccupancy(SUGGESTIONS);
 
   expect(
-    await screen.findByLabelText('10 min, Now. Lights on: 150.5 h. Off on someone: 12 times.'),
+    await screen.findByLabelText('10 min, Current. Lights on: 150.5 h. Off too soon: 12 times.'),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText(/^15 min, Best/)).toBeOnTheScreen();
 });

@@ -4,17 +4,11 @@ import { RefreshControl } from 'react-native';
 import type { Zone } from '@/api/generated';
 import { OfflineBanner } from '@/components/offline-banner';
 import { QueryView } from '@/components/query-view';
-import {
-  DeviceImage,
-  EmptyState,
-  Screen,
-  ScreenHeader,
-  ScreenScrollView,
-  Skeleton,
-} from '@/components/ui';
+import { DeviceImage, EmptyState, Screen, ScreenHeader, ScreenScrollView } from '@/components/ui';
 import { LearningCard } from '@/features/occupancy/components/learning-card';
 import { SuggestionList } from '@/features/occupancy/components/suggestion-list';
 import { TimelineCard } from '@/features/occupancy/components/timeline-card';
+import { TimelineSkeleton } from '@/features/occupancy/components/timeline-skeleton';
 import { useDeletedZoneExit } from '@/features/zones/hooks/use-deleted-zone-exit';
 import { useZone } from '@/features/zones/hooks/use-zones';
 import { useIsOnline } from '@/lib/connection';
@@ -60,7 +54,7 @@ export function ZoneOccupancyScreen({ navigation, route }: RootScreenProps<'Zone
       />
       <OfflineBanner className="mx-4 mb-3" />
       <ScreenScrollView refreshControl={<RefreshControl {...refreshProps} />}>
-        <QueryView query={zoneQuery} skeleton={<Skeleton className="h-112" />}>
+        <QueryView query={zoneQuery} skeleton={<TimelineSkeleton />}>
           {(zone) => zone && renderContent(zone)}
         </QueryView>
       </ScreenScrollView>

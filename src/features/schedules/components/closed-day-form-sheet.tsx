@@ -1,12 +1,8 @@
-import { useStore } from '@tanstack/react-form';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { ClosedDay, Zone } from '@/api/generated';
-import { FormErrorBanner } from '@/components/form-error-banner';
-import { OfflineBanner } from '@/components/offline-banner';
-import { Banner, getErrorText, Sheet } from '@/components/ui';
+import { FormSheet } from '@/components/form-sheet';
+import { Banner, getErrorText } from '@/components/ui';
 import { ClosedDayDateFields } from '@/features/schedules/components/closed-day-date-fields';
 import { DeleteClosedDayButton } from '@/features/schedules/components/delete-closed-day-button';
 import { ZonesField } from '@/features/schedules/components/zones-field';
@@ -15,7 +11,6 @@ import { CLOSED_MODES } from '@/features/schedules/schemas';
 import { useSiteClock } from '@/features/sites/hooks/use-site-clock';
 import { getTimezoneCity } from '@/features/sites/timezones';
 import { ModePicker } from '@/features/zones/components/mode-picker';
-import { useIsOnline } from '@/lib/connection';
 
 type ClosedDayFormSheetProps = {
   siteId: string;
@@ -34,43 +29,31 @@ export function ClosedDayFormSheet({
   onClose,
 }: ClosedDayFormSheetProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const { today, timezone } = useSiteClock(siteId);
   const form = useClosedDayForm({ siteId, closedDay, zones, onSaved: onClose });
-  const isDirty = useStore(form.store, (state) => !state.isDefaultValue);
-
-  useEffect(() => {
-    if (isOpen) {
-      form.reset();
-    }
-  }, [form, isOpen]);
-
-  const footer = (
-    <form.AppForm>
-      {isOnline ? <FormErrorBanner form={form} /> : <OfflineBanner />}
-      <View className="flex-row gap-3">
-        {closedDay && (
-          <DeleteClosedDayButton siteId={siteId} closedDay={closedDay} onDeleted={onClose} />
-        )}
-        <form.SubmitButton label={t('common.save')} isDisabled={!isOnline} className="flex-1" />
-      </View>
-    </form.AppForm>
-  );
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       isOpen={isOpen}
       onClose={onClose}
       title={t(`schedules.closedDays.form.${closedDay ? 'editTitle' : 'createTitle'}`)}
       subtitle={t('schedules.siteTime', { city: getTimezoneCity(timezone) })}
-      isDirty={isDirty}
-      footer={footer}
+      submitLabel={t('common.save')}
+      footerAction={
+        closedDay && (
+          <DeleteClosedDayButton siteId={siteId} closedDay={closedDay} onDeleted={onClose} />
+        )
+      }
     >
       <form.AppField name="name">
         {(field) => (
           <field.TextField
             label={t('schedules.closedDays.form.name')}
             placeholder={t('schedules.closedDays.form.namePlaceholder')}
+            autoCapitalize="sentences"
+            autoComplete="off"
+            returnKeyType="done"
           />
         )}
       </form.AppField>
@@ -92,6 +75,6 @@ export function ClosedDayFormSheet({
         )}
       </form.Field>
       <Banner tone="info" icon="information-outline" message={t('schedules.closedDays.effect')} />
-    </Sheet>
+    </FormSheet>
   );
 }

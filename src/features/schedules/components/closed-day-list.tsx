@@ -29,12 +29,14 @@ function ClosedDayRow({ closedDay, zones, today, onPress }: ClosedDayRowProps) {
     zoneCount > 0 && zoneCount === zones.length
       ? t('schedules.closedDays.allZones')
       : t('schedules.closedDays.zoneCount', { count: zoneCount });
-  const modeText = t(`zones.modes.${closedDay.mode}`);
+  const modeText = zoneCount > 0 && t(`zones.modes.${closedDay.mode}`);
 
   return (
     <ListRow
       title={closedDay.name}
-      subtitle={[formatDateSpan(closedDay, today, t), modeText, zonesText].join(' · ')}
+      subtitle={[formatDateSpan(closedDay, today, t), modeText, zonesText]
+        .filter(Boolean)
+        .join(' · ')}
       leading={<IconTile icon="calendar-remove-outline" tone="warning" />}
       trailing={
         includesDate(closedDay, today) ? (

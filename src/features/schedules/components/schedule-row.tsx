@@ -27,7 +27,7 @@ function EnabledSwitch({ siteId, schedule }: { siteId: string; schedule: Schedul
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const label = useScheduleSummary(siteId, schedule);
-  const { isPending, variables, mutate } = useScheduleMutations(siteId).updateSchedule;
+  const { isPending, variables, mutateAsync } = useScheduleMutations(siteId).updateSchedule;
   const pendingValue = isPending ? variables.body?.enabled : undefined;
 
   function setEnabled(enabled: boolean) {
@@ -40,7 +40,8 @@ function EnabledSwitch({ siteId, schedule }: { siteId: string; schedule: Schedul
       });
     }
 
-    mutate({ path: { scheduleId: schedule.id }, body: { enabled } }, { onError: showError });
+    // Unlike `onError`, the rejection also arrives after the screen has closed.
+    mutateAsync({ path: { scheduleId: schedule.id }, body: { enabled } }).catch(showError);
   }
 
   return (

@@ -7,6 +7,7 @@ import { showToast, useAppForm } from '@/components/ui';
 import { useClosedDayMutations } from '@/features/schedules/hooks/use-closed-days';
 import { createClosedDaySchema } from '@/features/schedules/schemas';
 import { useSiteClock } from '@/features/sites/hooks/use-site-clock';
+import { omitDeletedZoneIds } from '@/features/zones/zone-filters';
 import { addDays } from '@/lib/time';
 
 type ClosedDayFormOptions = {
@@ -43,7 +44,7 @@ export function useClosedDayForm({ siteId, closedDay, zones, onSaved }: ClosedDa
     validators: { onDynamic: schema },
     onSubmit: async ({ value, formApi }) => {
       // A cached closed day can still list a zone that was deleted since.
-      const zoneIds = zones.map((zone) => zone.id).filter((id) => value.zoneIds.includes(id));
+      const zoneIds = omitDeletedZoneIds(value.zoneIds, zones);
       try {
         await saveClosedDay({ ...schema.parse(value), zoneIds });
         showToast({ title: t('schedules.closedDays.form.saved') });

@@ -32,7 +32,7 @@ it('marks the current closed day and omits a past one', async () => {
     buildClosedDay({ name: 'Repairs', firstDate: '2027-01-30', lastDate: '2027-02-03' }),
   ]);
 
-  expect(await screen.findByText('30 Jan – 3 Feb · Off · Doors only')).toBeOnTheScreen();
+  expect(await screen.findByText('30 Jan – 3 Feb · Doors only')).toBeOnTheScreen();
   expect(screen.getByText('Now')).toBeOnTheScreen();
   expect(screen.queryByText('New Year')).toBeNull();
 });
@@ -115,7 +115,7 @@ it('deletes a closed day after confirmation', async () => {
 });
 
 it('sets the mode of a closed day to Anti-theft', async () => {
-  await renderClosedDays([{ ...CLOSED_DAY }]);
+  await renderClosedDays([CLOSED_DAY]);
 
   await pressButton(/Lunar New Year/);
   await selectOption('Anti-theft');

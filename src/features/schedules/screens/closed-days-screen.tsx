@@ -2,20 +2,20 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
 import type { ClosedDay } from '@/api/generated';
+import { ListSkeleton } from '@/components/list-skeleton';
 import { OfflineBanner } from '@/components/offline-banner';
 import { QueryView } from '@/components/query-view';
-import { IconButton, Screen, ScreenHeader, ScreenScrollView, Skeleton } from '@/components/ui';
+import { IconButton, Screen, ScreenHeader, ScreenScrollView } from '@/components/ui';
 import { ClosedDayFormSheet } from '@/features/schedules/components/closed-day-form-sheet';
 import { ClosedDayList } from '@/features/schedules/components/closed-day-list';
 import { useClosedDays } from '@/features/schedules/hooks/use-closed-days';
 import { useSite } from '@/features/sites/hooks/use-site';
 import { useZones } from '@/features/zones/hooks/use-zones';
+import { combineQueries } from '@/lib/combine-queries';
 import { useIsOnline } from '@/lib/connection';
 import type { RootScreenProps } from '@/lib/navigation';
 import { useEditorState } from '@/lib/use-editor-state';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
-
-const SKELETON = <Skeleton className="h-48 rounded-card" />;
 
 export function ClosedDaysScreen({ navigation, route }: RootScreenProps<'ClosedDays'>) {
   const { siteId } = route.params;
@@ -26,6 +26,12 @@ export function ClosedDaysScreen({ navigation, route }: RootScreenProps<'ClosedD
   const site = useSite(siteId).data;
   const closedDaysQuery = useClosedDays(siteId);
   const zonesQuery = useZones(siteId);
+  const zones = zonesQuery.data;
+  const closedDays = closedDaysQuery.data;
+  const query = combineQueries(
+    [zonesQuery, closedDaysQuery],
+    zones && closedDays && { zones, closedDays },
+  );
 
   return (
     <Screen>
@@ -34,7 +40,7 @@ export function ClosedDaysScreen({ navigation, route }: RootScreenProps<'ClosedD
         subtitle={site?.name}
         onBack={navigation.goBack}
         action={
-          zonesQuery.data && (
+          zones && (
             <IconButton
               icon="plus"
               label={t('schedules.closedDays.add')}
@@ -46,25 +52,14 @@ export function ClosedDaysScreen({ navigation, route }: RootScreenProps<'ClosedD
       />
       <OfflineBanner className="mx-4 mb-3" />
       <ScreenScrollView refreshControl={<RefreshControl {...refreshProps} />}>
-        <QueryView query={zonesQuery} skeleton={SKELETON}>
-          {(zones) => (
-            <QueryView query={closedDaysQuery} skeleton={SKELETON}>
-              {(closedDays) => (
-                <ClosedDayList
-                  siteId={siteId}
-                  closedDays={closedDays}
-                  zones={zones}
-                  onOpenEditor={openEditor}
-                />
-              )}
-            </QueryView>
-          )}
+        <QueryView query={query} skeleton={<ListSkeleton rowCount={2} />}>
+          {(data) => <ClosedDayList siteId={siteId} {...data} onOpenEditor={openEditor} />}
         </QueryView>
       </ScreenScrollView>
-      {zonesQuery.data && (
+      {zones && (
         <ClosedDayFormSheet
           siteId={siteId}
-          zones={zonesQuery.data}
+          zones={zones}
           closedDay={item}
           isOpen={isOpen}
           onClose={closeEditor}

@@ -1,6 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { useConnectionStore } from '@/lib/connection';
 import { pressButton, selectOption, toggleCheckbox, toggleSwitch } from '@/lib/input-test-utils';
 import { renderApp } from '@/lib/test-utils';
 import {
@@ -72,6 +71,18 @@ it('rolls back the switch and explains a conflict', async () => {
   await waitFor(() => expect(screen.getByLabelText(SWITCH_LABEL)).not.toBeChecked());
 });
 
+it('reports a failed switch after the user has left the screen', async () => {
+  const { api } = await renderSchedules();
+  api.fail('updateSchedule', buildConflictError());
+  const releaseResponse = api.delay('updateSchedule');
+  await toggleSwitch(SWITCH_LABEL);
+
+  await pressButton('Back');
+  releaseResponse();
+
+  expect(await screen.findByText("Couldn't turn this schedule on")).toBeOnTheScreen();
+});
+
 it('deletes the running schedule after a warning', async () => {
   await renderSchedules({ schedules: [RUNNING_SCHEDULE] });
 
@@ -97,6 +108,13 @@ it('keeps the form values while the first scene is created', async () => {
   expect(await screen.findByLabelText('Sunday')).toBeChecked();
 });
 
+it('shows a skeleton while the schedules load', async () => {
+  await renderSchedules({}, (api) => api.delay('listSchedules'));
+  await screen.findByLabelText('Add schedule');
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
 it('retries a failed load', async () => {
   const { api } = await renderSchedules({}, (fakeApi) =>
     fakeApi.fail('listSchedules', buildApiError(500, 'error')),
@@ -110,17 +128,21 @@ it('retries a failed load', async () => {
 });
 
 it('disables changes while offline', async () => {
-  await renderSchedules();
+  const { phone } = await renderSchedules();
   await screen.findByText('This week');
 
-  act(() => useConnectionStore.setState({ hasNetwork: false }));
+  await phone.setHasNetwork(false);
 
   expect(screen.getByLabelText(SWITCH_LABEL)).toBeDisabled();
   expect(screen.getByLabelText('Add schedule')).toBeDisabled();
 });
 
-it('reports a deleted zone', async () => {
-  await renderSchedules({ zones: [] });
+it('closes when another phone deletes the zone', async () => {
+  const { socket, navigation } = await renderSchedules();
+  await screen.findByText('This week');
 
-  expect(await screen.findByText('This zone was deleted')).toBeOnTheScreen();
+  await socket.emit('zone:delete', { siteId: SITE_ID, zoneId: ZONE.id });
+
+  expect(await screen.findByText('Zone deleted')).toBeOnTheScreen();
+  expect(navigation.getCurrentRoute().name).toBe('Zones');
 });

@@ -1,33 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
-import type { Schedule, Zone } from '@/api/generated';
+import type { Schedule } from '@/api/generated';
 import { OfflineBanner } from '@/components/offline-banner';
 import { QueryView } from '@/components/query-view';
-import {
-  EmptyState,
-  IconButton,
-  Screen,
-  ScreenHeader,
-  ScreenScrollView,
-  Skeleton,
-} from '@/components/ui';
+import { IconButton, Screen, ScreenHeader, ScreenScrollView } from '@/components/ui';
 import { ScheduleFormSheet } from '@/features/schedules/components/schedule-form-sheet';
 import { ScheduleList } from '@/features/schedules/components/schedule-list';
+import { ScheduleListSkeleton } from '@/features/schedules/components/schedule-list-skeleton';
 import { useZoneSchedules } from '@/features/schedules/hooks/use-schedules';
+import { useDeletedZoneExit } from '@/features/zones/hooks/use-deleted-zone-exit';
 import { useZone } from '@/features/zones/hooks/use-zones';
+import { combineQueries } from '@/lib/combine-queries';
 import { useIsOnline } from '@/lib/connection';
 import type { RootScreenProps } from '@/lib/navigation';
 import { useEditorState } from '@/lib/use-editor-state';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
-
-const SKELETON = (
-  <>
-    <Skeleton className="h-64 rounded-card" />
-    <Skeleton className="h-48 rounded-card" />
-    <Skeleton className="h-16 rounded-card" />
-  </>
-);
 
 export function SchedulesScreen({ navigation, route }: RootScreenProps<'Schedules'>) {
   const { siteId, zoneId } = route.params;
@@ -38,22 +26,12 @@ export function SchedulesScreen({ navigation, route }: RootScreenProps<'Schedule
   const schedulesQuery = useZoneSchedules(siteId, zoneId);
   const zoneQuery = useZone(siteId, zoneId);
   const zone = zoneQuery.data;
-
-  function renderContent(loadedZone: Zone | null) {
-    return loadedZone ? (
-      <QueryView query={schedulesQuery} skeleton={SKELETON}>
-        {(schedules) => (
-          <ScheduleList zone={loadedZone} schedules={schedules} onOpenEditor={openEditor} />
-        )}
-      </QueryView>
-    ) : (
-      <EmptyState
-        title={t('schedules.missingZone.title')}
-        message={t('schedules.missingZone.message')}
-        action={{ label: t('common.back'), onPress: () => navigation.goBack() }}
-      />
-    );
-  }
+  const schedules = schedulesQuery.data;
+  const query = combineQueries(
+    [zoneQuery, schedulesQuery],
+    zone && schedules ? { zone, schedules } : undefined,
+  );
+  useDeletedZoneExit(zone === null);
 
   return (
     <Screen>
@@ -74,8 +52,8 @@ export function SchedulesScreen({ navigation, route }: RootScreenProps<'Schedule
       />
       <OfflineBanner className="mx-4 mb-3" />
       <ScreenScrollView refreshControl={<RefreshControl {...refreshProps} />}>
-        <QueryView query={zoneQuery} skeleton={SKELETON}>
-          {renderContent}
+        <QueryView query={query} skeleton={<ScheduleListSkeleton />}>
+          {(data) => <ScheduleList {...data} onOpenEditor={openEditor} />}
         </QueryView>
       </ScreenScrollView>
       {zone && (
