@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListSkeleton } from '@/components/list-skeleton';
@@ -7,6 +6,7 @@ import { RunResultsSheet } from '@/features/scenes/components/run-results-sheet'
 import { useSceneRuns } from '@/features/scenes/hooks/use-scenes';
 import { describeRun, getRunOutcome, OUTCOME_ICONS } from '@/features/scenes/scene-runs';
 import { useSiteClock } from '@/features/sites/hooks/use-site-clock';
+import { useEditorState } from '@/lib/use-editor-state';
 
 type RecentRunsProps = {
   siteId: string;
@@ -18,7 +18,7 @@ export function RecentRuns({ siteId, sceneIds }: RecentRunsProps) {
   const { t } = useTranslation();
   const { today } = useSiteClock(siteId);
   const { data: siteRuns, isPending, refetch } = useSceneRuns(siteId);
-  const [sheet, setSheet] = useState<{ runId?: string; isOpen: boolean }>({ isOpen: false });
+  const { item: runId, isOpen, openEditor, closeEditor } = useEditorState<string>();
 
   if (isPending) {
     return <ListSkeleton rowCount={2} />;
@@ -28,7 +28,7 @@ export function RecentRuns({ siteId, sceneIds }: RecentRunsProps) {
     return <Banner message={t('scenes.runs.loadFailed')} action={retryAction} />;
   }
   const runs = siteRuns.filter(({ value }) => sceneIds?.some((id) => id === value.sceneId) ?? true);
-  const selectedRun = runs.find(({ id }) => id === sheet.runId);
+  const selectedRun = runs.find(({ id }) => id === runId);
   if (runs.length === 0) {
     return null;
   }
@@ -42,17 +42,12 @@ export function RecentRuns({ siteId, sceneIds }: RecentRunsProps) {
             title={run.actorName ?? ''}
             subtitle={describeRun(run, today, t)}
             leading={<IconTile {...OUTCOME_ICONS[getRunOutcome(run)]} />}
-            onPress={() => setSheet({ runId: run.id, isOpen: true })}
+            onPress={() => openEditor(run.id)}
           />
         ))}
       </ListGroup>
       {selectedRun && (
-        <RunResultsSheet
-          run={selectedRun}
-          today={today}
-          isOpen={sheet.isOpen}
-          onClose={() => setSheet({ ...sheet, isOpen: false })}
-        />
+        <RunResultsSheet run={selectedRun} today={today} isOpen={isOpen} onClose={closeEditor} />
       )}
     </>
   );

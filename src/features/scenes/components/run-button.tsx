@@ -5,6 +5,7 @@ import type { Command, Scene } from '@/api/generated';
 import { Button } from '@/components/ui';
 import { useCommand } from '@/features/commands/hooks/use-command';
 import { getRunProgress } from '@/features/scenes/scene-runs';
+import { useChangeAnnouncement } from '@/lib/announcements';
 import { useIsOnline } from '@/lib/connection';
 import { useNowSelector } from '@/lib/time';
 
@@ -27,6 +28,7 @@ export function RunButton({ scene, latestRun }: RunButtonProps) {
   const { sendCommand, isPending, isDisabled } = useCommand();
   const isConfirmed = useNowSelector((now) => Number(isRecentlyDone(latestRun, now))) === 1;
   const isRunning = isOnline && latestRun !== undefined && !isCommandSettled(latestRun);
+  useChangeAnnouncement(isConfirmed ? t('scenes.card.doneLabel', { name: scene.name }) : undefined);
 
   if (isRunning || isPending) {
     const progress = isRunning

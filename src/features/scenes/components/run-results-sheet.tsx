@@ -1,5 +1,6 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { isCommandSettled } from '@/api/cache';
 import type { Command, CommandResult } from '@/api/generated';
@@ -26,11 +27,13 @@ function ResultRow({ result, zoneName }: { result: CommandResult; zoneName?: str
   };
 
   return (
-    <ListRow
-      title={result.deviceName}
-      subtitle={[zoneName, outcomeTexts[outcome]].filter(Boolean).join(' · ')}
-      leading={<IconTile {...OUTCOME_ICONS[outcome]} />}
-    />
+    <View accessible>
+      <ListRow
+        title={result.deviceName}
+        subtitle={[zoneName, outcomeTexts[outcome]].filter(Boolean).join(' · ')}
+        leading={<IconTile {...OUTCOME_ICONS[outcome]} />}
+      />
+    </View>
   );
 }
 

@@ -13,10 +13,10 @@ import {
   Banner,
   Card,
   FieldMessage,
+  FormFooter,
   getErrorText,
   ScreenHeader,
   showToast,
-  useBottomInset,
 } from '@/components/ui';
 import { useSetpointLimits } from '@/features/climate/hooks/use-setpoint-limits';
 import { DeleteSceneButton } from '@/features/scenes/components/delete-scene-button';
@@ -54,7 +54,6 @@ export function SceneEditor({ siteId, sceneId, zoneId, scenes, zones, devices }:
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const paddingBottom = useBottomInset();
   const listRef = useRef<FlashListRef<EditorItem>>(null);
   const scene = scenes.find(({ id }) => id === sceneId);
   // Both are read once, so that live events never replace the draft.
@@ -146,12 +145,12 @@ export function SceneEditor({ siteId, sceneId, zoneId, scenes, zones, devices }:
           )
         }
       </form.Field>
-      <View className="gap-2 px-4 pt-3" style={{ paddingBottom }}>
+      <FormFooter>
         <form.AppForm>
           {isOnline ? <FormErrorBanner form={form} /> : <OfflineBanner />}
           <form.SubmitButton label={t('scenes.editor.save')} isDisabled={!isOnline} />
         </form.AppForm>
-      </View>
+      </FormFooter>
       {!isDeleted && <DiscardGuard form={form} />}
     </>
   );

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { Scene } from '@/api/generated';
-import { Skeleton } from '@/components/ui';
+import { Skeleton, SkeletonGroup } from '@/components/ui';
 import { SceneCard } from '@/features/scenes/components/scene-card';
 import { useSceneRuns } from '@/features/scenes/hooks/use-scenes';
 
@@ -12,21 +11,14 @@ const TWO_COLUMN_MIN_WIDTH = 300;
 const SKELETON_CARD_COUNT = 4;
 
 export function SceneGridSkeleton() {
-  const { t } = useTranslation();
-
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      className="-m-1.5 flex-row flex-wrap"
-    >
+    <SkeletonGroup className="-m-1.5 flex-row flex-wrap">
       {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
         <View key={index} className="w-1/2 p-1.5">
           <Skeleton className="h-44 rounded-card" />
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type Ref, useState } from 'react';
+import type { ReactElement, Ref } from 'react';
 
 import type { Device } from '@/api/generated';
 import { ListItemFrame, useContentPadding } from '@/components/ui';
@@ -16,6 +16,7 @@ import {
   updateSettings,
 } from '@/features/scenes/device-settings';
 import { buildEditorItems, type EditorItem } from '@/features/scenes/editor-items';
+import { useEditorState } from '@/lib/use-editor-state';
 
 type SettingListProps = SettingsEditorProps & {
   header: ReactElement;
@@ -25,10 +26,10 @@ type SettingListProps = SettingsEditorProps & {
 /** The virtualised list of a scene's devices, grouped by zone. */
 export function SettingList({ zones, devices, settings, onChange, header, ref }: SettingListProps) {
   const contentPadding = useContentPadding();
-  const [sheet, setSheet] = useState({ deviceId: '', isOpen: false });
-  const selectedDevice = devices.find(({ id }) => id === sheet.deviceId);
+  const { item: deviceId, isOpen, openEditor, closeEditor } = useEditorState<string>();
+  const selectedDevice = devices.find(({ id }) => id === deviceId);
   const selectedZone = zones.find(({ id }) => id === selectedDevice?.zoneId);
-  const selectedSetting = settings[sheet.deviceId];
+  const selectedSetting = selectedDevice && settings[selectedDevice.id];
   const removeDevices = (removed: Device[]) => onChange(removeSettings(settings, removed));
 
   function renderItem({ item }: { item: EditorItem }) {
@@ -54,7 +55,7 @@ export function SettingList({ zones, devices, settings, onChange, header, ref }:
             <DeviceSettingRow
               device={item.device}
               setting={item.setting}
-              onPress={() => setSheet({ deviceId: item.device.id, isOpen: true })}
+              onPress={() => openEditor(item.device.id)}
               onRemove={() => removeDevices([item.device])}
             />
           </ListItemFrame>
@@ -82,8 +83,8 @@ export function SettingList({ zones, devices, settings, onChange, header, ref }:
           zone={selectedZone}
           setting={selectedSetting}
           onChange={(changes) => onChange(updateSettings(settings, [selectedDevice], changes))}
-          isOpen={sheet.isOpen}
-          onClose={() => setSheet({ ...sheet, isOpen: false })}
+          isOpen={isOpen}
+          onClose={closeEditor}
         />
       )}
     </>

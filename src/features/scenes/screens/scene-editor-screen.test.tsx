@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { fireAccessibilityAction } from '@/components/ui/gesture-test-utils';
 import { fillField, pressButton, selectOption, toggleCheckbox } from '@/lib/input-test-utils';
 import { renderApp } from '@/lib/test-utils';
 import {
@@ -52,9 +53,7 @@ async function saveScene(api) {
 }
 
 async function incrementDimmer(name) {
-  fireEvent(await screen.findByLabelText(`Brightness of ${name}`), 'accessibilityAction', {
-    nativeEvent: { actionName: 'increment' },
-  });
+  await fireAccessibilityAction(await screen.findByLabelText(`Brightness of ${name}`), 'increment');
 }
 
 describe('a new scene', () => {

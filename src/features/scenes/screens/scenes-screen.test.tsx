@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   buildCommandResult,
@@ -75,6 +76,19 @@ it('confirms a finished run on its card', async () => {
   expect(await screen.findByText('Done')).toBeOnTheScreen();
 });
 
+it('announces a finished run to screen readers', async () => {
+  const app = await renderScenes();
+  await pressButton('Run Presentation');
+
+  await emitCommandUpdate(app, { status: 'done', ackAt: new Date().toISOString() });
+
+  await screen.findByText('Done');
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Presentation has run',
+    expect.anything(),
+  );
+});
+
 it('names the devices that missed a run', async () => {
   const app = await renderScenes();
 
@@ -108,7 +122,7 @@ it('replaces Run when all devices of a scene are removed', async () => {
   expect(screen.queryByLabelText('Run Presentation')).not.toBeOnTheScreen();
 });
 
-it("opens a zone's scenes from its shortcut, with a filter for all scenes", async () => {
+it("lists only a zone's scenes when opened from its shortcut", async () => {
   await renderScenes(
     {},
     { route: { name: 'ZoneDetail', params: { siteId: SITE_ID, zoneId: zone.id } } },
@@ -118,8 +132,24 @@ it("opens a zone's scenes from its shortcut, with a filter for all scenes", asyn
 
   expect(await screen.findByText('Presentation')).toBeOnTheScreen();
   expect(screen.queryByText('Cleaning')).not.toBeOnTheScreen();
+});
+
+it('lists every scene when the zone filter is cleared', async () => {
+  const params = { siteId: SITE_ID, zoneId: zone.id };
+  await renderScenes({}, { route: { name: 'Scenes', params } });
+
   await selectOption('All scenes');
+
   expect(screen.getByText('Cleaning')).toBeOnTheScreen();
+});
+
+it('hides the zone filter on a site without scenes', async () => {
+  const params = { siteId: SITE_ID, zoneId: zone.id };
+  await renderScenes({ scenes: [] }, { route: { name: 'Scenes', params } });
+
+  await screen.findByText('No scenes yet');
+
+  expect(screen.queryByText('All scenes')).not.toBeOnTheScreen();
 });
 
 it('opens the editor from the empty state', async () => {

@@ -30,6 +30,7 @@ export function ScenesScreen({ navigation, route }: RootScreenProps<'Scenes'>) {
   const query = useSceneData(siteId);
   const [isFiltered, setIsFiltered] = useState(true);
   const zone = query.data?.zones.find(({ id }) => id === zoneId);
+  const hasSiteScenes = Boolean(query.data?.scenes.length);
   const filterZone = isFiltered ? zone : undefined;
   const createButtonProps = {
     icon: 'plus',
@@ -47,7 +48,7 @@ export function ScenesScreen({ navigation, route }: RootScreenProps<'Scenes'>) {
       </>
     ) : (
       <EmptyState
-        title={t(filterZone ? 'scenes.empty.zone' : 'scenes.empty.site')}
+        title={t(hasSiteScenes ? 'scenes.empty.zone' : 'scenes.empty.site')}
         message={t('scenes.empty.message')}
         action={{ label: t('scenes.empty.action'), ...createButtonProps }}
       />
@@ -62,9 +63,9 @@ export function ScenesScreen({ navigation, route }: RootScreenProps<'Scenes'>) {
         onBack={navigation.goBack}
         action={<IconButton label={t('scenes.create')} {...createButtonProps} />}
       />
+      <OfflineBanner className="mx-4 mb-3" />
       <ScreenScrollView refreshControl={<RefreshControl {...refreshProps} />}>
-        <OfflineBanner />
-        {zone && (
+        {zone && hasSiteScenes && (
           <View role="radiogroup" aria-label={t('scenes.filter.label')} className="flex-row gap-2">
             <Chip
               label={t('scenes.filter.zone')}
