@@ -10,7 +10,7 @@ export class ZoneDetailPage {
 
   constructor(private readonly page: Page) {
     this.dimmer = page.getByRole('slider', { name: 'Brightness' });
-    this.masterSwitch = page.getByRole('switch', { name: 'All lights' });
+    this.masterSwitch = page.getByRole('switch', { name: 'All lights', exact: true });
   }
 
   getModeOption(name: string): Locator {

@@ -60,9 +60,10 @@ it('attributes Off to a closed day', () => {
 
 it.each([
   ['user', "Minh O'Neil", "Held by Minh O'Neil until 19:00"],
+  ['user', null, 'Held by a manager until 19:00'],
   ['scene', 'Cleaning', 'Held by scene “Cleaning” until 19:00'],
   ['wall_switch', null, 'Held by a wall switch until 19:00'],
-])('describes an override with cause %s', (cause, actorName, expectedText) => {
+])('describes an override with cause %s and actorName %s', (cause, actorName, expectedText) => {
   const until = '2027-03-05T19:00:00+08:00';
 
   expect(describeStatus({ code: 'override', until, cause, actorName })).toBe(expectedText);

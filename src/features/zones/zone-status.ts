@@ -30,8 +30,12 @@ export function describeZoneStatus(zone: Zone, { now, today }: SiteClock, t: TFu
     return describeDisarmedZone(zone, zone.disarmedAt, now, t);
   }
   switch (code) {
-    case 'override':
-      return t(`zones.status.override.${getOverrideCause(zone.status)}`, { name: actorName, time });
+    case 'override': {
+      const cause = getOverrideCause(zone.status);
+      // The server does not send a person's name to an occupant.
+      const key = cause === 'user' && actorName === null ? 'unnamedUser' : cause;
+      return t(`zones.status.override.${key}`, { name: actorName, time });
+    }
     case 'holding_lux':
       return t(`zones.status.${zone.daylightHarvest ? 'holdingLuxWithDaylight' : code}`, {
         lux: zone.luxTarget ?? 0,

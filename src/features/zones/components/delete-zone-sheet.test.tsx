@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildLitZone, renderZoneDetail } from '@/features/zones/test-utils';
 import { pressButton, selectOption } from '@/lib/input-test-utils';
 import { renderScreen } from '@/lib/test-utils';
-import { buildApiError, buildDevice, buildZone } from '@dev/fake-api';
+import { buildApiError, buildDevice, buildSchedule, buildZone } from '@dev/fake-api';
 
 import { DeleteZoneSheet } from './delete-zone-sheet';
 
@@ -38,6 +38,15 @@ it('shows the irreversibility warning before the device names', async () => {
   });
 
   expect(await screen.findByText(/^This can't be undone\..*Desk row/)).toBeOnTheScreen();
+});
+
+it('counts the schedules that are deleted with the zone', async () => {
+  const schedules = [buildSchedule({ zoneId: zone.id }), buildSchedule()];
+  await renderScreen(<DeleteZoneSheet zone={zone} isOpen onClose={jest.fn()} />, {
+    data: { zones: [zone], schedules },
+  });
+
+  expect(await screen.findByText('Its schedule is deleted with it.')).toBeOnTheScreen();
 });
 
 it('deletes the zone and returns to the list', async () => {

@@ -7,12 +7,13 @@ import type { Device, Zone } from '@/api/generated';
 import { Banner, Button, SelectField, Sheet, Text } from '@/components/ui';
 import { formatDeviceNames } from '@/features/commands/device-names';
 import { useZoneDevices } from '@/features/devices/hooks/use-devices';
+import { useZoneSchedules } from '@/features/schedules/hooks/use-schedules';
 import { useDeleteZone } from '@/features/zones/hooks/use-zone-mutations';
 import { useZoneOptions } from '@/features/zones/hooks/use-zone-options';
 import { useIsOnline } from '@/lib/connection';
 
 const REMOVE_DEVICES = 'remove';
-const MAX_NAMED_DEVICE_COUNT = 12;
+const MAX_NAMED_DEVICE_COUNT = 5;
 
 /** `devices` is undefined until the device list has loaded; only their count is known then. */
 function describeDeletion(zone: Zone, devices: Device[] | undefined, t: TFunction): string {
@@ -33,6 +34,7 @@ type DeleteZoneSheetProps = { zone: Zone; isOpen: boolean; onClose: () => void }
 export function DeleteZoneSheet({ zone, isOpen, onClose }: DeleteZoneSheetProps) {
   const { t } = useTranslation();
   const { data: devices } = useZoneDevices(zone.siteId, zone.id);
+  const scheduleCount = useZoneSchedules(zone.siteId, zone.id).data?.length ?? 0;
   const deleteZone = useDeleteZone(zone.siteId);
   const isOnline = useIsOnline();
   const [destination, setDestination] = useState(REMOVE_DEVICES);
@@ -87,6 +89,9 @@ export function DeleteZoneSheet({ zone, isOpen, onClose }: DeleteZoneSheetProps)
           ? t('zones.delete.withMovedDevices', { name: targetZone.label })
           : describeDeletion(zone, devices, t)}
       </Text>
+      {scheduleCount > 0 && (
+        <Text color="muted">{t('zones.delete.schedules', { count: scheduleCount })}</Text>
+      )}
       {deleteZone.error && <Banner tone="danger" message={getErrorMessage(deleteZone.error)} />}
     </Sheet>
   );

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { PowerButton } from '@/components/ui';
-import type { LightControl } from '@/features/commands/hooks/use-light-control';
+import type { LightControl } from '@/features/commands/hooks/use-light-commands';
 import { DimmerSlider } from '@/features/zones/components/dimmer-slider';
 
 type LightSwitchProps = { control: LightControl; label: string; size?: 'regular' | 'large' };

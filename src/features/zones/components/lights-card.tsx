@@ -4,7 +4,7 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import type { Zone } from '@/api/generated';
 import { Card, Text } from '@/components/ui';
-import { useLightControl } from '@/features/commands/hooks/use-light-control';
+import { useLightCommands } from '@/features/commands/hooks/use-light-commands';
 import { LightControls } from '@/features/zones/components/light-controls';
 import { LightExceptions } from '@/features/zones/components/light-exceptions';
 import { OverrideNotice } from '@/features/zones/components/override-notice';
@@ -14,7 +14,7 @@ type LightsCardProps = { zone: Zone; displayedLevel: SharedValue<number> };
 
 export function LightsCard({ zone, displayedLevel }: LightsCardProps) {
   const { t } = useTranslation();
-  const control = useLightControl(
+  const control = useLightCommands(
     { zoneId: zone.id },
     { isOn: isZoneLit(zone), level: zone.lights.level },
   );

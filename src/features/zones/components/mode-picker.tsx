@@ -4,7 +4,7 @@ import { cn } from 'tailwind-variants';
 
 import type { ZoneMode } from '@/api/generated';
 import { Card, Icon, Spinner, Text, TONES } from '@/components/ui';
-import { MODE_APPEARANCES } from '@/features/zones/zone-modes';
+import { MODE_APPEARANCES, ZONE_MODES } from '@/features/zones/zone-modes';
 import { playSelectionHaptic } from '@/lib/haptics';
 
 type ModePickerProps<Mode extends ZoneMode> = {
@@ -54,6 +54,8 @@ export function ModePicker<Mode extends ZoneMode>({
         onPress={() => selectMode(mode)}
         className={cn(
           'min-h-14.5 shrink grow items-center gap-0.5 rounded-[18px] px-1 py-1.75 active:opacity-70',
+          // Five equal columns would be narrower than the longest label on a small phone.
+          modes.length < ZONE_MODES.length && 'basis-0',
           isSelected && surface,
           isDisabled && 'opacity-70',
         )}

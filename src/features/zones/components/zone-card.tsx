@@ -5,8 +5,9 @@ import { cn } from 'tailwind-variants';
 
 import type { Zone } from '@/api/generated';
 import { Card, Icon, type IconName, Text, ZoneArtwork } from '@/components/ui';
-import { ZoneHeading } from '@/features/zones/components/zone-heading';
+import { ZoneBadges } from '@/features/zones/components/zone-badges';
 import { useIsCompactLayout } from '@/features/zones/hooks/use-is-compact-layout';
+import { useZoneStatusText } from '@/features/zones/hooks/use-zone-status-text';
 import { isZoneLit } from '@/features/zones/zone-filters';
 import { describeLightLevel } from '@/features/zones/zone-status';
 
@@ -65,6 +66,13 @@ type ZoneCardProps = {
 
 export const ZoneCard = memo(function ZoneCard({ zone, caption, onOpen }: ZoneCardProps) {
   const isCompact = useIsCompactLayout();
+  const statusText = useZoneStatusText(zone);
+  const details = (
+    <View className="gap-2.5">
+      <ZoneBadges zone={zone} />
+      <Metrics zone={zone} />
+    </View>
+  );
 
   return (
     <Card
@@ -74,12 +82,19 @@ export const ZoneCard = memo(function ZoneCard({ zone, caption, onOpen }: ZoneCa
     >
       <View className="flex-row items-center gap-1">
         <View className="flex-1 gap-2.5 py-2">
-          <ZoneHeading zone={zone} caption={caption} />
-          {!isCompact && <Metrics zone={zone} />}
+          <View>
+            <Text variant="heading" numberOfLines={2}>
+              {zone.name}
+            </Text>
+            <Text variant="caption" color="muted" numberOfLines={2}>
+              {caption ?? statusText}
+            </Text>
+          </View>
+          {!isCompact && details}
         </View>
         <ZoneArtwork kind={zone.artwork} width={isCompact ? 88 : 136} level={zone.lights.level} />
       </View>
-      {isCompact && <Metrics zone={zone} />}
+      {isCompact && details}
     </Card>
   );
 });

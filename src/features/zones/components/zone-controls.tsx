@@ -38,11 +38,11 @@ export function ZoneControls({ zone }: { zone: Zone }) {
           <ScenesShortcut zone={zone} />
         </View>
       </View>
-      <CamerasShortcut zone={zone} />
-      <OccupancyShortcut zone={zone} />
       <AirconCard zone={zone} />
       <ConstantLightCard zone={zone} />
       <VacancyTimeoutCard zone={zone} />
+      <OccupancyShortcut zone={zone} />
+      <CamerasShortcut zone={zone} />
       <ZoneActivityLink zone={zone} />
     </>
   );

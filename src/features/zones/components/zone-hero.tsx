@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import type { Zone } from '@/api/generated';
@@ -6,14 +6,18 @@ import { ZoneArtwork } from '@/components/ui';
 import { ZoneReadings } from '@/features/zones/components/zone-readings';
 import { useIsOnline } from '@/lib/connection';
 
-/** A zone's full-size artwork, lit to `level`, above its live readings. */
+const REGULAR_MIN_HEIGHT = 740;
+
+/** A zone's artwork, lit to `level`, above its live readings. */
 export function ZoneHero({ zone, level }: { zone: Zone; level: number | SharedValue<number> }) {
   const isOnline = useIsOnline();
+  // On a small phone, the full size would push the dimmer off the first screen.
+  const width = useWindowDimensions().height < REGULAR_MIN_HEIGHT ? 200 : 264;
 
   return (
     <>
       <View className="items-center">
-        <ZoneArtwork kind={zone.artwork} width={264} level={level} hasHalo isStale={!isOnline} />
+        <ZoneArtwork kind={zone.artwork} width={width} level={level} hasHalo isStale={!isOnline} />
       </View>
       <ZoneReadings zone={zone} />
     </>

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Skeleton } from '@/components/ui';
+import { ArtworkCardSkeleton } from '@/components/artwork-card-skeleton';
+import { Card, Skeleton, SkeletonGroup } from '@/components/ui';
 
 function StatRowSkeleton() {
   return (
@@ -13,41 +13,23 @@ function StatRowSkeleton() {
   );
 }
 
-function ZoneCardSkeleton() {
-  return (
-    <Card className="flex-row items-center gap-6">
-      <View className="flex-1 gap-3">
-        <Skeleton className="h-4.5 w-2/3" />
-        <Skeleton className="h-3 w-11/12" />
-        <Skeleton className="h-6 w-3/4" />
-        <Skeleton className="h-3 w-5/6" />
-      </View>
-      <Skeleton className="size-27 rounded-card" />
-    </Card>
-  );
-}
-
 export function ZoneListSkeleton() {
-  const { t } = useTranslation();
-
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-3">
+    <SkeletonGroup className="gap-3">
       <Card className="py-3.5">
         <StatRowSkeleton />
       </Card>
-      <ZoneCardSkeleton />
-      <ZoneCardSkeleton />
-      <ZoneCardSkeleton />
-      <ZoneCardSkeleton />
-    </View>
+      <ArtworkCardSkeleton />
+      <ArtworkCardSkeleton />
+      <ArtworkCardSkeleton />
+      <ArtworkCardSkeleton />
+    </SkeletonGroup>
   );
 }
 
 export function ZoneDetailSkeleton() {
-  const { t } = useTranslation();
-
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-3">
+    <SkeletonGroup className="gap-3">
       <Skeleton className="h-59 w-66 self-center rounded-card" />
       <StatRowSkeleton />
       <Card className="p-1.25">
@@ -57,6 +39,6 @@ export function ZoneDetailSkeleton() {
         <Skeleton className="h-5.5 w-20" />
         <Skeleton className="h-15 rounded-tile" />
       </Card>
-    </View>
+    </SkeletonGroup>
   );
 }

@@ -1,9 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
-
-import { listZonesOptions } from '@/api/generated/@tanstack/react-query.gen';
 import type { Option } from '@/components/ui';
+import { useZones } from '@/features/zones/hooks/use-zones';
 
 export function useZoneOptions(siteId: string): Option[] {
-  const { data: zones = [] } = useQuery(listZonesOptions({ path: { siteId } }));
+  const { data: zones = [] } = useZones(siteId);
   return zones.map((zone) => ({ value: zone.id, label: zone.name }));
 }
