@@ -63,6 +63,13 @@ const stubWaitingGateway = stubCreation<Gateway>('/sites/*/gateways', {
   lastSeenAt: null,
 });
 
+function stubListFields(pathPattern: string, overrides: Partial<Device | Gateway>): Step {
+  return stubApi('GET', pathPattern, async (route) => {
+    const entities: object[] = await (await route.fetch()).json();
+    await route.fulfill({ json: entities.map((entity) => ({ ...entity, ...overrides })) });
+  });
+}
+
 export const DEVICE_FLOWS: Flow[] = [
   {
     name: 'gateway scanner',
@@ -141,6 +148,22 @@ export const DEVICE_FLOWS: Flow[] = [
       captureScreen('device-sheet-typed'),
       fillField('devices.form.serial', 'HUE:Z:83FED340'),
       captureScreen('device-sheet-install-code'),
+    ],
+  },
+  {
+    name: 'gateway outage',
+    role: 'owner',
+    setup: [
+      stubListFields('/sites/*/gateways', { status: 'offline' }),
+      // The highest revision keeps live events from replacing the stubbed state.
+      stubListFields('/sites/*/devices', { state: 'offline', revision: Number.MAX_SAFE_INTEGER }),
+    ],
+    steps: [
+      openOffice,
+      pressEntity('Store room'),
+      captureScreen('state-gateway-offline', waitForText('devices.gateway.check')),
+      pressEntity('Thermometer'),
+      captureScreen('state-offline-device'),
     ],
   },
   {

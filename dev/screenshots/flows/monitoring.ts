@@ -78,6 +78,20 @@ export const MONITORING_FLOWS: Flow[] = [
     ],
   },
   {
+    name: 'acknowledged faults',
+    role: 'owner',
+    setup: [
+      stubApi('GET', '/alerts?*state=open*', (route) =>
+        route.fulfill({ json: { results: [], nextCursor: null } }),
+      ),
+    ],
+    steps: [
+      openOffice,
+      selectTab('alerts.title'),
+      captureScreen('state-acknowledged-faults', waitForText('alerts.empty.faults.title')),
+    ],
+  },
+  {
     name: 'no meters or cameras',
     role: 'owner',
     setup: [

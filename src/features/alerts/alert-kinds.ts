@@ -17,3 +17,6 @@ export const ALERT_KIND_STYLES = {
   offline: { icon: 'cloud-off-outline', tone: 'warning' },
   low_battery: { icon: 'battery-alert-variant-outline', tone: 'warning' },
 } as const satisfies Record<AlertKind, { icon: IconName; tone: Tone }>;
+
+/** The kinds that report a lasting fault, and clear when it ends. */
+export const FAULT_KINDS: AlertKind[] = ['temp_range', 'offline', 'low_battery'];

@@ -62,3 +62,9 @@ it('orders a repeat after an earlier acknowledgement', () => {
     'repeated',
   ]);
 });
+
+it("says that a gateway's outage began before its alert", () => {
+  const [event] = listAlertEvents(buildAlert({ kind: 'offline' }), t);
+
+  expect(event.text).toBe('Alert raised after 5 min without contact');
+});

@@ -70,7 +70,8 @@ export function formatAlertOutcome(alert: Alert, today: string, t: TFunction): s
 /** Returns the history of `alert`, oldest first. */
 export function listAlertEvents(alert: Alert, t: TFunction): AlertEvent[] {
   const { kind, at, lastAt, ackAt, clearedAt } = alert;
-  const events: AlertEvent[] = [{ type: 'raised', text: t('alerts.detail.raised'), at }];
+  const raisedKey = getTextKey(alert) === 'gateway_offline' ? 'raisedAfterTimeout' : 'raised';
+  const events: AlertEvent[] = [{ type: 'raised', text: t(`alerts.detail.${raisedKey}`), at }];
   if (alert.count > 1) {
     const text = t(`alerts.detail.${kind === 'intrusion' ? 'lastMovement' : 'lastReport'}`);
     events.push({ type: 'repeated', text, at: lastAt });

@@ -8,6 +8,7 @@ import { ScreenScrollView } from '@/components/ui';
 import { AlertRow } from '@/features/alerts/components/alert-row';
 import { AlertsEmptyState } from '@/features/alerts/components/alerts-empty-state';
 import { EarlierAlerts } from '@/features/alerts/components/earlier-alerts';
+import { NoOpenAlertsState } from '@/features/alerts/components/no-open-alerts-state';
 import { OpenAlertList } from '@/features/alerts/components/open-alert-list';
 import { useAlerts } from '@/features/alerts/hooks/use-alerts';
 import { NotificationPrompt } from '@/features/notifications/components/notification-prompt';
@@ -20,9 +21,16 @@ type AlertListProps = {
   state: AlertState;
   kind: AlertKind | undefined;
   onClearKind: () => void;
+  onShowAcknowledged: () => void;
 };
 
-export function AlertList({ siteId, state, kind, onClearKind }: AlertListProps) {
+export function AlertList({
+  siteId,
+  state,
+  kind,
+  onClearKind,
+  onShowAcknowledged,
+}: AlertListProps) {
   const refreshProps = usePullToRefresh();
   const { today } = useSiteClock(siteId);
   const query = useAlerts({ siteId, state, kind });
@@ -37,11 +45,15 @@ export function AlertList({ siteId, state, kind, onClearKind }: AlertListProps) 
         <QueryView query={query} skeleton={<ListSkeleton rowCount={5} />}>
           {() => (
             <>
-              <AlertsEmptyState
-                state={state}
-                isFiltered={Boolean(kind)}
-                onClearFilter={onClearKind}
-              />
+              {state === 'open' && !kind ? (
+                <NoOpenAlertsState siteId={siteId} onShowAcknowledged={onShowAcknowledged} />
+              ) : (
+                <AlertsEmptyState
+                  state={state}
+                  isFiltered={Boolean(kind)}
+                  onClearFilter={onClearKind}
+                />
+              )}
               {state === 'open' && earlierAlerts}
             </>
           )}

@@ -83,6 +83,25 @@ it('disables Acknowledge offline', async () => {
   expect(screen.getByLabelText('Acknowledge')).toBeDisabled();
 });
 
+describe('with an acknowledged outage from an earlier day', () => {
+  const outage = { ...clearedOutage, state: 'acked', ackAt: clearedOutage.at, clearedAt: null };
+
+  it('does not say "All clear"', async () => {
+    await renderAlerts({ alerts: [outage] });
+
+    expect(await screen.findByText("1 acknowledged problem isn't over yet.")).toBeOnTheScreen();
+    expect(screen.queryByText('All clear')).toBeNull();
+  });
+
+  it('leads to the outage', async () => {
+    await renderAlerts({ alerts: [outage] });
+
+    await pressText('Show acknowledged');
+
+    expect(await screen.findByText('Gateway is offline')).toBeOnTheScreen();
+  });
+});
+
 it('filters by state', async () => {
   await renderAlerts({ alerts: [intrusion, clearedOutage] });
 

@@ -51,6 +51,7 @@ export function AlertsScreen({ navigation, route }: SiteTabProps<'Alerts'>) {
         state={state}
         kind={kind}
         onClearKind={clearKind}
+        onShowAcknowledged={() => setState('acked')}
       />
     </Screen>
   );

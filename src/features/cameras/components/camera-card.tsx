@@ -13,15 +13,10 @@ function ZoneBadges({ zone }: { zone: Zone }) {
   const alert = useZoneAlert(zone.siteId, zone.id);
 
   return (
-    <View className="absolute inset-x-2.5 top-2.5 items-start gap-1.5">
+    <View className="absolute inset-x-2.5 top-2.5 flex-row flex-wrap justify-between gap-1.5">
+      <Badge label={t(`zones.modes.${zone.mode}`)} {...MODE_APPEARANCES[zone.mode]} />
       {alert && (
         <Badge label={t(`alerts.kinds.${alert.kind}`)} {...ALERT_KIND_STYLES[alert.kind]} />
-      )}
-      {zone.mode === 'antitheft' && (
-        <Badge label={t('zones.modes.antitheft')} {...MODE_APPEARANCES.antitheft} />
-      )}
-      {zone.occupancy === 'occupied' && (
-        <Badge label={t('zones.occupancy.occupied')} icon="walk" tone="success" />
       )}
     </View>
   );
@@ -38,7 +33,7 @@ export function CameraCard({ camera, onPress }: { camera: Device; onPress: () =>
       onPress={onPress}
       className="p-1.5 pb-0"
     >
-      <View className="h-40 items-center justify-center overflow-hidden rounded-[18px] bg-background">
+      <View className="h-43 items-center justify-end overflow-hidden rounded-[18px] bg-fill/60 pb-1">
         {zone && <ZoneArtwork kind={zone.artwork} width={160} level={zone.lights.level} hasHalo />}
         {zone && <ZoneBadges zone={zone} />}
       </View>

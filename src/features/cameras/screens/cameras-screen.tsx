@@ -26,8 +26,8 @@ import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 function CameraListSkeleton() {
   return (
     <SkeletonGroup className="gap-3">
-      <Skeleton className="h-58 rounded-card" />
-      <Skeleton className="h-58 rounded-card" />
+      <Skeleton className="h-62 rounded-card" />
+      <Skeleton className="h-62 rounded-card" />
     </SkeletonGroup>
   );
 }

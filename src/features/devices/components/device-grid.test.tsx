@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 
 import { Screen } from '@/components/ui';
 import { renderScreen } from '@/lib/test-utils';
-import { buildDevice, SITE_ID } from '@dev/fake-api';
+import { buildDevice, buildGateway, SITE_ID } from '@dev/fake-api';
 
 import { DeviceGrid } from './device-grid';
 
@@ -48,6 +48,18 @@ test('an offline light shows the duration and has no power button', async () => 
 
   expect(await screen.findByText('Offline for 2 days')).toBeOnTheScreen();
   expect(screen.queryByRole('switch')).not.toBeOnTheScreen();
+});
+
+test("names the zone's offline gateway and no other", async () => {
+  await renderGrid({
+    devices: [{ ...light, state: 'offline' }],
+    gateways: [
+      buildGateway({ name: 'Roof', status: 'offline' }),
+      buildGateway({ id: light.gatewayId, status: 'offline' }),
+    ],
+  });
+
+  expect(await screen.findByText(/^“Main gateway” is offline/)).toBeOnTheScreen();
 });
 
 test('a pending device comes online through a socket event', async () => {

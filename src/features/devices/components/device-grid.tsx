@@ -18,6 +18,7 @@ import {
 } from '@/components/ui';
 import { DeviceControlSheet } from '@/features/devices/components/device-control-sheet';
 import { DeviceTile } from '@/features/devices/components/device-tile';
+import { OfflineGatewayBanner } from '@/features/devices/components/offline-gateway-banner';
 import { getTileTarget } from '@/features/devices/device-types';
 import { useZoneDevices } from '@/features/devices/hooks/use-devices';
 import { useIsOnline } from '@/lib/connection';
@@ -104,6 +105,7 @@ export function DeviceGrid({ siteId, zoneId, header }: DeviceGridProps) {
         renderItem={renderDevice}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
+            <OfflineGatewayBanner siteId={siteId} devices={devicesQuery.data ?? []} />
             {header}
             <SectionHeader size="large" title={t('devices.title')} action={addAction} />
           </View>

@@ -20,6 +20,7 @@ const renderPicker = () =>
       siteId={SITE_ID}
       initialZoneId={zoneId}
       entries={entries}
+      onAdded={jest.fn()}
       devices={[buildDevice({ zoneId })]}
     />,
   );

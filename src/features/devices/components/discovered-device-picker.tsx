@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -18,7 +17,6 @@ import {
   ListItemFrame,
   SectionHeader,
   SelectField,
-  showToast,
   toggleValue,
   useContentPadding,
 } from '@/components/ui';
@@ -33,6 +31,7 @@ type DiscoveredDevicePickerProps = {
   initialZoneId?: string;
   entries: DiscoveredDevice[];
   devices: Device[];
+  onAdded: (devices: Device[]) => void;
 };
 
 function useAddDevices(siteId: string, onAdded: (devices: Device[]) => void) {
@@ -54,14 +53,14 @@ export function DiscoveredDevicePicker({
   initialZoneId = '',
   entries,
   devices,
+  onAdded,
 }: DiscoveredDevicePickerProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const contentPadding = useContentPadding();
   const refreshProps = usePullToRefresh();
   const zoneOptions = useZoneOptions(siteId);
-  const addDevices = useAddDevices(siteId, handleAdded);
+  const addDevices = useAddDevices(siteId, onAdded);
   const [zoneId, setZoneId] = useState(initialZoneId);
   const [selectedKeys, setSelectedKeys] = useState<string[]>([]);
   const selectedEntries = entries.filter((entry) => selectedKeys.includes(getAddressKey(entry)));
@@ -71,15 +70,6 @@ export function DiscoveredDevicePicker({
     label: t(isAllSelected ? 'devices.discovered.clear' : 'devices.discovered.selectAll'),
     onPress: () => setSelectedKeys(isAllSelected ? [] : entries.map(getAddressKey)),
   };
-
-  function handleAdded(addedDevices: Device[]) {
-    if (addedDevices.length === entries.length && navigation.isFocused()) {
-      // Nothing is left to choose, and the scanner lists the added devices.
-      navigation.goBack();
-    } else {
-      showToast({ title: t('devices.addedCount', { count: addedDevices.length }) });
-    }
-  }
 
   function submitSelection() {
     const body = { devices: buildDeviceInputs(selectedEntries, zoneId, devices, t) };

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import type { Device } from '@/api/generated';
 import { listDiscoveredDevicesOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { OfflineBanner } from '@/components/offline-banner';
 import { QueryView } from '@/components/query-view';
@@ -9,6 +10,7 @@ import {
   EmptyState,
   Screen,
   ScreenHeader,
+  showToast,
   Skeleton,
   SkeletonGroup,
 } from '@/components/ui';
@@ -30,6 +32,15 @@ export function DiscoveredDevicesScreen({
     // A camera requires a `streamUrl`, which only the scanner's form collects.
     select: (entries) => entries.filter(({ type }) => type !== 'camera'),
   });
+  function handleAdded({ length: count }: Device[]) {
+    if (count === inventoryQuery.data?.length && navigation.isFocused()) {
+      // Nothing is left to choose, and the scanner lists the added devices.
+      navigation.goBack();
+    } else {
+      showToast({ title: t('devices.addedCount', { count }) });
+    }
+  }
+
   const skeleton = (
     <SkeletonGroup className="gap-3 px-4">
       <Skeleton className="h-16 rounded-field" />
@@ -63,6 +74,7 @@ export function DiscoveredDevicesScreen({
                   initialZoneId={zoneId}
                   entries={entries}
                   devices={devices}
+                  onAdded={handleAdded}
                 />
               )}
             </QueryView>

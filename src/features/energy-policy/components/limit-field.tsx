@@ -19,7 +19,7 @@ export function LimitField({ limit, value, onChange }: LimitFieldProps) {
         </Text>
       </View>
       <Stepper label={label} value={value} range={limit.range} onChange={onChange}>
-        <Text aria-live="polite" variant="title" isTabular>
+        <Text aria-live="polite" variant="title" isTabular className="shrink text-center">
           {formatLimit(limit, value, t)}
         </Text>
       </Stepper>
