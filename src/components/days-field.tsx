@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
 import { FieldMessage, Text, toggleValue } from '@/components/ui';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { formatWeekday } from '@/lib/time';
 import { WEEK_DAYS } from '@/lib/time-window';
+
+/** The window width below which the circles shrink inside their targets. */
+const REGULAR_MIN_WIDTH = 370;
 
 type DaysFieldProps = {
   days: readonly number[];
@@ -15,6 +18,7 @@ type DaysFieldProps = {
 
 export function DaysField({ days, onChange, error }: DaysFieldProps) {
   const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < REGULAR_MIN_WIDTH;
 
   function toggleDay(day: number) {
     playSelectionHaptic();
@@ -39,7 +43,7 @@ export function DaysField({ days, onChange, error }: DaysFieldProps) {
               aria-label={formatWeekday(day, 'long')}
               aria-checked={isSelected}
               onPress={() => toggleDay(day)}
-              className="size-11 p-px active:opacity-70"
+              className={cn('size-11 active:opacity-70', isNarrow ? 'p-1' : 'p-px')}
             >
               <View
                 className={cn(

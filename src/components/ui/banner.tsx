@@ -4,6 +4,7 @@ import { cn } from 'tailwind-variants';
 import { useAnnouncement } from '@/lib/announcements';
 
 import { Icon, type IconName } from './icon';
+import { useIsCompactLayout } from './layout';
 import { Text } from './text';
 import { type TextAction, TextButton } from './text-button';
 import { type Tone, TONES } from './tones';
@@ -23,11 +24,12 @@ export function Banner({
   message,
   title,
   tone = 'warning',
-  icon = 'alert-circle-outline',
+  icon = tone === 'info' ? 'information-outline' : 'alert-circle-outline',
   action,
   className,
 }: BannerProps) {
   const { color, surface } = TONES[tone];
+  const isRowLayout = !useIsCompactLayout();
   useAnnouncement(tone === 'danger' ? message : undefined);
 
   return (
@@ -39,11 +41,22 @@ export function Banner({
       )}
     >
       <Icon name={icon} color={color} />
-      <Text role="alert" variant="caption" color={color} className="flex-1 py-3">
-        {title ? <Text variant="captionStrong" color={color}>{`${title} `}</Text> : null}
-        {message}
-      </Text>
-      {action && <TextButton variant="captionStrong" color={color} {...action} />}
+      <View className={cn('flex-1', isRowLayout && 'flex-row items-center gap-2.5')}>
+        <Text
+          role="alert"
+          variant="caption"
+          color={color}
+          className={cn('py-3', isRowLayout && 'flex-1')}
+        >
+          {title ? <Text variant="captionStrong" color={color}>{`${title} `}</Text> : null}
+          {message}
+        </Text>
+        {action && (
+          <View className={cn(!isRowLayout && '-mt-4 self-start')}>
+            <TextButton variant="captionStrong" color={color} {...action} />
+          </View>
+        )}
+      </View>
     </View>
   );
 }

@@ -32,11 +32,11 @@ export function ScreenHeader({
         onPress={() => onBack()}
       />
       <View className="flex-1">
-        <Text role="heading" variant="heading" numberOfLines={2} className="text-center">
+        <Text role="heading" variant="heading" numberOfLines={2} className="px-1.5 text-center">
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="muted" numberOfLines={2} className="text-center">
+          <Text variant="caption" color="muted" numberOfLines={2} className="px-1.5 text-center">
             {subtitle}
           </Text>
         ) : null}

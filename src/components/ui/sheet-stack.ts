@@ -22,6 +22,10 @@ export function useSheetStackEntry(isOpen: boolean): string {
   return sheetId;
 }
 
+export function useHasOpenSheet(): boolean {
+  return useSheetStackStore(({ sheetIds }) => sheetIds.length > 0);
+}
+
 /**
  * Returns props that hide a view from screen readers while a sheet covers it; React Native's `View`
  * ignores `aria-modal`. The view is the sheet with `sheetId`, or the screens if it is omitted.

@@ -1,14 +1,12 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
 import { Card } from './card';
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
+import { useIsCompactLayout } from './layout';
 import { Text } from './text';
 import type { Tone } from './tones';
-
-/** The window width, divided by the font scale, below which the text moves under the icon. */
-const ROW_LAYOUT_MIN_WIDTH = 370;
 
 type ShortcutCardProps = {
   icon: IconName;
@@ -20,8 +18,7 @@ type ShortcutCardProps = {
 
 /** A half-width card that opens another screen. */
 export function ShortcutCard({ icon, tone, title, subtitle, onPress }: ShortcutCardProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const isRowLayout = width / fontScale >= ROW_LAYOUT_MIN_WIDTH;
+  const isRowLayout = !useIsCompactLayout();
 
   return (
     <Card

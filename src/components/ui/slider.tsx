@@ -51,7 +51,11 @@ export function Slider({ formatValue, color, labelVariant = 'label', ...options 
   return (
     <View className={cn(onStep && 'gap-2')}>
       <View className="flex-row items-center justify-between gap-3">
-        <Text variant={labelVariant} className="shrink">
+        <Text
+          role={labelVariant === 'heading' ? 'heading' : undefined}
+          variant={labelVariant}
+          className="shrink"
+        >
           {label}
         </Text>
         <Text variant="heading" isTabular>

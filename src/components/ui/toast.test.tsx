@@ -1,6 +1,8 @@
-import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, render, renderHook, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import FlashMessage from 'react-native-flash-message';
 
+import { useSheetStackEntry } from './sheet-stack';
 import { showToast, ToastHost } from './toast';
 
 function renderToast() {
@@ -21,6 +23,14 @@ it('announces the toast to screen readers', () => {
     'Device did not respond. Pendant is still off.',
     { queue: true },
   );
+});
+
+it('shows toasts at the top while a sheet is open', () => {
+  renderHook(() => useSheetStackEntry(true));
+
+  renderToast();
+
+  expect(screen.UNSAFE_getByType(FlashMessage).props.position).toHaveProperty('top');
 });
 
 it('hides the toast when pressed', async () => {

@@ -5,11 +5,13 @@ import FlashMessage, {
   showMessage,
 } from 'react-native-flash-message';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { announceMessage } from '@/lib/announcements';
 
 import { Icon } from './icon';
 import { GAP, GUTTER, TAB_BAR_HEIGHT, TRANSITION_DURATION_MS, useBottomInset } from './layout';
+import { useHasOpenSheet } from './sheet-stack';
 import { Text } from './text';
 
 const DURATIONS_MS = { success: 3000, danger: 6000 };
@@ -52,14 +54,19 @@ function Toast({ message: { message: title, description, type } }: MessageCompon
   );
 }
 
-/** Mounted once, after the sheet provider. Toasts clear the tab bar and pinned submit buttons. */
+/**
+ * Mounted once, after the sheet provider. Toasts clear the tab bar and pinned submit buttons, and
+ * move to the top while a sheet is open.
+ */
 export function ToastHost() {
   const bottom = useBottomInset() + TAB_BAR_HEIGHT + GAP;
+  const top = useSafeAreaInsets().top + GAP;
+  const verticalPosition = useHasOpenSheet() ? { top } : { bottom };
 
   // Toast animates itself: FlashMessage's own animation ignores reduced motion.
   return (
     <FlashMessage
-      position={{ bottom, left: GUTTER, right: GUTTER }}
+      position={{ ...verticalPosition, left: GUTTER, right: GUTTER }}
       animated={false}
       MessageComponent={Toast}
     />
