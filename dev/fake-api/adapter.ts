@@ -4,7 +4,7 @@ import { FakeApiError } from './errors';
 import { matchRoute } from './routes';
 import type { OperationId } from './types';
 
-export type ParsedRequest = { path: object; query: object; body: unknown; token: string | null };
+type ParsedRequest = { path: object; query: object; body: unknown; token: string | null };
 
 /** Creates an axios adapter that serves requests from `dispatchRequest`, encoded as JSON. */
 export function createAdapter(
