@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Card, DeviceImage, EmptyState } from '@/components/ui';
 import { StreamPlayer } from '@/features/cameras/components/stream-player';
+import { useAnnouncement } from '@/lib/announcements';
 import { useIsForeground } from '@/platform';
 
 /** Counts the app's returns from the background since the caller mounted. */
@@ -22,10 +23,11 @@ export function LiveView({ streamUrl, isActive }: { streamUrl: string; isActive:
   const resumeCount = useResumeCount();
   const [hasFailed, setHasFailed] = useState(false);
   const reportFailure = useCallback(() => setHasFailed(true), []);
+  useAnnouncement(hasFailed ? t('cameras.unavailable.title') : undefined);
 
   if (hasFailed) {
     return (
-      <Card aria-live="polite" className="px-0 py-2">
+      <Card className="px-0 py-2">
         <EmptyState
           artwork={<DeviceImage type="camera" size={120} />}
           title={t('cameras.unavailable.title')}

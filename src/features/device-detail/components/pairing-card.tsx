@@ -24,9 +24,9 @@ export function PairingCard({ device }: { device: Device }) {
 
   return (
     <Card className="gap-3">
-      <View aria-live="polite" className="items-center gap-1">
+      <View className="items-center gap-1">
         <DeviceImage type={device.type} size={120} isOn={false} />
-        <Text role="heading" variant="title" className="text-center">
+        <Text role="heading" aria-live="polite" variant="title" className="text-center">
           {t(`deviceDetail.pairing.${pairingStatus}.title`)}
         </Text>
         <Text color="muted" className="text-center">
