@@ -46,7 +46,7 @@ it('opens the group of an inherited grant', async () => {
     data: { groups: [group], memberships: [person] },
   });
 
-  await pressButton(/through Cleaners/);
+  await pressButton(/Through Cleaners/);
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'Group',

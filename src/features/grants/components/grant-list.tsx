@@ -26,12 +26,10 @@ function GrantRow({ siteId, grant, isInherited, onPress }: GrantRowProps) {
   const status = useNowSelector((now) => getGrantStatus(grant, utcOffsetMinutes, now));
   const tone = STATUS_TONES[status];
   const disarmZoneCount = omitDeletedZoneIds(grant.disarmZoneIds, useZones(siteId).data).length;
-  const termsText = formatGrantTerms(grant, today, t);
   const subtitleLines = [
-    isInherited
-      ? t('grants.list.throughGroup', { terms: termsText, name: grant.groupName })
-      : termsText,
+    formatGrantTerms(grant, today, t),
     disarmZoneCount > 0 && t('grants.disarm.summary', { count: disarmZoneCount }),
+    isInherited && t('grants.list.throughGroup', { name: grant.groupName }),
   ];
 
   return (

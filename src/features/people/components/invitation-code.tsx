@@ -61,14 +61,14 @@ export function InvitationCode({ invitation }: { invitation: Membership }) {
           {code}
         </Text>
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           variant="secondary"
           size="small"
           icon="content-copy"
           label={t('people.invitation.copy')}
           onPress={copyCode}
-          className="flex-1"
+          className="grow"
         />
         <Button
           variant="secondary"
@@ -76,7 +76,7 @@ export function InvitationCode({ invitation }: { invitation: Membership }) {
           icon="share-variant-outline"
           label={t('people.invitation.share')}
           onPress={shareInvitation}
-          className="flex-1"
+          className="grow"
         />
       </View>
     </View>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { MembershipDetail, Site } from '@/api/generated';
 import { Card, IconTile, ListGroup, ListRow, Text } from '@/components/ui';
@@ -33,11 +34,16 @@ export function PersonAccess({ person, site }: { person: MembershipDetail; site:
     <>
       {person.grants.length > 0 && (
         <Card className="gap-3">
-          <Text role="heading" variant="heading">
-            {person.status === 'invited'
-              ? t('people.person.weekAfterJoining')
-              : t('people.person.week', { name: firstName })}
-          </Text>
+          <View>
+            <Text role="heading" variant="heading">
+              {person.status === 'invited'
+                ? t('people.person.weekAfterJoining')
+                : t('people.person.week', { name: firstName })}
+            </Text>
+            <Text variant="caption" color="muted">
+              {t('people.person.thisWeek')}
+            </Text>
+          </View>
           <WeekStrip days={person.week} utcOffsetMinutes={site.utcOffsetMinutes} />
         </Card>
       )}

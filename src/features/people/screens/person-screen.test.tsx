@@ -31,7 +31,13 @@ it('shows the week, and own and inherited grants', async () => {
     ],
   });
 
-  for (const text of ['When Rosa can get in', 'Store room', 'Main entrance', /Cleaners/]) {
+  for (const text of [
+    'When Rosa can get in',
+    'This week',
+    'Store room',
+    'Main entrance',
+    /Cleaners/,
+  ]) {
     expect(await screen.findByText(text)).toBeOnTheScreen();
   }
   expect(screen.getByLabelText(/Monday.*09:00.*12:00/)).toBeOnTheScreen();
