@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 
-import { listAccessEvents, openDoor } from '@/api/generated';
+import { listAccessEvents, listAlerts, openDoor } from '@/api/generated';
 
-import { ALWAYS, getTimezoneAtHour, grantDoor } from './support/access-data';
+import { ALWAYS, armZone, getTimezoneAtHour, grantDoor } from './support/access-data';
 import { expect, test } from './support/fixtures';
-import { getSimulatedState, triggerAccess } from './support/simulator';
+import { getSimulatedState, triggerAccess, triggerMotion } from './support/simulator';
 
 test.describe('at 19:00 site time', () => {
   test.use({ siteTimezone: getTimezoneAtHour(19) });
@@ -34,6 +34,35 @@ test.describe('at 19:00 site time', () => {
       },
     ]);
     expect(await getSimulatedState(door.serial)).toMatchObject({ locked: true });
+  });
+});
+
+test.describe('at 23:00 site time', () => {
+  test.use({ siteTimezone: getTimezoneAtHour(23) });
+
+  test('a night entry that disarms the zone raises no alert', async ({
+    app,
+    client,
+    site,
+    zone,
+    door,
+    light,
+    motionSensor,
+    occupant,
+  }) => {
+    const nightTerms = { ...ALWAYS, from: '21:00', to: '02:00', disarmZoneIds: [zone.id] };
+    await grantDoor(client, door, { membershipId: occupant.membershipId }, nightTerms);
+    await armZone(client, zone);
+    await app.signIn(occupant);
+    await app.getCard(site.name).click();
+
+    await app.getButton(`Open ${door.name}`).click();
+    await expect(app.getText('Unlocked')).toBeVisible();
+    await triggerMotion(motionSensor.serial);
+
+    await expect.poll(() => getSimulatedState(light.serial)).toMatchObject({ on: true });
+    const { data: alerts } = await listAlerts({ client, query: { siteId: site.id } });
+    expect(alerts?.results).toEqual([]);
   });
 });
 

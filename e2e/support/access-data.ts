@@ -1,11 +1,15 @@
 // Creates members and grants through the public API.
+import { randomUUID } from 'node:crypto';
+
 import {
   acceptInvitation,
+  createCommand,
   createDoorGrant,
   createInvitation,
   type Device,
   type DoorGrant,
   type Site,
+  type Zone,
 } from '@/api/generated';
 import type { Client } from '@/api/generated/client';
 
@@ -13,9 +17,10 @@ import { type Account, createTestAccount } from './test-data';
 
 export type Member = Account & { displayName: string; membershipId: string };
 
-type TimeWindow = Pick<DoorGrant, 'days' | 'from' | 'to' | 'endsNextDay'>;
+type GrantTerms = Pick<DoorGrant, 'days' | 'from' | 'to' | 'endsNextDay'> &
+  Partial<Pick<DoorGrant, 'disarmZoneIds'>>;
 
-export const ALWAYS: TimeWindow = {
+export const ALWAYS: GrantTerms = {
   days: [0, 1, 2, 3, 4, 5, 6],
   from: '00:00',
   to: '00:00',
@@ -44,10 +49,20 @@ export async function grantDoor(
   client: Client,
   door: Device,
   holder: { membershipId: string } | { groupId: string },
-  timeWindow: TimeWindow = ALWAYS,
+  terms: GrantTerms = ALWAYS,
 ): Promise<void> {
-  const body = { deviceId: door.id, ...holder, ...timeWindow };
+  const body = { deviceId: door.id, ...holder, ...terms };
   await createDoorGrant({ client, path: { siteId: door.siteId }, body, throwOnError: true });
+}
+
+export async function armZone(client: Client, zone: Zone): Promise<void> {
+  const body = {
+    id: randomUUID(),
+    zoneId: zone.id,
+    action: 'mode',
+    value: { mode: 'antitheft' },
+  } as const;
+  await createCommand({ client, body, throwOnError: true });
 }
 
 /** Returns a timezone in which the current hour is `hour`. */
