@@ -3,19 +3,18 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { setServerErrors } from '@/api/errors';
 import { resetPassword } from '@/api/generated';
 import { DiscardGuard } from '@/components/discard-guard';
 import { FormErrorBanner } from '@/components/form-error-banner';
 import { Card, useAppForm } from '@/components/ui';
 import { NewPasswordField } from '@/features/auth/components/new-password-field';
-import { useStartSession } from '@/features/auth/hooks/use-start-session';
+import { useAuthSubmit } from '@/features/auth/hooks/use-auth-submit';
 import { showPasswordChangedToast } from '@/features/auth/password-changed-toast';
 import { createResetSchema } from '@/features/auth/schemas';
 
 export function ResetPasswordForm({ email }: { email: string }) {
   const { t } = useTranslation();
-  const startSession = useStartSession();
+  const submitRequest = useAuthSubmit(() => showPasswordChangedToast(t));
   const passwordInput = useRef<TextInput>(null);
   const schema = createResetSchema(t);
 
@@ -23,15 +22,9 @@ export function ResetPasswordForm({ email }: { email: string }) {
     defaultValues: { code: '', password: '' },
     validationLogic: revalidateLogic(),
     validators: { onDynamic: schema },
-    onSubmit: async ({ value, formApi }) => {
-      try {
-        const body = { ...schema.parse(value), email };
-        const response = await resetPassword({ body, throwOnError: true });
-        await startSession(response.data);
-        showPasswordChangedToast(t);
-      } catch (error) {
-        setServerErrors(formApi, error);
-      }
+    onSubmit: ({ value, formApi }) => {
+      const body = { ...schema.parse(value), email };
+      return submitRequest(formApi, resetPassword({ body, throwOnError: true }));
     },
   });
 

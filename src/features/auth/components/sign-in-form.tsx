@@ -4,7 +4,6 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { setServerErrors } from '@/api/errors';
 import { signIn } from '@/api/generated';
 import { FormErrorBanner } from '@/components/form-error-banner';
 import { Button, Card, useAppForm } from '@/components/ui';
@@ -13,13 +12,13 @@ import {
   CREDENTIAL_FIELD_NAMES,
   CredentialFields,
 } from '@/features/auth/components/credential-fields';
-import { useStartSession } from '@/features/auth/hooks/use-start-session';
+import { useAuthSubmit } from '@/features/auth/hooks/use-auth-submit';
 import { createSignInSchema } from '@/features/auth/schemas';
 
 export function SignInForm({ invitation, onAuthenticated }: AuthFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const startSession = useStartSession();
+  const submitRequest = useAuthSubmit(onAuthenticated);
   const passwordInput = useRef<TextInput>(null);
   const schema = createSignInSchema(t);
 
@@ -27,15 +26,9 @@ export function SignInForm({ invitation, onAuthenticated }: AuthFormProps) {
     defaultValues: { email: invitation?.email ?? '', password: '' },
     validationLogic: revalidateLogic(),
     validators: { onDynamic: schema },
-    onSubmit: async ({ value, formApi }) => {
-      try {
-        const body = { ...schema.parse(value), inviteCode: invitation?.inviteCode };
-        const response = await signIn({ body, throwOnError: true });
-        onAuthenticated?.();
-        await startSession(response.data);
-      } catch (error) {
-        setServerErrors(formApi, error);
-      }
+    onSubmit: ({ value, formApi }) => {
+      const body = { ...schema.parse(value), inviteCode: invitation?.inviteCode };
+      return submitRequest(formApi, signIn({ body, throwOnError: true }));
     },
   });
 

@@ -3,7 +3,6 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { setServerErrors } from '@/api/errors';
 import { signUp } from '@/api/generated';
 import { DiscardGuard } from '@/components/discard-guard';
 import { FormErrorBanner } from '@/components/form-error-banner';
@@ -13,12 +12,12 @@ import {
   CREDENTIAL_FIELD_NAMES,
   CredentialFields,
 } from '@/features/auth/components/credential-fields';
-import { useStartSession } from '@/features/auth/hooks/use-start-session';
+import { useAuthSubmit } from '@/features/auth/hooks/use-auth-submit';
 import { createSignUpSchema } from '@/features/auth/schemas';
 
 export function SignUpForm({ invitation, onAuthenticated }: AuthFormProps) {
   const { t } = useTranslation();
-  const startSession = useStartSession();
+  const submitRequest = useAuthSubmit(onAuthenticated);
   const emailInput = useRef<TextInput>(null);
   const passwordInput = useRef<TextInput>(null);
   const schema = createSignUpSchema(t);
@@ -27,15 +26,9 @@ export function SignUpForm({ invitation, onAuthenticated }: AuthFormProps) {
     defaultValues: { displayName: '', email: invitation?.email ?? '', password: '' },
     validationLogic: revalidateLogic(),
     validators: { onDynamic: schema },
-    onSubmit: async ({ value, formApi }) => {
-      try {
-        const body = { ...schema.parse(value), inviteCode: invitation?.inviteCode };
-        const response = await signUp({ body, throwOnError: true });
-        onAuthenticated?.();
-        await startSession(response.data);
-      } catch (error) {
-        setServerErrors(formApi, error);
-      }
+    onSubmit: ({ value, formApi }) => {
+      const body = { ...schema.parse(value), inviteCode: invitation?.inviteCode };
+      return submitRequest(formApi, signUp({ body, throwOnError: true }));
     },
   });
 

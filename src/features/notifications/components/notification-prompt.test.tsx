@@ -31,7 +31,7 @@ test('a refusal explains that alerts come by e-mail', async () => {
 
   await pressButton('Turn on');
 
-  expect(await screen.findByText(/still show in the app and come by e-mail/)).toBeOnTheScreen();
+  expect(await screen.findByText(/still come by e-mail/)).toBeOnTheScreen();
 });
 
 test('a refused permission links to the system settings', async () => {

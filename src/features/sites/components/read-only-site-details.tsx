@@ -21,8 +21,8 @@ export function ReadOnlySiteDetails({ site }: { site: Site }) {
   return (
     <ScreenScrollView>
       <OfflineBanner />
-      <Card variant="lit" className="items-center gap-2">
-        <ZoneArtwork kind={site.artwork} width={180} />
+      <Card className="items-center gap-2">
+        <ZoneArtwork kind={site.artwork} width={180} hasHalo />
         <Text variant="heading" className="text-center">
           {site.name}
         </Text>
