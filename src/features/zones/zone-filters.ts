@@ -8,6 +8,11 @@ export function isZoneLit(zone: Zone): boolean {
   return zone.lights.onCount > 0;
 }
 
+/** Returns whether every device is offline, as during a gateway outage. */
+export function isZoneOffline({ deviceCount, offlineDeviceCount }: Zone): boolean {
+  return deviceCount > 0 && offlineDeviceCount === deviceCount;
+}
+
 const PREDICATES: Record<ZoneFilter, (zone: Zone) => boolean> = {
   all: () => true,
   lit: isZoneLit,

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Zone, ZoneStatus } from '@/api/generated';
-import { isZoneLit } from '@/features/zones/zone-filters';
+import { isZoneLit, isZoneOffline } from '@/features/zones/zone-filters';
 import { formatRemainingTime, formatSiteTime, formatUpcomingTime } from '@/lib/time';
 
 /** `now` is in epoch milliseconds, and `today` is the site's ISO 8601 date. */
@@ -57,6 +57,9 @@ export function describeZoneStatus(zone: Zone, { now, today }: SiteClock, t: TFu
 }
 
 export function describeLightLevel(zone: Zone, t: TFunction): string {
+  if (isZoneOffline(zone)) {
+    return t('zones.card.lightsUnknown');
+  }
   return isZoneLit(zone)
     ? t('zones.lights.level', { level: zone.lights.level })
     : t('zones.card.lightsOff');

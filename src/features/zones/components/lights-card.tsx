@@ -8,6 +8,7 @@ import { useLightCommands } from '@/features/commands/hooks/use-light-commands';
 import { LightControls } from '@/features/zones/components/light-controls';
 import { LightExceptions } from '@/features/zones/components/light-exceptions';
 import { OverrideNotice } from '@/features/zones/components/override-notice';
+import { useIsEveryLightOffline } from '@/features/zones/hooks/use-is-every-light-offline';
 import { isZoneLit } from '@/features/zones/zone-filters';
 
 type LightsCardProps = { zone: Zone; displayedLevel: SharedValue<number> };
@@ -18,6 +19,10 @@ export function LightsCard({ zone, displayedLevel }: LightsCardProps) {
     { zoneId: zone.id },
     { isOn: isZoneLit(zone), level: zone.lights.level },
   );
+  const isEveryLightOffline = useIsEveryLightOffline(zone);
+  const statusText = isEveryLightOffline
+    ? t('zones.lights.offline')
+    : t('zones.lights.onCount', zone.lights);
 
   return (
     <Card className="gap-3">
@@ -26,14 +31,16 @@ export function LightsCard({ zone, displayedLevel }: LightsCardProps) {
           {t('zones.lights.title')}
         </Text>
         <Text variant="caption" color="muted" isTabular>
-          {control.isPending ? t('commands.sending') : t('zones.lights.onCount', zone.lights)}
+          {control.isPending ? t('commands.sending') : statusText}
         </Text>
       </View>
-      <LightControls
-        control={control}
-        switchLabel={t('zones.lights.masterSwitch')}
-        displayedLevel={displayedLevel}
-      />
+      {!isEveryLightOffline && (
+        <LightControls
+          control={control}
+          switchLabel={t('zones.lights.masterSwitch')}
+          displayedLevel={displayedLevel}
+        />
+      )}
       <LightExceptions zone={zone} />
       {zone.status.code === 'override' && <OverrideNotice zone={zone} />}
     </Card>

@@ -8,7 +8,7 @@ import { Card, Icon, type IconName, Text, ZoneArtwork } from '@/components/ui';
 import { ZoneBadges } from '@/features/zones/components/zone-badges';
 import { useIsCompactLayout } from '@/features/zones/hooks/use-is-compact-layout';
 import { useZoneStatusText } from '@/features/zones/hooks/use-zone-status-text';
-import { isZoneLit } from '@/features/zones/zone-filters';
+import { isZoneLit, isZoneOffline } from '@/features/zones/zone-filters';
 import { describeLightLevel } from '@/features/zones/zone-status';
 
 function Metric({ icon, label, value }: { icon: IconName; label: string; value: string }) {
@@ -92,7 +92,12 @@ export const ZoneCard = memo(function ZoneCard({ zone, caption, onOpen }: ZoneCa
           </View>
           {!isCompact && details}
         </View>
-        <ZoneArtwork kind={zone.artwork} width={isCompact ? 88 : 136} level={zone.lights.level} />
+        <ZoneArtwork
+          kind={zone.artwork}
+          width={isCompact ? 88 : 136}
+          level={zone.lights.level}
+          isStale={isZoneOffline(zone)}
+        />
       </View>
       {isCompact && details}
     </Card>

@@ -68,6 +68,16 @@ it('names the lights that are off or offline in a partly lit zone', async () => 
   expect(screen.getByText('Door spot is offline')).toBeOnTheScreen();
 });
 
+it('shows no light level while every light is offline', async () => {
+  const devices = [buildDevice({ zoneId: zone.id, name: 'Door spot', state: 'offline' })];
+
+  await renderZoneDetail({ ...zone, lights: { count: 1, onCount: 0, level: 0 } }, { devices });
+
+  await screen.findByText('Door spot is offline');
+  expect(screen.queryByText('0 of 1 on')).toBeNull();
+  expect(screen.queryByRole('adjustable', { name: 'Brightness' })).toBeNull();
+});
+
 it("opens the zone's activity", async () => {
   const { api } = await renderZoneDetail(zone);
 

@@ -35,6 +35,12 @@ describe('zone cards', () => {
     expect(within(await findCard(storeRoom)).getByText('1 offline')).toBeOnTheScreen();
   });
 
+  it('show the light level as unknown while every device is offline', async () => {
+    await renderZoneList({ zones: [{ ...storeRoom, deviceCount: 2, offlineDeviceCount: 2 }] });
+
+    expect(await screen.findByLabelText('Lights Unknown')).toBeOnTheScreen();
+  });
+
   it('follow socket events', async () => {
     const { socket } = await renderZoneList({ zones });
     await screen.findByText('Off');
