@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
+import { PairingCard } from '@/features/device-detail/components/pairing-card';
 import { pressButton } from '@/lib/input-test-utils';
 import { renderScreen } from '@/lib/test-utils';
 import { buildDevice } from '@dev/fake-api';
-
-import { PairingCard } from '@/features/device-detail/components/pairing-card';
 
 function renderCard(elapsedMinutes) {
   const stateChangedAt = dayjs().subtract(elapsedMinutes, 'minutes').format();

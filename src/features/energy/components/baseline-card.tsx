@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import type { EnergyBaseline } from '@/api/generated';
 import { Button, Card, Text } from '@/components/ui';
 import { ShareBar } from '@/features/energy/components/share-bar';
-import { CardHeading } from '@/features/occupancy/components/card-heading';
 import { formatMeasurementDay } from '@/features/energy-policy/measurement';
+import { CardHeading } from '@/features/occupancy/components/card-heading';
 import { useSite } from '@/features/sites/hooks/use-site';
 
 function MeasuringProgress({ baseline }: { baseline: EnergyBaseline }) {
