@@ -12,18 +12,25 @@ import { useZoneTimeline } from '@/features/occupancy/hooks/use-occupancy';
 import { buildLitWhileEmptyTrack } from '@/features/occupancy/timeline';
 import { useSiteClock } from '@/features/sites/hooks/use-site-clock';
 import { getTimezoneCity } from '@/features/sites/timezones';
+import { useIsCompactLayout } from '@/features/zones/hooks/use-is-compact-layout';
 import { addDays, formatMinutes, formatRelativeDay } from '@/lib/time';
 
 const MAX_DAYS_AGO = 28;
 
 function TimelineTotals({ timeline }: { timeline: ZoneTimeline }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const litWhileEmptyMinutes = buildLitWhileEmptyTrack(timeline).totalMinutes;
 
   return (
     <>
       <View accessible className="items-center">
-        <Text variant="display" isTabular numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant={isCompact ? 'largeTitle' : 'display'}
+          isTabular
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {formatMinutes(timeline.occupied.totalMinutes, t)}
         </Text>
         <Text variant="caption" color="muted">

@@ -4,10 +4,12 @@ import { View } from 'react-native';
 
 import { isCommandSettled } from '@/api/cache';
 import type { Command, CommandResult } from '@/api/generated';
-import { IconTile, ListRow, SheetHeader, SheetModal, useBottomInset } from '@/components/ui';
+import { IconTile, ListRow, Sheet, SheetHeader, SheetModal, useBottomInset } from '@/components/ui';
 import { useSceneData } from '@/features/scenes/hooks/use-scene-data';
 import { describeRun, OUTCOME_ICONS } from '@/features/scenes/scene-runs';
 
+/** More results than this are shown in a virtualised list, which needs a full-height sheet. */
+const MAX_UNVIRTUALISED_COUNT = 20;
 const OUTCOME_ORDER = ['failed', 'running', 'done'] as const;
 
 function getResultOutcome(result: CommandResult): (typeof OUTCOME_ORDER)[number] {
@@ -53,17 +55,25 @@ export function RunResultsSheet({ run, today, isOpen, onClose }: RunResultsSheet
     return data?.zones.find(({ id }) => id === device?.zoneId)?.name;
   }
 
+  const headerProps = { title: run.actorName ?? '', subtitle: describeRun(run, today, t), onClose };
+  const renderResult = (result: CommandResult) => (
+    <ResultRow key={result.deviceId} result={result} zoneName={findZoneName(result)} />
+  );
+
+  if (results.length <= MAX_UNVIRTUALISED_COUNT) {
+    return (
+      <Sheet isOpen={isOpen} {...headerProps}>
+        <View>{results.map(renderResult)}</View>
+      </Sheet>
+    );
+  }
   return (
     <SheetModal isOpen={isOpen} onClose={onClose} isFullHeight>
-      <SheetHeader
-        title={run.actorName ?? ''}
-        subtitle={describeRun(run, today, t)}
-        onClose={onClose}
-      />
+      <SheetHeader {...headerProps} />
       <BottomSheetFlatList<CommandResult>
         data={results}
         keyExtractor={(result) => result.deviceId}
-        renderItem={({ item }) => <ResultRow result={item} zoneName={findZoneName(item)} />}
+        renderItem={({ item }) => renderResult(item)}
         contentContainerStyle={{ paddingHorizontal: 20, paddingBottom }}
       />
     </SheetModal>

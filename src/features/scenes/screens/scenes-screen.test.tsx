@@ -111,6 +111,14 @@ it('lists the failed devices of an earlier run first', async () => {
   expect(screen.getAllByText('Device did not respond')).toHaveLength(2);
 });
 
+it('lists every device of a small run', async () => {
+  await renderScenes({ commands: [buildRun({ status: 'done', results: buildResults(3, 3) })] });
+
+  await pressButton(/All 3 devices responded/);
+
+  expect(await screen.findAllByText(/^Light \d$/)).toHaveLength(3);
+});
+
 it('replaces Run when all devices of a scene are removed', async () => {
   const { api, socket } = await renderScenes();
   await screen.findByText('Presentation');

@@ -74,7 +74,7 @@ export function ClosedDayFormSheet({
           />
         )}
       </form.Field>
-      <Banner tone="info" icon="information-outline" message={t('schedules.closedDays.effect')} />
+      <Banner tone="info" message={t('schedules.closedDays.effect')} />
     </FormSheet>
   );
 }
