@@ -12,6 +12,7 @@ import { AppPage } from '../../e2e/support/app-page';
 import { API_URL } from '../../e2e/support/environment';
 import logins from '../logins.json';
 import { ACCESS_FLOWS } from './flows/access';
+import { AUTOMATION_FLOWS } from './flows/automation';
 import { DEVICE_FLOWS } from './flows/device';
 import { MONITORING_FLOWS } from './flows/monitoring';
 import { SITE_FLOWS } from './flows/site';
@@ -20,7 +21,14 @@ import { interceptApi, lengthenName } from './network';
 import type { Step } from './steps';
 
 const OUTPUT_DIRECTORY = '.local/screenshots';
-const FLOWS = [...SITE_FLOWS, ...ZONE_FLOWS, ...ACCESS_FLOWS, ...DEVICE_FLOWS, ...MONITORING_FLOWS];
+const FLOWS = [
+  ...SITE_FLOWS,
+  ...ZONE_FLOWS,
+  ...AUTOMATION_FLOWS,
+  ...ACCESS_FLOWS,
+  ...DEVICE_FLOWS,
+  ...MONITORING_FLOWS,
+];
 const VARIANTS = {
   en: { colorSchemes: ['light', 'dark'], formatName: (name: string) => name },
   vi: { colorSchemes: ['light'], formatName: lengthenName },

@@ -8,6 +8,8 @@ import { API_URL } from '../../e2e/support/environment';
 
 const LAYOUT_POLL_INTERVAL_MS = 400;
 
+export const EMPTY_PAGE = { next: null, nextCursor: null, results: [] };
+
 type StepContext = {
   page: Page;
   app: AppPage;
@@ -51,6 +53,17 @@ export function scrollVertically(distance = 600): Step {
     await page.mouse.move(160, 450);
     await page.mouse.wheel(0, distance);
   };
+}
+
+export function scrollToText(key: ParseKeys): Step {
+  return ({ app, translateKey }) =>
+    app
+      .getText(translateKey(key))
+      .first()
+      .evaluate((element) => {
+        element.style.scrollMarginTop = '28px';
+        element.scrollIntoView();
+      });
 }
 
 export function stubApi(

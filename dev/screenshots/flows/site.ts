@@ -3,6 +3,7 @@ import type { Device, Gateway, Site } from '@/api/generated';
 import {
   captureScreen,
   closeSheet,
+  EMPTY_PAGE,
   fillField,
   type Flow,
   goBack,
@@ -18,8 +19,6 @@ import {
   visitSheet,
   waitForText,
 } from '../steps';
-
-const EMPTY_PAGE = { next: null, previous: null, results: [] };
 
 const OUTAGE_DURATION_MS = 40 * 60_000;
 
