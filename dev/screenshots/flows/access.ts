@@ -4,6 +4,7 @@ import {
   captureScreen,
   closeSheet,
   fillField,
+  EMPTY_PAGE,
   type Flow,
   goBack,
   openOffice,
@@ -42,9 +43,7 @@ export const ACCESS_FLOWS: Flow[] = [
       ...visitSheet('access.filters.person', 'log-person-sheet'),
       pressControl('access.filters.dates'),
       captureScreen('log-dates-sheet'),
-      stubApi('GET', '/sites/*/access-events*', (route) =>
-        route.fulfill({ json: { results: [], nextCursor: null } }),
-      ),
+      stubApi('GET', '/sites/*/access-events*', (route) => route.fulfill({ json: EMPTY_PAGE })),
       ({ app, translateKey }) =>
         app.getButton(translateKey('access.filters.lastDays', { dayCount: '7' })).click(),
       captureScreen('state-empty-log', waitForText('access.log.noMatches.title')),

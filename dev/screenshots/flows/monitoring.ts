@@ -1,6 +1,7 @@
 import {
   captureScreen,
   closeSheet,
+  EMPTY_PAGE,
   type Flow,
   goBack,
   openOffice,
@@ -80,11 +81,7 @@ export const MONITORING_FLOWS: Flow[] = [
   {
     name: 'acknowledged faults',
     role: 'owner',
-    setup: [
-      stubApi('GET', '/alerts?*state=open*', (route) =>
-        route.fulfill({ json: { results: [], nextCursor: null } }),
-      ),
-    ],
+    setup: [stubApi('GET', '/alerts?*state=open*', (route) => route.fulfill({ json: EMPTY_PAGE }))],
     steps: [
       openOffice,
       selectTab('alerts.title'),

@@ -67,8 +67,12 @@ def _set_status(gateways: list[Gateway], status: GatewayStatus, now: datetime) -
     save_devices(devices)
 
     is_offline = status is GatewayStatus.OFFLINE
+    # An outage starts at the last heartbeat before it, and ends at the first one after it.
     apply_conditions(
-        [Condition(AlertKind.OFFLINE, gateway, now, is_offline) for gateway in gateways]
+        [
+            Condition(AlertKind.OFFLINE, gateway, gateway.last_seen_at or now, is_offline)
+            for gateway in gateways
+        ]
     )
     publish_gateways(gateways)
     publish_devices(devices)

@@ -63,8 +63,8 @@ it('orders a repeat after an earlier acknowledgement', () => {
   ]);
 });
 
-it("says that a gateway's outage began before its alert", () => {
+it("starts a gateway's history with the loss of contact", () => {
   const [event] = listAlertEvents(buildAlert({ kind: 'offline' }), t);
 
-  expect(event.text).toBe('Alert raised after 5 min without contact');
+  expect(event.text).toBe('Contact lost');
 });

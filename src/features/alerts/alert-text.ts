@@ -70,7 +70,7 @@ export function formatAlertOutcome(alert: Alert, today: string, t: TFunction): s
 /** Returns the history of `alert`, oldest first. */
 export function listAlertEvents(alert: Alert, t: TFunction): AlertEvent[] {
   const { kind, at, lastAt, ackAt, clearedAt } = alert;
-  const raisedKey = getTextKey(alert) === 'gateway_offline' ? 'raisedAfterTimeout' : 'raised';
+  const raisedKey = getTextKey(alert) === 'gateway_offline' ? 'contactLost' : 'raised';
   const events: AlertEvent[] = [{ type: 'raised', text: t(`alerts.detail.${raisedKey}`), at }];
   if (alert.count > 1) {
     const text = t(`alerts.detail.${kind === 'intrusion' ? 'lastMovement' : 'lastReport'}`);

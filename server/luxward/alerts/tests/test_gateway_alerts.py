@@ -1,3 +1,5 @@
+from datetime import datetime, timedelta
+
 import pytest
 
 from luxward.ingestion.uptime import record_uptime
@@ -13,6 +15,18 @@ def test_offline_gateway_raises_one_alert_and_its_devices_none(
     run_sweep()
 
     assert owner_api.list_alerts("kind", "gatewayId") == [("offline", str(gateway.row.id))]
+
+
+def test_alert_spans_the_whole_outage(owner_api, clock, gateway):
+    clock.jump_to("09:05")
+    run_sweep()
+    clock.jump_to("09:08")
+
+    gateway.send_heartbeat()
+
+    [(started_at, cleared_at)] = owner_api.list_alerts("at", "clearedAt")
+    duration = datetime.fromisoformat(cleared_at) - datetime.fromisoformat(started_at)
+    assert duration == timedelta(minutes=8)
 
 
 @pytest.mark.parametrize("is_heartbeat_first", [True, False])
