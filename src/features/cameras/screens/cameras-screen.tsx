@@ -60,7 +60,7 @@ export function CamerasScreen({ navigation, route }: RootScreenProps<'Cameras'>)
       />
       {cameras.length === 0 ? (
         <ScreenScrollView refreshControl={<RefreshControl {...refreshProps} />}>
-          <OfflineBanner />{' '}
+          <OfflineBanner />
           <QueryView query={camerasQuery} skeleton={<CameraListSkeleton />}>
             {() => (
               <EmptyState
