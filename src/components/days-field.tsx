@@ -2,13 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
-import { FieldMessage, Text, toggleValue } from '@/components/ui';
+import { FieldMessage, REGULAR_LAYOUT_MIN_WIDTH, Text, toggleValue } from '@/components/ui';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { formatWeekday } from '@/lib/time';
 import { WEEK_DAYS } from '@/lib/time-window';
-
-/** The window width below which the circles shrink inside their targets. */
-const REGULAR_MIN_WIDTH = 370;
 
 type DaysFieldProps = {
   days: readonly number[];
@@ -18,7 +15,7 @@ type DaysFieldProps = {
 
 export function DaysField({ days, onChange, error }: DaysFieldProps) {
   const { t } = useTranslation();
-  const isNarrow = useWindowDimensions().width < REGULAR_MIN_WIDTH;
+  const isNarrow = useWindowDimensions().width < REGULAR_LAYOUT_MIN_WIDTH;
 
   function toggleDay(day: number) {
     playSelectionHaptic();

@@ -23,7 +23,12 @@ export { Icon, type IconName } from './icon';
 export { IconButton } from './icon-button';
 export { IconTile } from './icon-tile';
 export { LargeTitleHeader } from './large-title-header';
-export { AUTOSCROLL_OFFSET, useBottomInset, useContentPadding } from './layout';
+export {
+  AUTOSCROLL_OFFSET,
+  REGULAR_LAYOUT_MIN_WIDTH,
+  useBottomInset,
+  useContentPadding,
+} from './layout';
 export { ListGroup } from './list-group';
 export { ListItemFrame } from './list-item-frame';
 export { ListRow } from './list-row';

@@ -10,7 +10,7 @@ export const TRANSITION_DURATION_MS = 250;
 /** Within this offset a new entry scrolls into view. Beyond it the visible rows keep their position. */
 export const AUTOSCROLL_OFFSET = 80;
 
-const REGULAR_LAYOUT_MIN_WIDTH = 370;
+export const REGULAR_LAYOUT_MIN_WIDTH = 370;
 
 /** Returns whether the window is narrow relative to the font scale, so that rows must stack. */
 export function useIsCompactLayout(): boolean {
